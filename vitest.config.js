@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name, timeout, options) => ({
+  test: { name, testTimeout: timeout, hookTimeout: timeout, ...options },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('node', 60_000, {
+        include: ['{domain/test,server/test,test}/**/*.test.ts'],
+        exclude: ['test/{browser,system}/**'],
+      }),
+      project('browser', 180_000, { include: ['test/browser/**/*.test.ts'] }),
+      project('system', 180_000, { include: ['test/system/**/*.test.ts'] }),
+    ],
+  },
+});
