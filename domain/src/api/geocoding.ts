@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { latitude, longitude, requiredText } from '../model/fields';
+import { PIN_PRECISIONS } from '../model/place';
+import type { Route } from './route';
+
+export const placeMatchSchema = z.object({
+  label: z.string(),
+  lat: latitude,
+  lon: longitude,
+  precision: z.enum(PIN_PRECISIONS),
+});
+export type PlaceMatch = z.infer<typeof placeMatchSchema>;
+
+export const GEOCODING_ROUTES = {
+  geocode: {
+    method: 'get',
+    path: '/geocode',
+    summary: 'Find a written address, best match first',
+    access: 'user',
+    query: z.object({ q: requiredText(LIMITS.text.address) }),
+    reply: z.object({
+      results: z.array(placeMatchSchema),
+      regionLoaded: z.boolean(),
+    }),
+  },
+  reverseGeocode: {
+    method: 'get',
+    path: '/reverse',
+    summary: 'Name the place at a point',
+    access: 'user',
+    query: z.object({
+      lat: z.coerce.number<number>().pipe(latitude),
+      lon: z.coerce.number<number>().pipe(longitude),
+    }),
+    reply: z.object({ address: z.string().nullable() }),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,3 @@
+import type { Route } from './route';
+
+export const REPORT_ROUTES = {} as const satisfies Record<string, Route>;
