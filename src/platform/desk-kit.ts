@@ -1,0 +1,25 @@
+import type { Stop } from './basics';
+
+export interface ChosenFile {
+  name: string;
+  sizeBytes: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface KeyPress {
+  /** As in `KeyboardEvent.key`. */
+  key: string;
+  /** Control or Command is held. */
+  command: boolean;
+  /** The focus is in a text field. */
+  typing: boolean;
+}
+
+export interface DeskKit {
+  /** The path that the desk's addresses start with. */
+  basePath: string;
+  /** Null when the user cancels. */
+  chooseFile(extensions: readonly string[]): Promise<ChosenFile | null>;
+  /** The listener returns true when it used the key. */
+  onKey(listener: (press: KeyPress) => boolean): Stop;
+}
