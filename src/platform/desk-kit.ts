@@ -18,7 +18,7 @@ export interface KeyPress {
 export interface DeskKit {
   /** The path that the desk's addresses start with. */
   basePath: string;
-  /** Null when the user cancels. */
+  /** Extensions come with their dot. Null when the user cancels. */
   chooseFile(extensions: readonly string[]): Promise<ChosenFile | null>;
   /** The listener returns true when it used the key. */
   onKey(listener: (press: KeyPress) => boolean): Stop;

@@ -28,6 +28,7 @@ export interface Device {
 }
 
 export interface Handover {
+  /** The number holds only digits and a leading plus. */
   call(phoneNumber: string): Promise<void>;
   /** Opens the device's maps app at "lat,lon" or at a written address. */
   directions(destination: string): Promise<void>;
@@ -63,7 +64,8 @@ export interface Platform {
   PdfView: ComponentType<PdfViewProps>;
   newId(): string;
   reportCrash(error: unknown): void;
-  hideSplash(): void;
+  /** Only a phone has a splash screen. */
+  hideSplash?(): void;
   /** What a visit needs. The desk has none. */
   field?: FieldKit;
   /** What a keyboard and a large screen add. A phone has none. */

@@ -1,0 +1,59 @@
+import { getAdapter } from 'axios';
+import { version } from '../../package.json';
+import {
+  systemClock,
+  type KeyValueStore,
+  type Platform,
+  type Signal,
+} from '../../src/platform';
+import { DateInput } from './DateInput';
+import { handover } from './handover';
+import { mapKit } from './map-kit';
+import { PdfFrame } from './PdfFrame';
+
+const signal = (get: () => boolean, ...events: string[]): Signal => ({
+  get,
+  subscribe(listener) {
+    const subscription = new AbortController();
+    for (const event of events) {
+      window.addEventListener(event, () => listener(get()), {
+        signal: subscription.signal,
+      });
+    }
+    return () => subscription.abort();
+  },
+});
+
+const localStore = (prefix: string): KeyValueStore => ({
+  getItem: async key => localStorage.getItem(`${prefix}/${key}`),
+  setItem: async (key, value) =>
+    localStorage.setItem(`${prefix}/${key}`, value),
+  removeItem: async key => localStorage.removeItem(`${prefix}/${key}`),
+});
+
+/** The browser's own features. All that it stores goes under `name`. */
+export const browserPlatform = (name: string): Platform => ({
+  clock: systemClock,
+  http: {
+    baseUrl: location.origin,
+    adapter: getAdapter('xhr'),
+    appendFile: (form, bytes, fileName) =>
+      form.append('file', new Blob([bytes.slice()]), fileName),
+  },
+  online: signal(() => navigator.onLine, 'online', 'offline'),
+  foreground: signal(() => !document.hidden, 'visibilitychange'),
+  device: {
+    appVersion: version,
+    id: async () => name,
+    isRooted: () => false,
+    languages: () => navigator.languages,
+  },
+  keystore: localStore(`${name}/keystore`),
+  preferences: localStore(`${name}/preferences`),
+  handover,
+  map: mapKit,
+  DatePicker: DateInput,
+  PdfView: PdfFrame,
+  newId: () => crypto.randomUUID(),
+  reportCrash: error => console.error(error),
+});

@@ -1,0 +1,2 @@
+export { browserPlatform } from './browser-platform';
+export { deskKit } from './desk-kit';
