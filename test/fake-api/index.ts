@@ -1,0 +1,2 @@
+export { createFakeApi, type FakeApi } from './create-fake-api';
+export * from './samples';
