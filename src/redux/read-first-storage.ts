@@ -1,0 +1,24 @@
+import { KEY_PREFIX } from 'redux-persist';
+import type { KeyValueStore } from '../platform';
+
+/**
+ * redux-persist answers a failed read by writing the initial state over the data. So start-up
+ * reads each slice first, where a failure can be retried, and redux-persist gets that copy.
+ */
+export function createReadFirstStorage() {
+  const slots = new Map<string, { home: KeyValueStore; text: string | null }>();
+
+  return {
+    async read(slice: string, home: KeyValueStore): Promise<void> {
+      const key = KEY_PREFIX + slice;
+      slots.set(key, { home, text: await home.getItem(key) });
+    },
+    // A slice that was never read, such as the case list on the desk, is never written either.
+    getItem: async (key: string) => slots.get(key)?.text ?? null,
+    setItem: async (key: string, text: string) =>
+      slots.get(key)?.home.setItem(key, text),
+    removeItem: async (key: string) => slots.get(key)?.home.removeItem(key),
+  };
+}
+
+export type ReadFirstStorage = ReturnType<typeof createReadFirstStorage>;

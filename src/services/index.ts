@@ -1,0 +1,2 @@
+export { isRefusal, type ApiFailure, type ApiResult } from './api/failure';
+export { runtimeOf } from './runtime';
