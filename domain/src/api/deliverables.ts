@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { id } from '../model/fields';
-import { REPORT_ROUTES } from './reports';
+import { LIMITS } from '../limits';
+import { calendarDate, id, text } from '../model/fields';
 import type { Route } from './route';
 
 const ofCase = z.object({ id });
@@ -27,7 +27,11 @@ export const DELIVERABLE_ROUTES = {
     path: '/reports/approved.zip',
     summary: "The approved cases' reports, with their Excel sheet",
     access: 'supervisor',
-    query: REPORT_ROUTES..query,
+    query: z.object({
+      from: calendarDate,
+      to: calendarDate,
+      client: text(LIMITS.text.name).optional(),
+    }),
     produces: 'application/zip',
   },
   evidenceKey: {
