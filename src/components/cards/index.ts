@@ -1,0 +1,3 @@
+export * from './Card';
+export * from './CaseCard';
+export * from './SummaryCard';

@@ -1,0 +1,4 @@
+export * from './Chip';
+export * from './FlagChip';
+export * from './OutcomeChip';
+export * from './StatusChip';

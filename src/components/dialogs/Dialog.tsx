@@ -1,0 +1,143 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDiscardQuestion, useTheme } from '../../hooks';
+import { RADIUS, SIZE, SPACE, WIDTH, type Tone } from '../../themes';
+import { Button } from '../buttons';
+import { IconDisc } from '../icons';
+import { Column } from '../layout';
+import { Text } from '../text';
+
+interface DialogProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  danger?: boolean;
+  /** With no confirm button, the dialog is a notice. */
+  confirmLabel?: string;
+  onConfirm?: () => unknown;
+  busy?: boolean;
+  cancelLabel?: string;
+  onClose: () => void;
+  /** Its fields hold typed text, so closing asks first. */
+  unsaved?: boolean;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  icon,
+  danger,
+  tone = danger ? 'red' : 'green',
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  busy,
+  cancelLabel,
+  onClose,
+  unsaved,
+  children,
+}: DialogProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  const discardQuestion = useDiscardQuestion();
+  const [asking, setAsking] = useState(false);
+  const close = unsaved ? () => setAsking(true) : onClose;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={reducedMotion ? 'none' : 'fade'}
+      onRequestClose={close}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={SIZE.button + SPACE.huge}
+        keyboardShouldPersistTaps="handled"
+        style={{ backgroundColor: colors.scrim }}
+        contentContainerStyle={[
+          styles.scrim,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View
+          style={[
+            styles.dialog,
+            {
+              maxWidth: children ? WIDTH.narrow : WIDTH.dialog,
+              backgroundColor: colors.card,
+              borderColor: colors.separator,
+            },
+          ]}
+        >
+          <Column align="center">
+            <IconDisc icon={icon} tone={tone} />
+          </Column>
+          <Column gap="xs">
+            <Text role="heading" aria-level={2} variant="heading" centred>
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="small" tone="muted" centred>
+                {message}
+              </Text>
+            ) : null}
+          </Column>
+          {children}
+          <Column gap="sm">
+            {confirmLabel !== undefined && onConfirm && (
+              <Button
+                kind={danger ? 'danger' : 'primary'}
+                label={confirmLabel}
+                busy={busy}
+                onPress={onConfirm}
+              />
+            )}
+            <Button
+              kind="outline"
+              label={
+                cancelLabel ?? t(onConfirm ? 'common.cancel' : 'common.close')
+              }
+              onPress={close}
+            />
+          </Column>
+        </View>
+      </KeyboardAwareScrollView>
+      {/* iOS shows a second modal only when it is nested in the first. */}
+      {asking && (
+        <Dialog
+          {...discardQuestion}
+          onConfirm={onClose}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
+  },
+  dialog: {
+    width: '100%',
+    gap: SPACE.lg,
+    marginVertical: SPACE.lg,
+    padding: SPACE.xl,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+  },
+});

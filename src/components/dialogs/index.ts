@@ -1,0 +1,2 @@
+export * from './ConfirmProvider';
+export * from './Dialog';

@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  ToastContext,
+  useAnnouncement,
+  usePlatform,
+  useTheme,
+  type ToastKind,
+} from '../../hooks';
+import { RADIUS, SIZE, SPACE, WIDTH } from '../../themes';
+import { Icon } from '../icons';
+import { Text } from '../text';
+
+const KINDS = {
+  done: { icon: CircleCheck, tone: 'green', shownMs: 4000 },
+  failed: { icon: CircleAlert, tone: 'red', shownMs: 8000 },
+} as const;
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const { clock } = usePlatform();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<
+    { message: string } & (typeof KINDS)[ToastKind]
+  >();
+  const show = useCallback(
+    (message: string, kind: ToastKind = 'done') =>
+      setToast({ message, ...KINDS[kind] }),
+    [],
+  );
+
+  useAnnouncement(toast?.message);
+  useEffect(
+    () => toast && clock.after(toast.shownMs, () => setToast(undefined)),
+    [clock, toast],
+  );
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      <View
+        role="status"
+        style={[styles.dock, { marginBottom: insets.bottom }]}
+      >
+        {toast && (
+          <Animated.View
+            entering={FadeIn.duration(150)}
+            style={[
+              styles.toast,
+              { backgroundColor: colors.card, borderColor: colors[toast.tone] },
+            ]}
+          >
+            <Icon icon={toast.icon} tone={toast.tone} />
+            <Text variant="label">{toast.message}</Text>
+          </Animated.View>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    // Clear of the tab bar, and of a button at the foot.
+    bottom: SIZE.button + SPACE.huge,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: WIDTH.narrow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,4 @@
+export * from './Banner';
+export * from './OfflineBanner';
+export * from './ProgressBar';
+export * from './ToastProvider';

@@ -1,0 +1,2 @@
+export * from './FormFailure';
+export * from './FormFields';

@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useTheme } from '../../hooks';
+import { SIZE, type Tone } from '../../themes';
+
+interface IconProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Hidden from screen readers, since a word always stands beside it. */
+export function Icon({
+  icon: Drawing,
+  tone = 'text',
+  size = SIZE.icon,
+}: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Drawing color={colors[tone]} size={size} />
+    </View>
+  );
+}

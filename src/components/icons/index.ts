@@ -1,0 +1,4 @@
+export * from './Avatar';
+export * from './Icon';
+export * from './IconDisc';
+export * from './Logo';

@@ -1,0 +1,6 @@
+export * from './Column';
+export * from './Divider';
+export * from './Header';
+export * from './Row';
+export * from './Screen';
+export * from './Section';

@@ -1,0 +1,2 @@
+export * from './DetailRow';
+export * from './MenuRow';

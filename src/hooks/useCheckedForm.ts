@@ -1,0 +1,117 @@
+import {
+  check,
+  describeProblem,
+  messagesByField,
+  TERMS,
+  type ProblemCode,
+  type Translate,
+} from '@doorproof/domain';
+import { toNestErrors } from '@hookform/resolvers';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { useFailureText, type Failure } from './useFailureText';
+import { useTerms } from './useTerms';
+
+interface CheckedFormOptions<Input, Output, Saved> {
+  schema: z.ZodType<Output, Input>;
+  defaults: NoInfer<DefaultValues<Input>>;
+  save: (
+    values: Output,
+  ) => Promise<{ data: Saved; error?: undefined } | { error: Failure }>;
+  onSaved?: (saved: Saved, values: Output) => void;
+}
+
+const resolverFor =
+  <Input extends FieldValues, Output>(
+    schema: z.ZodType<Output, Input>,
+    terms: Translate,
+  ): Resolver<Input, unknown, Output> =>
+  (input, _context, options) => {
+    const checked = check(schema, input);
+    if (checked.ok) {
+      return { values: checked.value, errors: {} };
+    }
+    const errors = Object.entries(messagesByField(checked.problems, terms)).map(
+      ([field, message]) => [field, { type: 'check', message }] as const,
+    );
+    return {
+      values: {},
+      errors: toNestErrors(Object.fromEntries(errors), options),
+    };
+  };
+
+const isKnown = (code: string): code is ProblemCode => code in TERMS.problem;
+
+function refusedFields(failure: Failure, terms: Translate) {
+  const problems = (failure.kind === 'refused' && failure.problems) || [];
+  return problems.map(({ field, code, values }) => ({
+    field,
+    message: describeProblem(
+      { code: isKnown(code) ? code : 'invalid', values },
+      terms,
+    ),
+  }));
+}
+
+/**
+ * A form that a domain schema checks. When the save fails, the server's
+ * problems land on their fields, and any other reason becomes `failure`.
+ */
+export function useCheckedForm<Input extends FieldValues, Output, Saved>({
+  schema,
+  defaults,
+  save,
+  onSaved,
+}: CheckedFormOptions<Input, Output, Saved>) {
+  const terms = useTerms();
+  const failureText = useFailureText();
+  const form = useForm({
+    defaultValues: defaults,
+    resolver: resolverFor(schema, terms),
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  function show(failure: Failure) {
+    const refused = refusedFields(failure, terms).filter(
+      ({ field }) => get(form.getValues(), field) !== undefined,
+    );
+    refused.forEach(({ field, message }, index) =>
+      form.setError(
+        field as Path<Input>,
+        { message },
+        { shouldFocus: index === 0 },
+      ),
+    );
+    if (refused.length === 0) {
+      form.setError('root', { message: failureText(failure) });
+    }
+  }
+
+  const checkAndSave = form.handleSubmit(async values => {
+    const result = await save(values);
+    if (result.error) {
+      show(result.error);
+    } else {
+      onSaved?.(result.data, values);
+    }
+  });
+
+  return {
+    ...form,
+    busy: isSubmitting,
+    unsaved: isDirty,
+    failure: errors.root?.message,
+    submit() {
+      if (!isSubmitting) {
+        void checkAndSave();
+      }
+    },
+  };
+}

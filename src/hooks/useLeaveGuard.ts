@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from './useConfirm';
+import { useDiscardQuestion } from './useDiscardQuestion';
+
+/**
+ * Asks before the screen is left with unsaved text. After a save, call the
+ * returned function and then leave.
+ */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const question = useDiscardQuestion();
+  const saved = useRef(false);
+
+  usePreventRemove(unsaved, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (saved.current) {
+      leave();
+    } else {
+      void confirm(question).then(agreed => agreed && leave());
+    }
+  });
+
+  return () => {
+    saved.current = true;
+  };
+}
