@@ -1,0 +1,64 @@
+import { latLngBounds, type Map as LeafletMap } from 'leaflet';
+import type { Focus, PageSetup } from '../src/components/maps/map-messages';
+import { toLatLng } from './icons';
+
+const CLOSEST_FIT = 17;
+/** Room for a pin above its point, and for a caption below. */
+const MARGIN = { top: 48, bottom: 36, side: 44 };
+
+function boundsOf(focus: Focus, { pack }: PageSetup) {
+  const bounds = latLngBounds([]);
+  for (const place of focus) {
+    bounds.extend(toLatLng(place).toBounds(2 * (place.radiusM ?? 0)));
+  }
+  if (focus.length === 0 && pack) {
+    const [west, south, east, north] = pack.bounds;
+    bounds.extend([south, west]).extend([north, east]);
+  }
+  return bounds;
+}
+
+/** Keeps the focus in view while the layout settles, until the user moves the map themselves. */
+export function createCamera(map: LeafletMap) {
+  let held: { focus: Focus; setup: PageSetup } | null = null;
+
+  function fit() {
+    if (!held) return;
+    const bounds = boundsOf(held.focus, held.setup);
+    if (!bounds.isValid()) return;
+    const { insets } = held.setup;
+    const top = insets.top + MARGIN.top;
+    const bottom = insets.bottom + MARGIN.bottom;
+    // In a short frame the margins give way, or they would leave no room for the map.
+    const squeeze = Math.min(1, (0.8 * map.getSize().y) / (top + bottom));
+    map.fitBounds(bounds, {
+      paddingTopLeft: [MARGIN.side * squeeze, top * squeeze],
+      paddingBottomRight: [MARGIN.side * squeeze, bottom * squeeze],
+      maxZoom: CLOSEST_FIT,
+      animate: false,
+    });
+  }
+
+  const release = () => {
+    held = null;
+  };
+  map.on('resize', fit);
+  for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
+    window.addEventListener(gesture, release, { capture: true, passive: true });
+  }
+
+  return {
+    focus(focus: Focus, setup: PageSetup) {
+      held = { focus, setup };
+      fit();
+    },
+    adjust(setup: PageSetup) {
+      held &&= { ...held, setup };
+      fit();
+    },
+    zoom(by: number) {
+      release();
+      map.setZoom(Math.round(map.getZoom()) + by);
+    },
+  };
+}
