@@ -1,6 +1,9 @@
 import type { TileLayer } from '@doorproof/domain';
 
-export type Palette = Record<TileLayer | 'land' | 'kerb' | 'roadName' | 'riverName', string>;
+export type Palette = Record<
+  TileLayer | 'land' | 'kerb' | 'roadName' | 'riverName',
+  string
+>;
 
 // Both are quiet, so that the pins are the only strong colour.
 
@@ -21,7 +24,7 @@ export const DARK: Palette = {
   highway: '#5c705d',
   kerb: '#141614',
   city: '#ffffff',
-  suburb: '#d0d2d0',
+  suburb: '#b4b6b4',
   neighbourhood: '#adadad',
   landmark: '#93b596',
   house: '#9a9a9a',
@@ -46,7 +49,7 @@ export const LIGHT: Palette = {
   highway: '#fdeebb',
   kerb: '#d2d3cf',
   city: '#000000',
-  suburb: '#3c3e3c',
+  suburb: '#505250',
   neighbourhood: '#626262',
   landmark: '#436a47',
   house: '#606060',

@@ -40,7 +40,10 @@ const font = (weight: number, size: number) =>
   `${weight} ${size}px "Noto Sans", system-ui, sans-serif`;
 
 const widthByZoom = (widths: number[], extra = 0) =>
-  exp(1.6, widths.map((width, step) => [11 + 4 * step, width + extra]));
+  exp(
+    1.6,
+    widths.map((width, step) => [11 + 4 * step, width + extra]),
+  );
 
 const stroke = (color: string, width: (zoom: number) => number) =>
   new LineSymbolizer({ color, width, lineCap: 'round', lineJoin: 'round' });
@@ -52,7 +55,10 @@ export function paintRules(palette: Palette): PaintRule[] {
   });
   return [
     ...AREAS.map(area),
-    { dataLayer: 'river', symbolizer: stroke(palette.river, widthByZoom([1, 3, 14])) },
+    {
+      dataLayer: 'river',
+      symbolizer: stroke(palette.river, widthByZoom([1, 3, 14])),
+    },
     { ...area('building'), minzoom: 15 },
     ...ROADS.map(([layer, widths, namedFrom]) => ({
       dataLayer: layer,
@@ -86,7 +92,7 @@ export function labelRules(palette: Palette): LabelRule[] {
       fill: palette[label.layer],
       font: font(label.weight, label.size),
       justify: Justify.Center,
-      lineHeight: 1.3,
+      lineHeight: 1.4,
     }),
   });
   const alongLine = (dataLayer: string, minzoom: number, fill: string) => ({
@@ -104,7 +110,9 @@ export function labelRules(palette: Palette): LabelRule[] {
   });
   return [
     ...PLACES.map(atPoint),
-    ...ROADS.map(([layer, , namedFrom]) => alongLine(layer, namedFrom, palette.roadName)).reverse(),
+    ...ROADS.map(([layer, , namedFrom]) =>
+      alongLine(layer, namedFrom, palette.roadName),
+    ).reverse(),
     alongLine('river', 14, palette.riverName),
     ...DETAILS.map(atPoint),
   ];
