@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import type { FieldServices } from '../services/field-services';
 import type { Runtime } from '../services/runtime';
 
 const RuntimeContext = createContext<Runtime | null>(null);
@@ -23,4 +24,13 @@ export function useRuntime(): Runtime {
     throw new Error('useRuntime needs a RuntimeProvider above it');
   }
   return runtime;
+}
+
+/** For the screens that only a phone shows. */
+export function useField(): FieldServices {
+  const { field } = useRuntime();
+  if (!field) {
+    throw new Error('useField needs a phone whose storage is open');
+  }
+  return field;
 }

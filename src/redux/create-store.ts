@@ -2,34 +2,51 @@ import { configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import type { KeyValueStore } from '../platform';
 import { serverApi, type QueryServices } from './queries/server-api';
+import { casesSlice } from './slices/cases-slice';
+import { positionSlice } from './slices/position-slice';
 import { sessionSlice } from './slices/session-slice';
 import { settingsSlice } from './slices/settings-slice';
 import { startupSlice } from './slices/startup-slice';
+import { syncStatusSlice } from './slices/sync-status-slice';
+import { visitsSlice } from './slices/visits-slice';
 
 const SLICE_FORMAT = 1;
 
 export function createStore(storage: KeyValueStore, services: QueryServices) {
-  const persisted = <State>(slice: { name: string; reducer: Reducer<State> }) =>
+  const persisted = <State>(
+    slice: { name: string; reducer: Reducer<State> },
+    whitelist?: (keyof State & string)[],
+  ) =>
     persistReducer(
       {
         key: slice.name,
         version: SLICE_FORMAT,
         storage,
+        whitelist,
         // Its default gives up on a slow read, and then writes over the data.
         timeout: 0,
+        // No persisted slice holds work, so one in another format starts afresh,
+        migrate: async stored =>
+          stored?._persist.version === SLICE_FORMAT ? stored : undefined,
+        // and a failed write only means a longer pull after the next start.
+        writeFailHandler: () => {},
       },
       slice.reducer,
     );
 
-  const settings = persisted(settingsSlice);
+  const reducer = {
+    startup: startupSlice.reducer,
+    session: sessionSlice.reducer,
+    settings: persisted(settingsSlice),
+    cases: persisted(casesSlice),
+    syncStatus: persisted(syncStatusSlice, ['lastSyncAt']),
+    visits: visitsSlice.reducer,
+    position: positionSlice.reducer,
+    [serverApi.reducerPath]: serverApi.reducer,
+  };
 
   return configureStore({
-    reducer: {
-      startup: startupSlice.reducer,
-      session: sessionSlice.reducer,
-      settings,
-      [serverApi.reducerPath]: serverApi.reducer,
-    },
+    reducer,
     middleware: defaults =>
       defaults({
         thunk: { extraArgument: services },

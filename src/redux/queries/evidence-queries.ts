@@ -1,21 +1,26 @@
 import type { MimeType } from '@doorproof/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { fromByteArray } from 'base64-js';
-import type { ApiResult } from '../../services/api/failure';
+import { NOT_FOUND, type ApiResult } from '../../services/api/failure';
 import type { Download } from '../../services/api/transport';
+import type { StoredFile } from '../../services/vault/evidence-files';
 import { serverApi, type QueryServices } from './server-api';
 
 /** A file on the server, or one that this phone holds. */
 export type EvidenceSource =
-  | { remoteHandle: string; size?: 'thumb' }
-  | { storedAs: string; sizeBytes: number; mime: MimeType };
+  { remoteHandle: string; size?: 'thumb' } | (StoredFile & { mime: MimeType });
 
 async function load(
   source: EvidenceSource,
-  { api }: QueryServices,
+  { api, heldFiles }: QueryServices,
 ): Promise<ApiResult<Download>> {
   if (!('remoteHandle' in source)) {
-    throw new Error('This device holds no evidence');
+    const bytes = await heldFiles()
+      ?.read(source)
+      .catch(() => undefined);
+    return bytes
+      ? { data: { mime: source.mime, bytes } }
+      : { error: NOT_FOUND };
   }
   const { remoteHandle, size } = source;
   return api.call('getAttachment', {

@@ -7,9 +7,11 @@ import {
 import type { ApiFailure, ApiResult } from '../../services/api/failure';
 import type { Api } from '../../services/api/signed-calls';
 import type { AnswerOf, CallOf } from '../../services/api/transport';
+import type { EvidenceFiles } from '../../services/vault/evidence-files';
 
 export interface QueryServices {
   api: Api;
+  heldFiles(): EvidenceFiles | undefined;
 }
 
 const TAGS = ['Case', 'User'] as const;

@@ -1,5 +1,5 @@
 import {
-  english,
+  Refusal,
   type ErrorBody,
   type ErrorCode,
   type Verification,
@@ -20,12 +20,13 @@ export type ApiResult<Data> =
 
 export const NETWORK_FAULT: ApiFailure = { kind: 'network' };
 
-export const NOT_SIGNED_IN: ApiFailure = {
-  kind: 'refused',
-  status: 401,
-  code: 'unauthenticated',
-  message: english('error.unauthenticated'),
-};
+function refusalOf(code: ErrorCode): ApiFailure {
+  const { status, message } = new Refusal(code);
+  return { kind: 'refused', status, code, message };
+}
+
+export const NOT_SIGNED_IN = refusalOf('unauthenticated');
+export const NOT_FOUND = refusalOf('not_found');
 
 /** Whether the API refused with that HTTP status, or with that code. */
 export const isRefusal = (

@@ -66,14 +66,17 @@ export function createCredentials(
     current: () => held,
 
     /** Rejects when the keystore can't be read. */
-    async load(): Promise<void> {
+    async read(): Promise<SignedIn | null> {
       lastStored = await keystore.getItem(KEY);
-      const stored = parse(lastStored);
-      if (stored && (await allowance.load())) {
-        hold(stored);
+      // The iOS keychain outlives an uninstall, and the allowance does not.
+      return (await allowance.load()) ? parse(lastStored) : null;
+    },
+
+    async resume(signedIn: SignedIn | null): Promise<void> {
+      if (signedIn) {
+        hold(signedIn);
         await endIfOfflineTooLong();
       } else if (lastStored) {
-        // The iOS keychain outlives an uninstall.
         await store(null);
       }
     },

@@ -1,0 +1,119 @@
+import {
+  answersSchema,
+  LIMITS,
+  supervises,
+  type User,
+} from '@doorproof/domain';
+import { selectUnsentCount } from '../../redux/selectors/outbox-selectors';
+import { selectVisits } from '../../redux/selectors/visit-selectors';
+import {
+  casesPulled,
+  earlierAnswersFetched,
+} from '../../redux/slices/cases-slice';
+import { isRefusal, type ApiFailure } from '../api/failure';
+import type { FieldContext } from '../field-context';
+import { whileDraft, type Visit } from '../visits/visit';
+import { queued, requeued } from '../visits/visit-stages';
+
+/** Brings the case list up to date, and acts on what it says about the visits in hand. */
+export function createCasePull({
+  store: { dispatch, getState },
+  api,
+  ledger,
+}: FieldContext) {
+  const visitsOf = (ownerId: string) =>
+    selectVisits(getState()).filter(visit => visit.ownerId === ownerId);
+
+  /** Without a cursor, the phone can't know that the server still has what it was sent. */
+  async function sendAllAgain(ownerId: string): Promise<void> {
+    for (const { id, stage } of visitsOf(ownerId)) {
+      if (stage === 'sent' || stage === 'refused') {
+        await ledger.commit(id, requeued);
+      }
+    }
+  }
+
+  async function pullPages(ownerId: string): Promise<ApiFailure | null> {
+    let since = getState().cases.cursor ?? '';
+    for (;;) {
+      const query = { since, unsent: selectUnsentCount(getState()) };
+      const { data, error } = await api.call('pullCases', { query }, ownerId);
+      if (since && isRefusal(error, 'bad_cursor')) {
+        since = '';
+        continue;
+      }
+      if (error) {
+        return error;
+      }
+      if (!since) {
+        // Stored before the new cursor is, so that a kill between the two forgets nothing.
+        await sendAllAgain(ownerId);
+      }
+      dispatch(casesPulled({ ...data, ownerId, first: !since }));
+      if (!data.more) {
+        return null;
+      }
+      since = data.cursor;
+    }
+  }
+
+  /** A draft whose case has gone is sent as it stands, for the supervisor to see. */
+  async function giveUpLostDrafts(ownerId: string): Promise<void> {
+    const giveUp = (draft: Visit) => {
+      const { cases } = getState();
+      return cases.ownerId === ownerId && !cases.byId[draft.case.id]
+        ? queued(draft, { incomplete: true })
+        : draft;
+    };
+    for (const { id } of visitsOf(ownerId)) {
+      await ledger.commit(id, whileDraft(giveUp));
+    }
+  }
+
+  async function fetchEarlierAnswers(ownerId: string): Promise<void> {
+    const { byId, earlierAnswers } = getState().cases;
+    const held = new Set(visitsOf(ownerId).map(visit => visit.record.id));
+    const wanting = Object.values(byId).filter(
+      ({ id, status, latestVerificationId }) =>
+        status === 'referred_back' &&
+        latestVerificationId !== null &&
+        !held.has(latestVerificationId) &&
+        !earlierAnswers[id],
+    );
+    for (const { id, latestVerificationId } of wanting) {
+      const { data } = await api.call('getCase', { params: { id } }, ownerId);
+      if (!data) {
+        return;
+      }
+      const earlier = data.verifications.find(
+        attempt => attempt.id === latestVerificationId,
+      );
+      const answers = answersSchema.parse(earlier ?? {});
+      dispatch(earlierAnswersFetched({ caseId: id, answers }));
+    }
+  }
+
+  /** A delivered visit is kept for three days, in case the server is restored from a backup. */
+  function isSpent({ stage, startOwed, deliveredAt }: Visit): boolean {
+    return deliveredAt === null
+      ? stage === 'discarded' && !startOwed
+      : api.serverNow() - deliveredAt >= LIMITS.keepSentVisitMs;
+  }
+
+  /** Rejects when storage refuses a write. The next pull then takes up the same work. */
+  return async function pull(user: User): Promise<ApiFailure | null> {
+    // A supervisor's pull would bring the whole organisation's history.
+    if (!supervises(user.role)) {
+      const failure = await pullPages(user.id);
+      if (failure) {
+        return failure;
+      }
+      await giveUpLostDrafts(user.id);
+      await fetchEarlierAnswers(user.id);
+    }
+    await ledger.removeWhere(
+      visit => visit.ownerId === user.id && isSpent(visit),
+    );
+    return null;
+  };
+}
