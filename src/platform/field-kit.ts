@@ -40,9 +40,14 @@ export interface LooseFile {
   discard(): Promise<void>;
 }
 
+export interface ShotOptions {
+  stamp: string;
+  longEdgePx: number;
+}
+
 export interface CameraHandle {
   /** An upright JPEG with the stamp's lines drawn on it. */
-  capture(options: { stamp: string; longEdgePx: number }): Promise<LooseFile>;
+  capture(options: ShotOptions): Promise<LooseFile>;
 }
 
 /** Fills its parent. */

@@ -1,0 +1,15 @@
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+import {
+  createNativePlatform,
+  registerHeadlessTurn,
+} from './src/platform/native';
+import { runtimeOf } from './src/services';
+
+const platform = createNativePlatform();
+
+const Doorproof = () => <App platform={platform} />;
+
+AppRegistry.registerComponent(name, () => Doorproof);
+registerHeadlessTurn(() => runtimeOf(platform).backgroundTurn());

@@ -1,0 +1,2 @@
+export { registerHeadlessTurn } from './background-turns';
+export { createNativePlatform } from './native-platform';

@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import { getAdapter } from 'axios';
+import type { Http, Signal } from '../platform';
+import { toBase64 } from './files';
+
+export const httpTo = (baseUrl: string): Http => ({
+  baseUrl,
+  adapter: getAdapter('xhr'),
+  // React Native's FormData takes no bytes, but decodes a data: URI with no temporary file.
+  appendFile(form, bytes, name) {
+    const type = 'application/octet-stream';
+    form.append('file', {
+      uri: `data:${type};base64,${toBase64(bytes)}`,
+      name,
+      type,
+    });
+  },
+});
+
+/** Whether there is a link at all. Only the API's own replies show that it leads anywhere. */
+export function watchConnection(): Signal {
+  // Left on, the library's probe would poll Google from an iPhone.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let connected = true;
+  NetInfo.addEventListener(state => {
+    connected = state.isConnected !== false;
+  });
+  return {
+    get: () => connected,
+    subscribe: listener => NetInfo.addEventListener(() => listener(connected)),
+  };
+}
