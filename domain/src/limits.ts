@@ -19,6 +19,7 @@ export const LIMITS = {
   code: { digits: 6, lifeMs: 10 * MINUTE_MS, resendMs: 2 * MINUTE_MS },
   offlineSessionMs: 7 * DAY_MS,
   keepSentVisitMs: 3 * DAY_MS,
+  requestBytes: MB / 4,
   requestTimeoutMs: 20 * SECOND_MS,
   retry: { firstMs: 30 * SECOND_MS, longestMs: 15 * MINUTE_MS },
   page: { usual: 50, max: 200 },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
+import { LIMITS, MB } from '../limits';
 import { OUTCOMES } from '../model/answers';
 import { auditEventSchema } from '../model/audit-event';
 import { CASE_STATUSES, caseDetailsSchema, caseSchema } from '../model/case';
@@ -125,6 +125,7 @@ export const CASE_ROUTES = {
     body: z.object({
       cases: z.array(newCaseSchema).min(1).max(LIMITS.importRows),
     }),
+    maxBytes: 16 * MB,
     status: 201,
     reply: z.object({ cases: z.array(caseSchema) }),
   },

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MB } from '../limits';
 import {
   describeProblem,
   messagesByField,
@@ -61,6 +62,12 @@ export class Refusal extends Error {
 
   static invalid(...problems: Problem[]): Refusal {
     return new Refusal('validation', { problems });
+  }
+
+  static tooLarge(limitBytes: number): Refusal {
+    return new Refusal('too_large', {
+      values: { limit: `${limitBytes / MB} MB` },
+    });
   }
 
   get body(): ErrorBody {

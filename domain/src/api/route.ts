@@ -21,6 +21,8 @@ export interface Route {
   body?: z.ZodType;
   /** The text fields of a multipart body, which come before its `file`. */
   form?: z.ZodObject;
+  /** The largest body, or multipart file, when it is not `LIMITS.requestBytes`. */
+  maxBytes?: number;
   /** The status of a success, when it is not 200. */
   status?: 201 | 202 | 204;
   reply?: z.ZodType;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { caseSchema } from '../model/case';
 import { count, id } from '../model/fields';
 import {
@@ -27,6 +28,7 @@ export const VERIFICATION_ROUTES = {
       id,
       offset: z.coerce.number<number>().int().min(0).default(0),
     }),
+    maxBytes: LIMITS.document.bytes,
     reply: z.object({
       receivedBytes: count,
       remoteHandle: z.string().nullable(),

@@ -1,0 +1,3 @@
+export interface KeyTables {
+  storedKeys: { name: string; wrapped: Buffer };
+}

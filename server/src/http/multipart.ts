@@ -1,0 +1,83 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { Readable } from 'node:stream';
+import { Refusal } from '@doorproof/domain';
+import busboy, { type Busboy } from 'busboy';
+
+export interface Upload {
+  name: string;
+  /** Read once. Throws a Refusal when the file is over the route's limit or is cut short. */
+  chunks: AsyncIterable<Buffer>;
+}
+
+interface Multipart {
+  fields: Record<string, string>;
+  file: Upload;
+}
+
+async function* chunksOf(
+  stream: Readable & { truncated?: boolean },
+  maxBytes: number,
+): AsyncIterable<Buffer> {
+  try {
+    yield* stream;
+  } catch {
+    throw new Refusal('bad_request');
+  }
+  if (stream.truncated) {
+    throw Refusal.tooLarge(maxBytes);
+  }
+}
+
+function parserFor({ headers }: IncomingMessage, maxBytes: number): Busboy {
+  // Busboy calls a file truncated as soon as it reaches the limit, and ours is inclusive.
+  const limits = {
+    fields: 32,
+    fieldSize: 16_384,
+    files: 1,
+    fileSize: maxBytes + 1,
+  };
+  try {
+    return busboy({ headers, limits, defParamCharset: 'utf8' });
+  } catch {
+    throw new Refusal('bad_request');
+  }
+}
+
+/** Resolves when the file begins, with the text fields that came before it. */
+export function readMultipart(
+  request: IncomingMessage,
+  response: ServerResponse,
+  maxBytes: number,
+): Promise<Multipart> {
+  const parser = parserFor(request, maxBytes);
+  const fields = new Map<string, string>();
+  // A sender that is still writing only sees an early reply once the rest has been read.
+  const discardRest = () => {
+    request.unpipe(parser).resume();
+    parser.destroy();
+  };
+
+  return new Promise((resolve, reject) => {
+    const refuse = () => reject(new Refusal('bad_request'));
+    const askForFile = () =>
+      reject(Refusal.invalid({ field: 'file', code: 'required' }));
+    parser
+      .on('error', refuse)
+      .on('close', askForFile)
+      .on('field', (name, value) => fields.set(name, value))
+      .on('file', (_field, stream, { filename = '' }) => {
+        parser.off('close', askForFile);
+        stream.on('error', refuse);
+        resolve({
+          fields: Object.fromEntries(fields),
+          file: { name: filename, chunks: chunksOf(stream, maxBytes) },
+        });
+      });
+    if (response.closed) {
+      discardRest();
+    } else {
+      response.once('close', discardRest);
+      request.pipe(parser);
+    }
+  });
+}

@@ -1,0 +1,4 @@
+import type { ACCOUNT_ROUTES } from '@doorproof/domain';
+import type { Handlers } from '../http/router';
+
+export const accountRoutes: Handlers<typeof ACCOUNT_ROUTES> = {};

@@ -1,0 +1,16 @@
+/** Holds immutable objects, which are already encrypted when they get here. */
+export interface MediaStore {
+  /** Resolves once the object is durable. An error thrown by `content` is passed on as it is. */
+  put(key: string, content: AsyncIterable<Uint8Array>): Promise<void>;
+  /** Null when there is no such object. */
+  get(key: string): Promise<Uint8Array | null>;
+  /** Deleting what is not there succeeds. */
+  delete(key: string): Promise<void>;
+}
+
+/** The store is full, failing or out of reach. Its callers raise this, so a store need not. */
+export class MediaStoreError extends Error {
+  constructor(cause: unknown) {
+    super(`The media store failed: ${String(cause)}`, { cause });
+  }
+}
