@@ -1,4 +1,6 @@
 export * from './limits';
+export * from './map/mercator';
+export * from './map/tile-pack';
 export * from './model/answers';
 export * from './model/attachment';
 export * from './model/audit-event';

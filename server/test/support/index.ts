@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './client';
+export * from './database';
+export * from './test-server';
