@@ -1,5 +1,14 @@
-import type { DeskKit } from '../../src/platform';
+import type { DeskKit, KeyPress } from '../../src/platform';
 import { askForFile } from './ask-for-file';
+
+const pressOf = (event: KeyboardEvent): KeyPress => ({
+  key: event.key,
+  command: event.ctrlKey || event.metaKey,
+  typing:
+    event.target instanceof Element && event.target.matches('input, textarea'),
+  held: event.repeat,
+  inDialog: document.querySelector('[aria-modal]') !== null,
+});
 
 export const deskKit: DeskKit = {
   basePath: '/desk',
@@ -17,10 +26,8 @@ export const deskKit: DeskKit = {
 
   onKey(listener) {
     const press = (event: KeyboardEvent) => {
-      const { key, ctrlKey, metaKey, target } = event;
-      const typing =
-        target instanceof Element && target.matches('input, textarea');
-      if (listener({ key, command: ctrlKey || metaKey, typing })) {
+      // Autofill sends key events that have no key.
+      if (event.key && !event.altKey && listener(pressOf(event))) {
         event.preventDefault();
       }
     };

@@ -13,6 +13,10 @@ export interface KeyPress {
   command: boolean;
   /** The focus is in a text field. */
   typing: boolean;
+  /** The key has been down since an earlier press. */
+  held: boolean;
+  /** A dialog or a menu lies over the screen. */
+  inDialog: boolean;
 }
 
 export interface DeskKit {

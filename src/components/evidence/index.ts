@@ -1,0 +1,5 @@
+export * from './AnswersCard';
+export * from './evidence-file';
+export * from './EvidenceGrid';
+export * from './EvidenceThumb';
+export * from './EvidenceViewer';
