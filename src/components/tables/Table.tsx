@@ -1,0 +1,142 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks';
+import { useSize } from '../../hooks/useSize';
+import { RADIUS, SIZE } from '../../themes';
+import { Checkbox } from '../inputs';
+import { fitColumns, type TableColumn } from './columns';
+import { TableHead, type SortProps } from './TableHead';
+import { TableRow } from './TableRow';
+
+interface Selection<Item> {
+  keys: ReadonlySet<string>;
+  onChange: (keys: ReadonlySet<string>) => void;
+  /** What a screen reader calls the row that a checkbox selects. */
+  nameOf: (item: Item) => string;
+}
+
+interface TableProps<Item, SortKey extends string> extends SortProps<SortKey> {
+  label: string;
+  columns: readonly TableColumn<Item, SortKey>[];
+  rows: readonly Item[];
+  keyOf: (item: Item) => string;
+  onOpen?: (item: Item) => unknown;
+  /** The row whose detail is showing. */
+  currentKey?: string;
+  selection?: Selection<Item>;
+  /** Takes the height that is left, and scrolls its rows under the headings. */
+  scroll?: boolean;
+  onEndReached?: () => void;
+}
+
+export function Table<Item, SortKey extends string = never>({
+  label,
+  columns,
+  rows,
+  keyOf,
+  onOpen,
+  currentKey,
+  selection,
+  scroll,
+  onEndReached,
+  ...sortProps
+}: TableProps<Item, SortKey>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, onLayout } = useSize();
+  const fitted = fitColumns(columns, width - (selection ? SIZE.touch : 0));
+
+  const renderRow = (item: Item): ReactElement => (
+    <TableRow
+      key={keyOf(item)}
+      item={item}
+      columns={fitted}
+      current={keyOf(item) === currentKey}
+      onOpen={onOpen}
+      checkbox={
+        selection && (
+          <Selector
+            {...selection}
+            label={t('desk.table.select', { name: selection.nameOf(item) })}
+            covers={[keyOf(item)]}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <View
+      role="table"
+      aria-label={label}
+      onLayout={onLayout}
+      style={[
+        styles.table,
+        scroll && styles.shrinks,
+        { borderColor: colors.separator },
+      ]}
+    >
+      <TableHead
+        {...sortProps}
+        columns={fitted}
+        checkbox={
+          selection && (
+            <Selector
+              {...selection}
+              label={t('desk.table.selectAll')}
+              covers={rows.map(keyOf)}
+            />
+          )
+        }
+      />
+      {scroll ? (
+        // FlashList recycles its rows, which would scramble their order for the Tab key.
+        <FlatList
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => renderRow(item)}
+          initialNumToRender={20}
+          windowSize={5}
+          onEndReached={onEndReached}
+          keyboardShouldPersistTaps="handled"
+        />
+      ) : (
+        rows.map(renderRow)
+      )}
+    </View>
+  );
+}
+
+interface SelectorProps extends Pick<Selection<never>, 'keys' | 'onChange'> {
+  label: string;
+  covers: readonly string[];
+}
+
+function Selector({ label, covers, keys, onChange }: SelectorProps) {
+  const selected = covers.filter(key => keys.has(key)).length;
+
+  function select(checked: boolean) {
+    const next = new Set(keys);
+    covers.forEach(key => (checked ? next.add(key) : next.delete(key)));
+    onChange(next);
+  }
+
+  return (
+    <Checkbox
+      labelHidden
+      label={label}
+      value={selected > 0 && (selected === covers.length || 'mixed')}
+      onChange={select}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,2 @@
+export type { Sorting, TableColumn } from './columns';
+export * from './Table';
