@@ -1,0 +1,75 @@
+import path from 'node:path';
+import { Router, type RequestHandler } from 'express';
+import serveCompressed from 'express-static-gzip';
+import { contentSecurityPolicy } from 'helmet';
+
+// react-native-web and Reanimated each add an empty <style> and fill it through
+// the CSSOM. This is the hash of no text, so it admits those and no other.
+const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
+
+const deskPolicy = contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: "'none'",
+    scriptSrc: "'self'",
+    styleSrc: ["'self'", EMPTY_STYLE],
+    fontSrc: "'self'",
+    connectSrc: "'self'",
+    // Evidence is fetched with a token: photos are shown as data, and PDFs as blobs.
+    imgSrc: ["'self'", 'data:'],
+    frameSrc: ["'self'", 'blob:'],
+    baseUri: "'none'",
+    formAction: "'none'",
+    frameAncestors: "'none'",
+  },
+});
+
+// The map page holds the rest of its own policy. These two only a header can set.
+const mapPolicy = contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: contentSecurityPolicy.dangerouslyDisableDefaultSrc,
+    sandbox: 'allow-scripts',
+    frameAncestors: "'self'",
+  },
+});
+
+const FOREVER = 'public, max-age=31536000, immutable';
+const UNTIL_CHANGED = 'no-cache';
+
+const files = (folder: string, cacheControl: string): RequestHandler =>
+  serveCompressed(folder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      setHeaders: response => response.setHeader('Cache-Control', cacheControl),
+    },
+  });
+
+const endWith =
+  (status: number): RequestHandler =>
+  (_request, response) =>
+    response.status(status).end();
+
+/** Serves the built desk from its folder. Mount it at /desk. */
+export function deskRouter(folder: string): Router {
+  const root = path.resolve(folder);
+  return (
+    Router()
+      // The pack has no file for an empty tile, which is no error.
+      .use(
+        '/map',
+        mapPolicy,
+        files(path.join(root, 'map'), UNTIL_CHANGED),
+        endWith(204),
+      )
+      .use(deskPolicy)
+      .use('/assets', files(path.join(root, 'assets'), FOREVER), endWith(404))
+      .use(files(root, UNTIL_CHANGED))
+      .get('/*bookmark', (_request, response) =>
+        response
+          .set('Cache-Control', UNTIL_CHANGED)
+          .sendFile('index.html', { root }),
+      )
+  );
+}
