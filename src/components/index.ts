@@ -8,5 +8,6 @@ export * from './icons';
 export * from './inputs';
 export * from './layout';
 export * from './rows';
+export * from './settings';
 export * from './states';
 export * from './text';

@@ -78,7 +78,7 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
   });
   const { errors, isDirty, isSubmitting } = form.formState;
 
-  function show(failure: Failure) {
+  function showFailure(failure: Failure) {
     const refused = refusedFields(failure, terms).filter(
       ({ field }) => get(form.getValues(), field) !== undefined,
     );
@@ -97,7 +97,7 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
   const checkAndSave = form.handleSubmit(async values => {
     const result = await save(values);
     if (result.error) {
-      show(result.error);
+      showFailure(result.error);
     } else {
       onSaved?.(result.data, values);
     }
@@ -108,6 +108,7 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
     busy: isSubmitting,
     unsaved: isDirty,
     failure: errors.root?.message,
+    showFailure,
     submit() {
       if (!isSubmitting) {
         void checkAndSave();

@@ -1,4 +1,4 @@
-import type { RequestOf, ROUTES } from '@doorproof/domain';
+import type { ApiRequest } from '@doorproof/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -7,7 +7,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type CaseFilters = Omit<
-  RequestOf<typeof ROUTES.searchCases>['query'],
+  ApiRequest<'searchCases'>['query'],
   'cursor' | 'limit'
 >;
 

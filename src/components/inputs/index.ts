@@ -1,5 +1,6 @@
 export * from './Checkbox';
 export * from './ChoiceChips';
+export * from './CodeField';
 export * from './DateField';
 export * from './Dropdown';
 export * from './FieldError';

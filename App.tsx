@@ -1,0 +1,46 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  ConfirmProvider,
+  SettingsProvider,
+  ToastProvider,
+} from './src/components';
+import { Navigation } from './src/navigation';
+import type { Platform } from './src/platform';
+import { RuntimeProvider } from './src/redux';
+import { CrashScreen, RootedWarning, StartupGate } from './src/screens/startup';
+import { runtimeOf } from './src/services';
+
+interface AppProps {
+  platform: Platform;
+}
+
+export default function App({ platform }: AppProps) {
+  return (
+    <RuntimeProvider runtime={runtimeOf(platform)}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <SettingsProvider>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={error => platform.reportCrash(error)}
+              >
+                <ConfirmProvider>
+                  <ToastProvider>
+                    <StartupGate>
+                      <Navigation />
+                      <RootedWarning />
+                    </StartupGate>
+                  </ToastProvider>
+                </ConfirmProvider>
+              </ErrorBoundary>
+            </SettingsProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </RuntimeProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import { supervises, type User } from '@doorproof/domain';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePlatform } from '../hooks';
+import type { Platform } from '../platform';
+import { selectSession, useAppSelector } from '../redux';
+import {
+  OneTimeCodeScreen,
+  PhoneOnlyScreen,
+  SetPasswordScreen,
+  SignInScreen,
+} from '../screens/auth';
+import { CaseDetailScreen } from '../screens/cases';
+import { ImportScreen } from '../screens/intake';
+import { PasswordScreen } from '../screens/profile';
+import { CaseFileScreen, CaseFormScreen } from '../screens/supervise';
+import { ActivityScreen, UsersScreen } from '../screens/users';
+import { VisitScreen } from '../screens/visit';
+import type { StackRoutes } from '../types/routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function screensFor(
+  user: User | null,
+  passwordPrompt: boolean,
+  { field, desk }: Platform,
+) {
+  if (!user) {
+    return (
+      <>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="OneTimeCode" component={OneTimeCodeScreen} />
+      </>
+    );
+  }
+  if (passwordPrompt) {
+    return <Stack.Screen name="SetPassword" component={SetPasswordScreen} />;
+  }
+  if (!field && !supervises(user.role)) {
+    return <Stack.Screen name="PhoneOnly" component={PhoneOnlyScreen} />;
+  }
+  return (
+    <Stack.Group navigationKey={user.role}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {field && (
+        <>
+          <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+          <Stack.Screen name="Visit" component={VisitScreen} />
+        </>
+      )}
+      {supervises(user.role) && (
+        <>
+          <Stack.Screen name="CaseFile" component={CaseFileScreen} />
+          <Stack.Screen name="CaseForm" component={CaseFormScreen} />
+        </>
+      )}
+      {desk && <Stack.Screen name="Import" component={ImportScreen} />}
+      {user.role === 'admin' && (
+        <>
+          <Stack.Screen name="Users" component={UsersScreen} />
+          <Stack.Screen name="Activity" component={ActivityScreen} />
+        </>
+      )}
+      <Stack.Screen name="Password" component={PasswordScreen} />
+    </Stack.Group>
+  );
+}
+
+export function RootStack() {
+  const platform = usePlatform();
+  const { user, passwordPrompt } = useAppSelector(selectSession);
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {screensFor(user, passwordPrompt, platform)}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+export const CasesScreen = () => null;
+export const CaseDetailScreen = () => null;

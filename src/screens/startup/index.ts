@@ -1,0 +1,3 @@
+export { CrashScreen } from './CrashScreen';
+export { RootedWarning } from './RootedWarning';
+export { StartupGate } from './StartupGate';

@@ -1,0 +1,3 @@
+export const AllCasesScreen = () => null;
+export const CaseFileScreen = () => null;
+export const CaseFormScreen = () => null;

@@ -1,0 +1,2 @@
+export const UsersScreen = () => null;
+export const ActivityScreen = () => null;
