@@ -26,9 +26,8 @@ export function createCamera(map: LeafletMap) {
     if (!held) return;
     const bounds = boundsOf(held.focus, held.setup);
     if (!bounds.isValid()) return;
-    const { insets } = held.setup;
-    const top = insets.top + MARGIN.top;
-    const bottom = insets.bottom + MARGIN.bottom;
+    const { top } = MARGIN;
+    const bottom = held.setup.bottomInset + MARGIN.bottom;
     // In a short frame the margins give way, or they would leave no room for the map.
     const squeeze = Math.min(1, (0.8 * map.getSize().y) / (top + bottom));
     map.fitBounds(bounds, {

@@ -48,8 +48,9 @@ function applySetup(next: PageSetup, before?: PageSetup) {
     basemap.show(next.pack, next.dark ? DARK : LIGHT);
   }
   document.body.classList.toggle('dark', next.dark);
-  document.body.style.setProperty('--covered', `${next.insets.bottom}px`);
-  for (const gesture of GESTURES) map[gesture][next.still ? 'disable' : 'enable']();
+  document.body.style.setProperty('--covered', `${next.bottomInset}px`);
+  for (const gesture of GESTURES)
+    map[gesture][next.still ? 'disable' : 'enable']();
   camera.adjust(next);
 }
 
@@ -73,5 +74,7 @@ listen(message => {
       return basemap.receiveTile(message.key, message.base64);
   }
 });
-map.on('click', ({ latlng }) => send({ type: 'pointed', point: toPoint(latlng) }));
+map.on('click', ({ latlng }) =>
+  send({ type: 'pointed', point: toPoint(latlng) }),
+);
 send({ type: 'ready' });

@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './map/describe-point';
 export * from './map/mercator';
 export * from './map/tile-pack';
 export * from './model/answers';

@@ -42,6 +42,3 @@ export const DELIVERABLE_ROUTES = {
     produces: 'application/x-pem-file',
   },
 } as const satisfies Record<string, Route>;
-
-export * from '../map/mercator';
-export * from '../map/tile-pack';

@@ -40,8 +40,8 @@ export interface PageSetup {
   dark: boolean;
   /** No panning or zooming. */
   still: boolean;
-  /** Pixels that other views cover. */
-  insets: { top: number; bottom: number };
+  /** The height that a docked panel covers. */
+  bottomInset: number;
   /** With "{count}" where the number goes. */
   clusterLabel: string;
 }

@@ -1,1 +1,1 @@
-export const MapScreen = () => null;
+export { MapScreen } from './MapScreen';
