@@ -11,15 +11,17 @@ import { healthRoutes } from './routes/health-routes';
 import { intakeRoutes } from './routes/intake-routes';
 import { reportRoutes } from './routes/reports-routes';
 import { verificationRoutes } from './routes/verifications-routes';
-import { authenticate } from './services/accounts/authenticate';
+import { authenticator } from './services/accounts/authenticate';
 
 export function createApp(container: Container): Express {
+  const authenticate = authenticator(container);
   const app = express();
   // No reply of the API may be cached, so hashing each one for an ETag would be wasted.
   app.set('etag', false);
+  app.set('trust proxy', container.trustProxy ?? false);
   app.use(helmet());
   app.use(
-    apiRouter(container, authenticate, {
+    apiRouter(container, (_, token) => authenticate(token), {
       ...healthRoutes,
       ...accountRoutes,
       ...caseRoutes,

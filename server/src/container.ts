@@ -17,6 +17,10 @@ export interface Container {
   secrets: { tokenSecret: Buffer; mediaKey: Buffer };
   publicUrl: string;
   appDownloadUrl?: string;
+  /** The tile pack's folder, from which reports draw their map. */
+  mapFolder?: string;
+  /** The proxies whose X-Forwarded-For is believed: how many, or their addresses. */
+  trustProxy?: number | string[];
 }
 
 /** The signed-in user behind a request. */
@@ -28,6 +32,8 @@ export interface Caller {
   role: Role;
   /** The organisation's, which decides where its days begin. */
   timeZone: string;
+  /** The sign-in that the token came from. */
+  signInId?: string;
 }
 
 /** What a service needs to act for a signed-in user. */

@@ -26,7 +26,11 @@ export const ERRORS_BY_STATUS = {
     file_wrong_type: 'A file is not the PDF, JPG or PNG that it claims to be.',
     last_admin: 'The organisation needs at least one active admin.',
   },
-  429: { too_many_tries: 'Too many tries. Wait a little, then try again.' },
+  429: {
+    too_many_tries: 'Too many tries. Wait a little, then try again.',
+    codes_closed:
+      'Too many wrong codes today. Use your password, or ask your admin for a fresh invitation.',
+  },
   500: { internal: 'Something went wrong on the server. Try again.' },
   503: {
     unavailable: 'The server cannot do this right now. Try again shortly.',

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Container } from '../../src/container';
 import { issueAccessToken } from '../../src/services/accounts/authenticate';
+import { hashPassword } from '../../src/services/accounts/password-hashes';
 import { buildVisit, caseDetails, sendFiles } from './builders';
 import { clientFor } from './client';
+
+const password = 'a long test password';
+const passwordHash = await hashPassword(password);
 
 /** A new organisation with one user in each role, so that tests on one server never meet. */
 export async function addAgency(
@@ -26,12 +30,13 @@ export async function addAgency(
         name: `Another ${role}`,
         email: `${randomUUID()}@agency.test`,
         role,
+        passwordHash,
         ...columns,
       })
       .returningAll()
       .executeTakeFirstOrThrow();
     const token = () => issueAccessToken(container, user);
-    return { ...user, token, ...clientFor(url, token) };
+    return { ...user, password, token, ...clientFor(url, token) };
   }
 
   const admin = await addUser('admin', { name: 'Anita Rao' });

@@ -8,7 +8,8 @@ import { pino } from 'pino';
 import { createApp } from '../../src/app';
 import type { Container } from '../../src/container';
 import { openDatabase } from '../../src/db/database';
-import { migrate } from '../../src/db/migrate';
+import { upgradeDatabase } from '../../src/db/upgrade';
+import { runDueJobs } from '../../src/jobs/worker';
 import { folderStore } from '../../src/services/media/folder-store';
 import { addAgency } from './agency';
 import { clientFor } from './client';
@@ -33,7 +34,7 @@ export async function startTestServer(
   const mediaDir = await mkdtemp(join(tmpdir(), 'doorproof-media-'));
   const logger = pino({ level: 'error' });
   const { db, pool } = openDatabase(database.url, logger, 4);
-  await migrate(db);
+  await upgradeDatabase({ db, pool });
 
   const http = createServer().listen(0, '127.0.0.1');
   await once(http, 'listening');
@@ -61,6 +62,8 @@ export async function startTestServer(
     db,
     clock,
     mailbox,
+    /** No job runs until a test asks. */
+    runJobs: () => runDueJobs(container),
     anonymous: clientFor(url),
     addAgency: (details = {}) => addAgency(container, url, details),
     async stop() {

@@ -1,18 +1,19 @@
-import { MINUTE_MS, Refusal } from '@doorproof/domain';
-import { jwtVerify, SignJWT } from 'jose';
+import { Refusal, SECOND_MS } from '@doorproof/domain';
+import { LRUCache } from 'lru-cache';
 import type { Caller, Container } from '../../container';
 import { prepared, type Slots } from '../../db/prepared';
-
-const TOKEN_LIFE_MS = 15 * MINUTE_MS;
+import { signToken, verifyToken, type Verified } from './tokens';
 
 export const issueAccessToken = (
-  { clock, secrets }: Container,
-  { id, orgId, role }: Pick<Caller, 'id' | 'orgId' | 'role'>,
+  container: Container,
+  {
+    id,
+    orgId,
+    role,
+    signInId,
+  }: Pick<Caller, 'id' | 'orgId' | 'role' | 'signInId'>,
 ): Promise<string> =>
-  new SignJWT({ sub: id, orgId, role })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(new Date(clock.now().getTime() + TOKEN_LIFE_MS))
-    .sign(secrets.tokenSecret);
+  signToken(container, 'access', { sub: id, orgId, role, signInId });
 
 const findUser = prepared((db, { id }: Slots<{ id: string }>) =>
   db
@@ -30,23 +31,32 @@ const findUser = prepared((db, { id }: Slots<{ id: string }>) =>
     .where('users.id', '=', id),
 );
 
-export async function authenticate(
-  { db, clock, secrets }: Container,
-  token: string,
-): Promise<Caller> {
-  const { payload } = await jwtVerify<{ sub: string; role: string }>(
-    token,
-    secrets.tokenSecret,
-    { algorithms: ['HS256'], currentDate: clock.now() },
-  ).catch(() => {
-    throw new Refusal('unauthenticated');
-  });
-  const [user] = await findUser(db, { id: payload.sub });
-  if (user?.active === false) {
-    throw new Refusal('deactivated');
+/** Checks a token's signature once, and its expiry and its user on every request. */
+export function authenticator(
+  container: Container,
+): (token: string) => Promise<Caller> {
+  const verified = new LRUCache<string, Verified<'access'>>({ max: 20_000 });
+
+  async function verify(token: string) {
+    const claims = await verifyToken(container, 'access', token);
+    if (claims) {
+      verified.set(token, claims);
+    }
+    return claims;
   }
-  if (user?.role !== payload.role) {
-    throw new Refusal('unauthenticated');
-  }
-  return user;
+
+  return async token => {
+    const claims = verified.get(token) ?? (await verify(token));
+    if (!claims || claims.exp * SECOND_MS <= container.clock.now().getTime()) {
+      throw new Refusal('unauthenticated');
+    }
+    const [user] = await findUser(container.db, { id: claims.sub });
+    if (user?.active === false) {
+      throw new Refusal('deactivated');
+    }
+    if (user?.role !== claims.role) {
+      throw new Refusal('unauthenticated');
+    }
+    return { ...user, signInId: claims.signInId };
+  };
 }

@@ -1,0 +1,86 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  Refusal,
+  SECOND_MS,
+} from '@doorproof/domain';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import type { Container } from '../../container';
+import { keyedHash } from './tokens';
+
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** An origin is one account with one device or network. */
+const RATE_LIMITS = {
+  wrongPasswordsByOrigin: { most: 10, perMs: QUARTER_HOUR_MS },
+  wrongPasswordsByAccount: { most: 100, perMs: HOUR_MS },
+  wrongCodesByAccount: { most: 20, perMs: DAY_MS },
+  wrongGuessesByNetwork: { most: 500, perMs: QUARTER_HOUR_MS },
+  codeMailsByOrigin: { most: 10, perMs: HOUR_MS },
+  codeMailsByAccount: { most: 30, perMs: HOUR_MS },
+  codeMailsByNetwork: { most: 1000, perMs: HOUR_MS },
+  invitationsByAccount: { most: 10, perMs: HOUR_MS },
+};
+
+/** A limit, and whom it counts. */
+export type Allowance = [limit: keyof typeof RATE_LIMITS, ...whose: string[]];
+
+// The counts live in PostgreSQL, so every server process sees the same.
+function counterOf(container: Container, [limit, ...whose]: Allowance) {
+  const limiter = new RateLimiterPostgres({
+    storeClient: container.pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit,
+    points: RATE_LIMITS[limit].most,
+    duration: RATE_LIMITS[limit].perMs / SECOND_MS,
+  });
+  return { limit, limiter, key: keyedHash(container, ...whose) };
+}
+
+/** Spends from each in turn, so that a caller who is refused by one can't drain those after it. */
+export async function spend(
+  container: Container,
+  allowances: Allowance[],
+): Promise<void> {
+  for (const allowance of allowances) {
+    const { limit, limiter, key } = counterOf(container, allowance);
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
+    if (consumedPoints > limiter.points) {
+      throw new Refusal(
+        limit === 'wrongCodesByAccount' ? 'codes_closed' : 'too_many_tries',
+        { retryAfterS: Math.max(1, Math.ceil(msBeforeNext / SECOND_MS)) },
+      );
+    }
+  }
+}
+
+/** Only wrong guesses count. Each is paid for first, so that a burst can't outrun the count. */
+export async function limitGuess(
+  container: Container,
+  allowances: Allowance[],
+  isRight: () => Promise<boolean>,
+): Promise<boolean> {
+  await spend(container, allowances);
+  if (!(await isRight())) {
+    return false;
+  }
+  for (const allowance of allowances) {
+    const { limiter, key } = counterOf(container, allowance);
+    await limiter.reward(key);
+  }
+  return true;
+}
+
+export async function refill(
+  container: Container,
+  allowances: Allowance[],
+): Promise<void> {
+  for (const allowance of allowances) {
+    const { limiter, key } = counterOf(container, allowance);
+    await limiter.delete(key);
+  }
+}
