@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@doorproof/domain';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -6,16 +7,29 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, pickLanguage } from '../i18n';
+import { selectOrganisation, useAppSelector } from '../redux';
 import { usePlatform } from './usePlatform';
 
 const DAYS_IN_WEEK = 7;
 
-/** Words for calendar dates (YYYY-MM-DD) and ISO instants. */
+// Canadian English writes YYYY-MM-DD. A formatter is slow to make, and every row of a list asks.
+const dayFormatIn = lruMemoize(
+  (timeZone: string | undefined) =>
+    new Intl.DateTimeFormat('en-CA', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
+);
+
+/** Words for calendar dates (YYYY-MM-DD) and ISO instants. Today is the organisation's. */
 export function useDates() {
   const { t, i18n } = useTranslation();
   const { clock } = usePlatform();
   const locale = LANGUAGES[pickLanguage([i18n.language])].dates;
-  const today = format(clock.now(), 'yyyy-MM-dd');
+  const timeZone = useAppSelector(state => selectOrganisation(state)?.timeZone);
+  const today = dayFormatIn(timeZone).format(clock.now());
 
   const written = (pattern: string) => (when: string | number) =>
     format(typeof when === 'string' ? parseISO(when) : when, pattern, {

@@ -4,6 +4,7 @@ import { useTheme } from '../../hooks';
 import { RADIUS, SIZE, SPACE, tint } from '../../themes';
 import { Icon } from '../icons';
 import { Text } from '../text';
+import { KeyCap } from './KeyCap';
 import { Touchable } from './Touchable';
 
 export interface Action {
@@ -22,6 +23,8 @@ interface ButtonProps extends Action {
   grow?: boolean;
   /** What a screen reader says, when the label alone is not enough. */
   spokenLabel?: string;
+  /** The key that also presses it. */
+  shortcut?: string;
 }
 
 const TONES = { primary: 'onPrimary', outline: 'text', danger: 'red' } as const;
@@ -36,6 +39,7 @@ export function Button({
   compact,
   grow,
   spokenLabel = label,
+  shortcut,
 }: ButtonProps) {
   const { colors } = useTheme();
   const tone = TONES[kind];
@@ -52,6 +56,7 @@ export function Button({
     <Touchable
       aria-label={spokenLabel}
       aria-busy={busy}
+      aria-keyshortcuts={shortcut}
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={[
@@ -69,6 +74,7 @@ export function Button({
       <Text variant={compact ? 'label' : 'strong'} tone={tone} centred>
         {label}
       </Text>
+      {shortcut && <KeyCap name={shortcut.toUpperCase()} tone={tone} />}
     </Touchable>
   );
 }

@@ -32,7 +32,7 @@ export function Card({
   const Surface = onPress ? Touchable : View;
   return (
     <Surface
-      {...(onPress && { onPress: () => onPress() })}
+      {...(onPress && { onPress: () => onPress(), 'aria-current': selected })}
       style={[
         styles.card,
         !flush && styles.padded,
@@ -55,7 +55,12 @@ export function Card({
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: RADIUS.sm, borderWidth: 1 },
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    outlineOffset: -2,
+  },
   padded: { gap: SPACE.md, padding: SPACE.lg },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
 });

@@ -15,6 +15,7 @@ export function SearchField(props: TextFieldProps) {
       placeholder={props.label}
       maxLength={LIMITS.text.name}
       enterKeyHint="search"
+      autoComplete="off"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
