@@ -14,14 +14,13 @@ import { verificationRoutes } from './routes/verifications-routes';
 import { authenticator } from './services/accounts/authenticate';
 
 export function createApp(container: Container): Express {
-  const authenticate = authenticator(container);
   const app = express();
   // No reply of the API may be cached, so hashing each one for an ETag would be wasted.
   app.set('etag', false);
   app.set('trust proxy', container.trustProxy ?? false);
   app.use(helmet());
   app.use(
-    apiRouter(container, (_, token) => authenticate(token), {
+    apiRouter(container, authenticator(container), {
       ...healthRoutes,
       ...accountRoutes,
       ...caseRoutes,

@@ -39,8 +39,12 @@ export const count = z.int().min(0);
 
 const isPlausibleYear = (value: string) => /^(19|2\d)/.test(value);
 
+// One spelling for each instant, so that equal ones compare and hash as equal.
+const inUtc = (value: string) => new Date(value).toJSON() ?? value;
+
 export const instant = z.iso
   .datetime({ offset: true })
+  .overwrite(inUtc)
   .refine(isPlausibleYear, failsAs('invalid_date'));
 
 export const calendarDate = z.iso

@@ -64,6 +64,18 @@ const EXECUTIVE_FLAGS: readonly FlagCode[] = [
 export const isShownToExecutives = (code: FlagCode): boolean =>
   EXECUTIVE_FLAGS.includes(code);
 
+const BACKGROUND_FLAGS: readonly FlagCode[] = [
+  'reused_photo',
+  'photo_elsewhere',
+  'impossible_travel',
+  'same_spot',
+  'short_visit',
+];
+
+/** These come from the checks that run after a visit is accepted. */
+export const isFoundLater = (code: FlagCode): boolean =>
+  BACKGROUND_FLAGS.includes(code);
+
 /** The flag as it may leave the agency. */
 export const withoutOtherCase = (found: Flag): Flag =>
   'other' in found ? { ...found, other: undefined } : found;

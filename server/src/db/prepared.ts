@@ -22,7 +22,7 @@ export const preparingPool = (pool: Pool): PostgresPool => ({
         ? client.query({ name: statementNames.get(text), text, values })
         : client.query(text);
     return {
-      query: query as PostgresPoolClient['query'],
+      query: query as unknown as PostgresPoolClient['query'],
       release: destroy => client.release(destroy),
     };
   },

@@ -29,7 +29,7 @@ export type Handlers<Table extends Record<string, Route>> = {
 };
 
 type UntypedHandler = (context: Container, request: object) => Promise<unknown>;
-type Authenticate = (container: Container, token: string) => Promise<Caller>;
+type Authenticate = (token: string) => Promise<Caller>;
 
 /** Serves the domain's routes, in the table's order. */
 export function apiRouter(
@@ -42,7 +42,7 @@ export function apiRouter(
     if (!token) {
       throw new Refusal('unauthenticated');
     }
-    const caller = await authenticate(container, token);
+    const caller = await authenticate(token);
     if (!mayCall(caller.role, route.access)) {
       throw new Refusal('forbidden');
     }
@@ -50,8 +50,9 @@ export function apiRouter(
   }
 
   const serve =
-    (route: Route, handle: UntypedHandler): RequestHandler =>
+    (name: string, route: Route, handle: UntypedHandler): RequestHandler =>
     async (http, response) => {
+      response.locals.route = name;
       const context =
         route.access === 'public' ? container : await admit(route, http);
       const reply = await handle(
@@ -69,7 +70,7 @@ export function apiRouter(
   for (const [name, route] of Object.entries<Route>(ROUTES)) {
     // `Handlers` has already matched each handler with its route's schemas.
     const handle = handlers[name as RouteName] as UntypedHandler;
-    router[route.method](route.path, serve(route, handle));
+    router[route.method](route.path, serve(name, route, handle));
   }
   return router;
 }

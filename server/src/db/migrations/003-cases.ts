@@ -33,6 +33,7 @@ create table cases (
   created_at timestamptz not null,
   status_changed_at timestamptz not null,
   updated_at timestamptz not null,
+  submitted_at timestamptz,
   chain_head bytea not null,
   search_text text generated always as (lower(
     customer_name || ' ' || reference || ' ' || coalesce(client_reference, '') || ' ' ||
@@ -68,7 +69,7 @@ create table audit_events (
   note text,
   verification_id uuid,
   at timestamptz not null,
-  subject_hash bytea,
+  subject_hash bytea not null,
   mac bytea not null,
   primary key (case_id, position)
 );
@@ -92,6 +93,12 @@ create table case_holders (
 
 create index case_holders_by_user on case_holders (user_id, change_number);
 create index case_holders_by_org on case_holders (org_id, change_number);
+
+create table phone_syncs (
+  user_id uuid primary key references users,
+  synced_at timestamptz not null,
+  unsent_visits integer not null
+) with (fillfactor = 50);
 
 create table sync_epoch (epoch uuid primary key);
 insert into sync_epoch values (gen_random_uuid());

@@ -12,6 +12,7 @@ end $$;
 create table verifications (
   id uuid primary key,
   org_id uuid not null,
+  position bigint generated always as identity,
   case_id uuid not null references cases,
   executive_id uuid not null references users,
   state text not null,

@@ -3,14 +3,16 @@ import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface CaseTables {
   cases: Omit<Case, 'assigneeName'> & {
+    /** When the latest attempt was accepted. */
+    submittedAt: string | null;
     /** Seals the last audit event, so that removing it shows. */
     chainHead: Buffer;
     searchText: GeneratedAlways<string>;
   };
   auditEvents: Omit<AuditEvent, 'actorName'> & {
     position: GeneratedAlways<number>;
-    /** The hash of what the event brought in: the case's details, or a visit's record. */
-    subjectHash: Buffer | null;
+    /** The hash of the visit that the event settles, or else of the case's details. */
+    subjectHash: Buffer;
     mac: Buffer;
   };
   caseCounters: {
@@ -25,6 +27,7 @@ export interface CaseTables {
     orgId: string;
     changeNumber: number;
   };
+  phoneSyncs: { userId: string; syncedAt: string; unsentVisits: number };
   /** One row. A restore replaces it, which voids every phone's cursor. */
   syncEpoch: { epoch: string };
 }

@@ -10,6 +10,7 @@ export interface VerificationTables {
     /** Of the record as it was sent, which tells a repeat from a reused id. */
     contentHash: Buffer;
     orgId: string;
+    position: GeneratedAlways<number>;
   };
   attachments: ListedFile & {
     verificationId: string;

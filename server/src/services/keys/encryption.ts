@@ -7,20 +7,23 @@ const TAG_BYTES = 16;
 const HEADER_BYTES = 1 + NONCE_BYTES;
 
 /** `name` is authenticated with the content, so that one object can't be passed off as another. */
-export function startEncrypting(key: Buffer, name: string) {
+export function encrypt(
+  key: Buffer,
+  name: string,
+  content: readonly Uint8Array[],
+): Buffer[] {
   const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv('aes-256-gcm', key, nonce);
-  cipher.setAAD(Buffer.from(name));
-  return {
-    header: Buffer.concat([Buffer.of(FORMAT), nonce]),
-    update: (chunk: Uint8Array) => cipher.update(chunk),
-    finish: () => Buffer.concat([cipher.final(), cipher.getAuthTag()]),
-  };
-}
-
-export function encrypt(key: Buffer, name: string, plain: Uint8Array): Buffer {
-  const { header, update, finish } = startEncrypting(key, name);
-  return Buffer.concat([header, update(plain), finish()]);
+  const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(
+    Buffer.from(name),
+  );
+  const parts = content.map(chunk => cipher.update(chunk));
+  return [
+    Buffer.of(FORMAT),
+    nonce,
+    ...parts,
+    cipher.final(),
+    cipher.getAuthTag(),
+  ];
 }
 
 /** Null when the bytes were changed, or were encrypted under another key or name. */

@@ -18,7 +18,10 @@ export function storedKey(
     // Of several processes that start together, the first to insert wins.
     await db
       .insertInto('storedKeys')
-      .values({ name, wrapped: encrypt(secrets.mediaKey, name, generate()) })
+      .values({
+        name,
+        wrapped: Buffer.concat(encrypt(secrets.mediaKey, name, [generate()])),
+      })
       .onConflict(conflict => conflict.doNothing())
       .execute();
     const { wrapped } = await db

@@ -1,11 +1,7 @@
 import { mkdir, open, readFile, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
-import { MB } from '@doorproof/domain';
 import { codeOf } from '../../db/failures';
 import type { MediaStore } from './media-store';
-
-// Each write is a trip to the thread pool, so a photo goes in one.
-const WRITE_BYTES = MB / 2;
 
 /** A new file survives a power cut only once its folder has been synced too. */
 async function syncFolder(path: string): Promise<void> {
@@ -16,24 +12,11 @@ async function syncFolder(path: string): Promise<void> {
   }
 }
 
-async function writeAll(file: FileHandle, content: AsyncIterable<Uint8Array>) {
-  const batch: Uint8Array[] = [];
-  let batchBytes = 0;
-  const flush = async () => {
-    const { bytesWritten } = await file.writev(batch.splice(0));
-    if (bytesWritten < batchBytes) {
-      throw new Error('The disk took only part of a write');
-    }
-    batchBytes = 0;
-  };
-  for await (const chunk of content) {
-    batch.push(chunk);
-    batchBytes += chunk.length;
-    if (batchBytes >= WRITE_BYTES) {
-      await flush();
-    }
+async function writeAll(file: FileHandle, parts: readonly Uint8Array[]) {
+  const { bytesWritten } = await file.writev(parts);
+  if (bytesWritten < parts.reduce((sum, part) => sum + part.length, 0)) {
+    throw new Error('The disk took only part of a write');
   }
-  await flush();
   await file.datasync();
 }
 
@@ -53,13 +36,13 @@ export function folderStore(root: string): MediaStore {
   const create = (path: string) => open(path, 'wx', 0o600);
 
   return {
-    async put(key, content) {
+    async put(key, parts) {
       const path = resolve(root, key);
       const file = await create(path).catch(async () => {
         await makeFolder(dirname(path));
         return create(path);
       });
-      await writeAll(file, content).finally(() => file.close());
+      await writeAll(file, parts).finally(() => file.close());
       await syncFolder(dirname(path));
     },
     get: key =>

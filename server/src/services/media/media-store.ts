@@ -1,7 +1,7 @@
 /** Holds immutable objects, which are already encrypted when they get here. */
 export interface MediaStore {
-  /** Resolves once the object is durable. An error thrown by `content` is passed on as it is. */
-  put(key: string, content: AsyncIterable<Uint8Array>): Promise<void>;
+  /** Stores the parts end to end, and resolves once the object is durable. */
+  put(key: string, parts: readonly Uint8Array[]): Promise<void>;
   /** Null when there is no such object. */
   get(key: string): Promise<Uint8Array | null>;
   /** Deleting what is not there succeeds. */

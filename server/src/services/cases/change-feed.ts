@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+import {
+  LISTED_STATUSES,
+  Refusal,
+  supervises,
+  type ApiReply,
+  type Case,
+} from '@doorproof/domain';
+import { sql } from 'kysely';
+import type { Context } from '../../container';
+import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { asCases, caseFor } from './case-scope';
+
+const PAGE_SIZE = 500;
+
+const stampHolders = prepared(
+  (
+    _,
+    {
+      orgId,
+      caseIds,
+      userIds,
+    }: Slots<{ orgId?: string; caseIds: string[]; userIds: string[] }>,
+  ) => sql`
+    with counter as (
+      insert into case_counters (org_id, last_change)
+      values (${orgId}, cardinality(${caseIds}::uuid[]))
+      on conflict (org_id) do update
+        set last_change = case_counters.last_change + excluded.last_change
+      returning org_id, last_change
+    )
+    insert into case_holders (case_id, user_id, org_id, change_number)
+    select case_id, user_id, org_id, last_change - count(*) over () + place
+    from counter, unnest(${caseIds}::uuid[], ${userIds}::uuid[])
+      with ordinality as held (case_id, user_id, place)
+    on conflict (case_id, user_id) do update set change_number = excluded.change_number`,
+);
+
+/**
+ * Puts cases of one organisation into their assignees' next pull. It must be a transaction's last
+ * step: the counter stays locked until the commit, so change numbers become visible in order.
+ */
+export async function announceChanges(
+  trx: Db,
+  cases: readonly Pick<Case, 'id' | 'orgId' | 'assigneeId'>[],
+): Promise<void> {
+  await stampHolders(trx, {
+    orgId: cases[0]?.orgId,
+    caseIds: cases.map(changed => changed.id),
+    userIds: cases.map(changed => changed.assigneeId),
+  });
+}
+
+/** After a restore: makes every phone rebuild its list and send again the visits that it holds. */
+export async function voidCursors(db: Db): Promise<void> {
+  await db.updateTable('syncEpoch').set({ epoch: randomUUID() }).execute();
+}
+
+interface Position {
+  epoch: string;
+  lastChange: number;
+}
+
+const readPosition = prepared(
+  (_, { orgId }: Slots<{ orgId: string }>) => sql<Position>`
+    select epoch, coalesce(last_change, 0) as last_change
+    from sync_epoch left join case_counters on org_id = ${orgId}`,
+);
+
+function changeNumberIn(
+  cursor: string,
+  { epoch, lastChange }: Position,
+): number {
+  const [, cursorEpoch, number] = /^(.+)\.(\d+)$/.exec(cursor) ?? [];
+  // A number from the future means that the database was restored and nobody said so.
+  if (cursorEpoch !== epoch || Number(number) > lastChange) {
+    throw new Refusal('bad_cursor');
+  }
+  return Number(number);
+}
+
+interface Span {
+  ownerId: string;
+  after: number;
+  upTo: number;
+}
+
+const changesIn = (db: Db, { after, upTo }: Slots<Span>) =>
+  asCases(db.selectFrom('cases'))
+    .innerJoin('caseHolders', 'caseHolders.caseId', 'cases.id')
+    .select('changeNumber')
+    .where('changeNumber', '>', after)
+    .where('changeNumber', '<=', upTo)
+    .orderBy('changeNumber')
+    .limit(sql.lit(PAGE_SIZE + 1));
+
+const organisationChanges = prepared((db, span: Slots<Span>) =>
+  changesIn(db, span)
+    .where('caseHolders.orgId', '=', span.ownerId)
+    .whereRef('caseHolders.userId', 'is not distinct from', 'cases.assigneeId'),
+);
+
+const executiveChanges = prepared((db, span: Slots<Span>) =>
+  changesIn(db, span).where('caseHolders.userId', '=', span.ownerId),
+);
+
+const executiveList = prepared((db, span: Slots<Span>) =>
+  changesIn(db, span)
+    .where('caseHolders.userId', '=', span.ownerId)
+    .where('cases.assigneeId', '=', span.ownerId)
+    .where(
+      'cases.status',
+      'in',
+      LISTED_STATUSES.map(status => sql.lit(status)),
+    ),
+);
+
+export async function pullCases(
+  { db, caller }: Context,
+  since: string | undefined,
+): Promise<ApiReply<'pullCases'>> {
+  const [position] = await readPosition(db, caller);
+  if (!position) {
+    throw new Error('The table sync_epoch has lost its row');
+  }
+  const after = since ? changeNumberIn(since, position) : 0;
+  const span = { after, upTo: position.lastChange };
+  const seesAll = supervises(caller.role);
+  const rows = seesAll
+    ? await organisationChanges(db, { ...span, ownerId: caller.orgId })
+    : await (since ? executiveChanges : executiveList)(db, {
+        ...span,
+        ownerId: caller.id,
+      });
+
+  const page = rows.slice(0, PAGE_SIZE);
+  const more = rows.length > PAGE_SIZE;
+  const isListed = ({ assigneeId, status }: Case) =>
+    seesAll || (assigneeId === caller.id && LISTED_STATUSES.includes(status));
+  return {
+    cases: page.filter(isListed).map(row => caseFor(caller, row)),
+    removedIds: page.filter(row => !isListed(row)).map(row => row.id),
+    cursor: `${position.epoch}.${more ? page.at(-1)?.changeNumber : span.upTo}`,
+    more,
+  };
+}
+
+const findHolder = prepared(
+  (db, { caseId, userId }: Slots<{ caseId: string; userId: string }>) =>
+    db
+      .selectFrom('caseHolders')
+      .select('caseId')
+      .where('caseId', '=', caseId)
+      .where('userId', '=', userId),
+);
+
+/** To someone who never held it, a case does not exist. */
+export async function requireOnceHeld(
+  db: Db,
+  held: Case,
+  userId: string,
+): Promise<void> {
+  if (held.assigneeId === userId) {
+    return;
+  }
+  const [holder] = await findHolder(db, { caseId: held.id, userId });
+  if (!holder) {
+    throw new Refusal('not_found');
+  }
+}

@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { FINDING_FIELDS } from '../audit/fingerprints';
+import { aboutVisit, summaryOf, type CaseChange } from '../cases/case-change';
+
+const markAccepted = prepared(
+  (db, { id, caseId }: Slots<{ id: string; caseId: string }>) =>
+    db
+      .updateTable('verifications')
+      .set({
+        state: 'accepted',
+        attempt: sql`(select count(attempt) + 1 from verifications where case_id = ${caseId})`,
+      })
+      .where('id', '=', id)
+      .where('state', '=', 'receiving')
+      .where(
+        sql<boolean>`not exists (select from attachments where verification_id = ${id} and remote_handle is null)`,
+      )
+      .returning([
+        ...FINDING_FIELDS,
+        'contentHash',
+        'outcome',
+        'checksPending',
+      ]),
+);
+
+/** Accepts a record that has all its files and still counts, and submits its case. */
+export async function acceptIfWhole(
+  trx: Db,
+  change: CaseChange,
+  id: string,
+): Promise<boolean> {
+  const [accepted] = await markAccepted(trx, { id, caseId: change.current.id });
+  if (accepted) {
+    change.move('submit', aboutVisit(accepted), summaryOf(accepted));
+  }
+  return accepted !== undefined;
+}
