@@ -1,2 +1,2 @@
-export const CasesScreen = () => null;
-export const CaseDetailScreen = () => null;
+export { CaseDetailScreen } from './CaseDetailScreen';
+export { CasesScreen } from './CasesScreen';

@@ -1,1 +1,1 @@
-export const SyncScreen = () => null;
+export { SyncScreen } from './SyncScreen';

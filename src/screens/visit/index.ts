@@ -1,1 +1,1 @@
-export const VisitScreen = () => null;
+export { VisitScreen } from './VisitScreen';

@@ -1,0 +1,81 @@
+import { describeDuration, MB, SECOND_MS } from '@doorproof/domain';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFailureText, useOnline, usePlatform, useTerms } from '../../hooks';
+import type { OutboxItem } from '../../redux';
+import type { Visit } from '../../services';
+import { ProgressBar } from '../feedback';
+import { Column, Row } from '../layout';
+import { Text } from '../text';
+
+interface DeliveryProgressProps {
+  item: OutboxItem;
+}
+
+const KB = 1024;
+
+export function DeliveryProgress({ item }: DeliveryProgressProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { visit, sentBytes, totalBytes } = item;
+  const sending = item.state === 'sending';
+  const waiting = online ? 'sync.queued' : 'sync.noSignal';
+
+  const size = (bytes: number) =>
+    totalBytes < MB
+      ? t('sync.kilobytes', { value: Math.ceil(bytes / KB) })
+      : t('sync.megabytes', { value: (bytes / MB).toFixed(1) });
+
+  return (
+    <Column gap="sm">
+      {totalBytes > 0 && (
+        <Row>
+          <Column grow>
+            <ProgressBar
+              label={t('sync.progress', { name: visit.case.customerName })}
+              value={sentBytes / totalBytes}
+              tone={sending ? 'green' : 'amber'}
+            />
+          </Column>
+          <Text variant="caption" tone="muted">
+            {t('sync.bytes', {
+              sent: size(sentBytes),
+              total: size(totalBytes),
+            })}
+          </Text>
+        </Row>
+      )}
+      {visit.retry && online && !sending ? (
+        <NextTry {...visit.retry} />
+      ) : (
+        <Text variant="label" tone={sending ? 'green' : 'amber'}>
+          {t(sending ? 'sync.sending' : waiting)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function NextTry({ at, because }: NonNullable<Visit['retry']>) {
+  const { t } = useTranslation();
+  const terms = useTerms();
+  const failureText = useFailureText();
+  const { clock } = usePlatform();
+  const [now, setNow] = useState(clock.now);
+  useEffect(
+    () => clock.after(SECOND_MS, () => setNow(clock.now())),
+    [clock, now],
+  );
+
+  const wait = describeDuration(Math.max(0, at - now), terms);
+  return (
+    <Column>
+      <Text variant="label" tone="amber">
+        {t('sync.nextTry', { wait })}
+      </Text>
+      <Text variant="small" tone="muted">
+        {failureText(because)}
+      </Text>
+    </Column>
+  );
+}

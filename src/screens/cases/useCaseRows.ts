@@ -1,0 +1,52 @@
+import {
+  haversineM,
+  pinOf,
+  type Case,
+  type CaseStatus,
+  type Point,
+} from '@doorproof/domain';
+import { useDeferredValue, useMemo } from 'react';
+import { groupByStatus } from '../../redux';
+import { createCaseSearch } from './case-search';
+
+export type CaseRow =
+  | { type: 'heading'; key: CaseStatus; count: number }
+  | { type: 'case'; key: string; item: Case; distanceM: number | null };
+
+const nearestFirst = (cases: readonly Case[], from: Point) =>
+  cases
+    .map(item => ({ item, distanceM: haversineM(from, pinOf(item)) }))
+    .sort((one, other) => one.distanceM - other.distanceM)
+    .map(({ item }) => item);
+
+function rowsOf(cases: readonly Case[], from: Point | null): CaseRow[] {
+  return groupByStatus(from ? nearestFirst(cases, from) : cases).flatMap(
+    group => [
+      { type: 'heading', key: group.status, count: group.cases.length },
+      ...group.cases.map((item): CaseRow => ({
+        type: 'case',
+        key: item.id,
+        item,
+        distanceM: from && haversineM(from, pinOf(item)),
+      })),
+    ],
+  );
+}
+
+/** The cases that match, under their headings. Given a point, the nearest come first. */
+export function useCaseRows(
+  cases: readonly Case[],
+  typed: string,
+  from: Point | null,
+): CaseRow[] {
+  const query = useDeferredValue(typed);
+  const searching = query !== '';
+  const search = useMemo(
+    () => (searching ? createCaseSearch(cases) : null),
+    [cases, searching],
+  );
+  return useMemo(
+    () => rowsOf(search?.(query) ?? cases, from),
+    [cases, search, query, from],
+  );
+}

@@ -1,0 +1,74 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  OfflineBanner,
+  Screen,
+  Text,
+} from '../../components';
+import { useDates, useFailureText } from '../../hooks';
+import {
+  selectDamagedCount,
+  selectOutbox,
+  selectSyncStatus,
+  useAppSelector,
+  useField,
+} from '../../redux';
+import { OutboxCard } from './OutboxCard';
+
+export function SyncScreen() {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const failureText = useFailureText();
+  const { outbox } = useField();
+  const items = useAppSelector(selectOutbox);
+  const damaged = useAppSelector(selectDamagedCount);
+  const { online, pulling, lastSyncAt, pullFailure } =
+    useAppSelector(selectSyncStatus);
+
+  return (
+    <Screen
+      title={t('common.tabs.Sync')}
+      footer={
+        <>
+          <Text variant="small" tone="muted" centred>
+            {lastSyncAt === null
+              ? t('sync.never')
+              : t('sync.last', { time: dates.dateTime(lastSyncAt) })}
+          </Text>
+          <Button
+            icon={RefreshCw}
+            label={t('sync.now')}
+            busy={pulling}
+            onPress={outbox.syncNow}
+          />
+        </>
+      }
+    >
+      <OfflineBanner message={t('sync.offline')} />
+      {online && pullFailure && (
+        <Banner
+          tone="amber"
+          title={t('sync.failed')}
+          message={failureText(pullFailure)}
+        />
+      )}
+      {damaged > 0 && (
+        <Banner tone="red" message={t('sync.damaged', { count: damaged })} />
+      )}
+      {items.map(item => (
+        <OutboxCard key={item.visit.id} item={item} />
+      ))}
+      {items.length + damaged === 0 && (
+        <EmptyState
+          icon={CloudCheck}
+          title={t('sync.empty.title')}
+          message={t('sync.empty.message')}
+        />
+      )}
+    </Screen>
+  );
+}

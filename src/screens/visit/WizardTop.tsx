@@ -1,0 +1,50 @@
+import { VISIT_STEPS } from '@doorproof/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner, Column, Row, Text } from '../../components';
+import { useAnnouncement } from '../../hooks';
+import { selectSaveState, useAppSelector, useField } from '../../redux';
+import { SPACE } from '../../themes';
+import type { StepProps } from './steps';
+import { StepStrip } from './StepStrip';
+
+export function WizardTop({ draft, steps }: StepProps) {
+  const { t } = useTranslation();
+  const { drafts } = useField();
+  const saveState = useAppSelector(state => selectSaveState(state, draft.id));
+  const failed = saveState === 'failed';
+  const name = t(`visit.step.${steps.current}`);
+  useAnnouncement(name);
+
+  return (
+    <Column gap="xs" style={styles.top}>
+      <StepStrip steps={steps} />
+      <Row wrap align="baseline">
+        <Text role="heading" aria-level={2} variant="heading">
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.position}>
+          {t('visit.position', {
+            number: VISIT_STEPS.indexOf(steps.current) + 1,
+            total: VISIT_STEPS.length,
+          })}
+        </Text>
+        <Text variant="caption" tone={failed ? 'red' : 'muted'}>
+          {t(`visit.save.${saveState}`)}
+        </Text>
+      </Row>
+      {failed && (
+        <Banner
+          tone="red"
+          message={t('visit.save.failedMessage')}
+          action={{ label: t('common.retry'), onPress: drafts.saveAgain }}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  position: { flexGrow: 1 },
+});

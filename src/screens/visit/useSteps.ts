@@ -1,0 +1,61 @@
+import { validateVisit, VISIT_STEPS, type VisitStep } from '@doorproof/domain';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useField } from '../../redux';
+import { problemsOf, type Visit } from '../../services';
+
+export type StepMark = 'done' | 'error' | null;
+
+/** Until an outcome says otherwise, Contact counts as done only with all that Positive needs. */
+const isContactAnswered = ({ record, case: site }: Visit) =>
+  validateVisit(
+    { ...record, outcome: record.outcome ?? 'positive' },
+    site,
+  ).every(({ step }) => step !== 'contact');
+
+/** Where the executive is in the wizard, and how each step stands. */
+export function useSteps(draft: Visit) {
+  const navigation = useNavigation();
+  const { drafts } = useField();
+  const index = VISIT_STEPS.indexOf(draft.step);
+  const previous = VISIT_STEPS[index - 1];
+  const [furthest, setFurthest] = useState(index);
+  const problems = problemsOf(draft);
+
+  // A step shows its errors only once the executive has gone past it.
+  const isPassed = (step: VisitStep) => VISIT_STEPS.indexOf(step) < furthest;
+
+  function goTo(step: VisitStep) {
+    setFurthest(Math.max(furthest, VISIT_STEPS.indexOf(step)));
+    drafts.goTo(draft.id, step);
+  }
+
+  function markOf(step: VisitStep): StepMark {
+    if (problems.some(problem => problem.step === step)) {
+      return isPassed(step) ? 'error' : null;
+    }
+    const untouched =
+      step === 'review' ||
+      (step === 'contact' && !isContactAnswered(draft)) ||
+      (step === 'documents' && !isPassed(step));
+    return untouched ? null : 'done';
+  }
+
+  // Android's Back goes back one step. Any other way out leaves, with the draft kept.
+  usePreventRemove(previous !== undefined, ({ data: { action } }) =>
+    previous && action.type === 'GO_BACK'
+      ? goTo(previous)
+      : navigation.dispatch(action),
+  );
+
+  return {
+    current: draft.step,
+    previous,
+    next: VISIT_STEPS[index + 1],
+    problems: problems.filter(({ step }) => isPassed(step)),
+    goTo,
+    markOf,
+  };
+}
+
+export type Steps = ReturnType<typeof useSteps>;
