@@ -1,8 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import type { Platform } from '../src/platform';
+import { pressOnSpace } from './space-key';
 
 export function mountApp(platform: Platform): void {
+  window.addEventListener('keydown', pressOnSpace, true);
   createRoot(document.getElementById('root')!).render(
     <App platform={platform} />,
   );

@@ -14,6 +14,17 @@ body {
   display: flex;
 }
 
+* {
+  scrollbar-color: #7a7a7a transparent;
+  scrollbar-width: thin;
+}
+
+/* This green stands out on the surfaces of both themes. */
+:where(:focus-visible) {
+  outline: 2px solid #359a40;
+  outline-offset: 2px;
+}
+
 .fill {
   position: absolute;
   inset: 0;
@@ -30,7 +41,7 @@ body {
   border-radius: 10px;
 }
 .date-picker:focus-within {
-  outline: 2px solid #62c268;
+  outline: 2px solid #359a40;
 }
 .date-picker input {
   opacity: 0;

@@ -1,5 +1,7 @@
 export * from './useAnnouncement';
+export * from './useCaseSearch';
 export * from './useCheckedForm';
+export * from './useChoices';
 export * from './useConfirm';
 export * from './useDates';
 export * from './useDebounced';
@@ -9,6 +11,7 @@ export * from './useKeys';
 export * from './useLeaveGuard';
 export * from './useOnline';
 export * from './usePlatform';
+export * from './useRefetchOnReturn';
 export * from './useSize';
 export * from './useTerms';
 export * from './useTheme';

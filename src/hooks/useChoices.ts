@@ -1,9 +1,11 @@
-import { LIMITS } from '@doorproof/domain';
+import { FLAG_CODES, LIMITS } from '@doorproof/domain';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   useAssigneesInfiniteQuery,
   useClientNamesInfiniteQuery,
 } from '../redux/queries/case-queries';
+import { useTerms } from './useTerms';
 
 interface PagedQuery {
   hasNextPage: boolean;
@@ -43,4 +45,13 @@ export function useClientChoices() {
     .flatMap(page => page.clients)
     .map(client => ({ value: client, label: client }));
   return { options, query };
+}
+
+export function useFlagChoices() {
+  const { t } = useTranslation();
+  const terms = useTerms();
+  return [
+    { value: 'any' as const, label: t('review.flags.any') },
+    ...FLAG_CODES.map(value => ({ value, label: terms(`flag.${value}`) })),
+  ];
 }

@@ -1,11 +1,15 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../hooks';
+import { usePlatform, useTheme } from '../hooks';
+import { deskAddresses } from './desk-addresses';
 import { RootStack } from './RootStack';
+import { useTabNames } from './useTabs';
 
 export function Navigation() {
   const { t } = useTranslation();
+  const { desk } = usePlatform();
+  const tabs = useTabNames();
   const { dark, colors } = useTheme();
   // Headers and tabs are our own, so only the ground behind a sliding screen shows.
   const theme = useMemo(
@@ -16,11 +20,20 @@ export function Navigation() {
     }),
     [dark, colors],
   );
+  const linking = useMemo(() => desk && deskAddresses(desk.basePath), [desk]);
+
+  function titleOf(screen: string | undefined) {
+    const tab = tabs.find(name => name === screen);
+    return tab
+      ? t('desk.pageTitle', { tab: t(`common.tabs.${tab}`) })
+      : t('common.appName');
+  }
 
   return (
     <NavigationContainer
       theme={theme}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      linking={linking}
+      documentTitle={{ formatter: (_options, route) => titleOf(route?.name) }}
     >
       <RootStack />
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { supervises, type User } from '@doorproof/domain';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentProps } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePlatform } from '../hooks';
 import type { Platform } from '../platform';
@@ -17,9 +18,14 @@ import { CaseFileScreen, CaseFormScreen } from '../screens/supervise';
 import { ActivityScreen, UsersScreen } from '../screens/users';
 import { VisitScreen } from '../screens/visit';
 import type { StackRoutes } from '../types/routes';
+import { RailLayout } from './RailLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const renderLayout = (props: ComponentProps<typeof RailLayout>) => (
+  <RailLayout {...props} />
+);
 
 function screensFor(
   user: User | null,
@@ -72,7 +78,12 @@ export function RootStack() {
   const { user, passwordPrompt } = useAppSelector(selectSession);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      layout={renderLayout}
+      // A bookmark that led to Sign-in opens once the user is signed in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ headerShown: false, animation }}
+    >
       {screensFor(user, passwordPrompt, platform)}
     </Stack.Navigator>
   );

@@ -1,11 +1,8 @@
-import { MINUTE_MS, supervises } from '@doorproof/domain';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { usePlatform, useWide } from '../hooks';
-import { selectUnsentCount, selectUser, useAppSelector } from '../redux';
-import { useGetTodayQuery } from '../redux/queries/case-queries';
 import { CasesScreen } from '../screens/cases';
 import { MapScreen } from '../screens/map';
 import { ProfileScreen } from '../screens/profile';
@@ -15,54 +12,44 @@ import { AllCasesScreen } from '../screens/supervise';
 import { SyncScreen } from '../screens/sync';
 import { TodayScreen } from '../screens/today';
 import type { TabRoutes } from '../types/routes';
+import { everyStepInHistory } from './desk-addresses';
 import { TabBar } from './TabBar';
+import { useSupervises, useTabNames } from './useTabs';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const leaveToRail = () => null;
 
 export function Tabs() {
-  const { field, desk } = usePlatform();
+  const { desk } = usePlatform();
   const wide = useWide();
-  const user = useAppSelector(selectUser);
-  const supervisor = user !== null && supervises(user.role);
-  const unsent = useAppSelector(selectUnsentCount);
-  const { data: today } = useGetTodayQuery(
-    {},
-    { skip: !supervisor, pollingInterval: MINUTE_MS },
-  );
+  const names = useTabNames();
+  const supervisor = useSupervises();
 
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
-      backBehavior="history"
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: wide ? 'left' : 'bottom',
-      }}
+      tabBar={wide ? leaveToRail : renderTabBar}
+      backBehavior={desk ? 'fullHistory' : 'history'}
+      UNSTABLE_router={desk && everyStepInHistory}
+      screenOptions={{ headerShown: false }}
     >
-      {desk && <Tab.Screen name="Today" component={TodayScreen} />}
+      {names.includes('Today') && (
+        <Tab.Screen name="Today" component={TodayScreen} />
+      )}
       <Tab.Screen
         name="Cases"
         component={supervisor ? AllCasesScreen : CasesScreen}
       />
       <Tab.Screen name="Map" component={MapScreen} />
-      {supervisor && (
-        <>
-          <Tab.Screen
-            name="Review"
-            component={ReviewScreen}
-            options={{ tabBarBadge: today?.waitingForReview }}
-          />
-          <Tab.Screen name="Reports" component={ReportsScreen} />
-        </>
+      {names.includes('Review') && (
+        <Tab.Screen name="Review" component={ReviewScreen} />
       )}
-      {field && (
-        <Tab.Screen
-          name="Sync"
-          component={SyncScreen}
-          options={{ tabBarBadge: unsent }}
-        />
+      {names.includes('Reports') && (
+        <Tab.Screen name="Reports" component={ReportsScreen} />
+      )}
+      {names.includes('Sync') && (
+        <Tab.Screen name="Sync" component={SyncScreen} />
       )}
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

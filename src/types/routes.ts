@@ -8,14 +8,19 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type CaseFilters = Omit<
   ApiRequest<'searchCases'>['query'],
-  'cursor' | 'limit'
->;
+  'q' | 'dueFrom' | 'dueTo' | 'cursor' | 'limit'
+> & { due?: 'overdue' | 'today' | 'tomorrow' };
+
+interface WithPane {
+  /** The case that stands open beside the list on a wide screen. */
+  open?: string;
+}
 
 export type TabRoutes = {
   Today: undefined;
-  Cases: CaseFilters | undefined;
+  Cases: (CaseFilters & WithPane) | undefined;
   Map: undefined;
-  Review: undefined;
+  Review: (Pick<CaseFilters, 'flag'> & WithPane) | undefined;
   Reports: undefined;
   Sync: undefined;
   Profile: undefined;

@@ -3,3 +3,4 @@ export * from './evidence-file';
 export * from './EvidenceGrid';
 export * from './EvidenceThumb';
 export * from './EvidenceViewer';
+export * from './FullScreen';

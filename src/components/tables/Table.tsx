@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks';
-import { useSize } from '../../hooks/useSize';
+import { useSize, useTheme } from '../../hooks';
 import { RADIUS, SIZE } from '../../themes';
 import { Checkbox } from '../inputs';
 import { fitColumns, type TableColumn } from './columns';

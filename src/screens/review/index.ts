@@ -1,1 +1,1 @@
-export const ReviewScreen = () => null;
+export { ReviewScreen } from './ReviewScreen';

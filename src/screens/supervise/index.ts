@@ -1,3 +1,3 @@
-export const AllCasesScreen = () => null;
-export const CaseFileScreen = () => null;
-export const CaseFormScreen = () => null;
+export { AllCasesScreen } from './AllCasesScreen';
+export { CaseFileScreen } from './CaseFileScreen';
+export { CaseFormScreen } from './CaseFormScreen';

@@ -1,0 +1,55 @@
+import type { Case } from '@doorproof/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../feedback';
+import { Screen } from '../layout';
+import { Loaded } from '../states';
+import { latestAttempt } from './attempts';
+import { MainCaseAction } from './CaseActions';
+import { CaseFileBody } from './CaseFileBody';
+import { DecisionBar } from './DecisionBar';
+import { useCaseFile } from './useCaseFile';
+
+interface CaseFileViewProps {
+  caseId: string;
+  headerActions?: ReactNode;
+  onDecided?: (decided: Case) => void;
+}
+
+/** All that is known of a case, and all that can be done with it. A screen, or the pane beside a list. */
+export function CaseFileView({
+  caseId,
+  headerActions,
+  onDecided,
+}: CaseFileViewProps) {
+  const { t } = useTranslation();
+  const query = useCaseFile(caseId);
+  const file = query.currentData;
+  const awaitingReview =
+    file?.case.status === 'submitted' && latestAttempt(file);
+
+  return (
+    <Screen
+      width="full"
+      title={file?.case.customerName ?? t('review.case.title')}
+      actions={headerActions}
+      onRefresh={query.refetch}
+      footer={
+        file &&
+        (awaitingReview ? (
+          <DecisionBar
+            key={awaitingReview.id}
+            item={file.case}
+            visit={awaitingReview}
+            onDecided={onDecided}
+          />
+        ) : (
+          <MainCaseAction item={file.case} />
+        ))
+      }
+    >
+      {file && <OfflineBanner />}
+      <Loaded query={query}>{loaded => <CaseFileBody file={loaded} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type NavigationAction,
+  type Router,
+  type TabNavigationState,
+} from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
+import type { StackRoutes, TabRoutes } from '../types/routes';
+
+/** A browser keeps these in its history, so they hold ids and filters, and never a customer's details. */
+export const deskAddresses = (
+  basePath: string,
+): LinkingOptions<StackRoutes> => ({
+  prefixes: [],
+  config: {
+    path: basePath,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Today: 'today',
+          Cases: 'cases',
+          Map: 'map-of-cases',
+          Review: 'review',
+          Reports: 'reports',
+          Profile: 'profile',
+        },
+      },
+      CaseFile: 'cases/:caseId',
+      CaseForm: 'case-form',
+      Import: 'import',
+      Password: 'password',
+      Users: 'users',
+      Activity: 'activity',
+    },
+  },
+  // The steps of signing in have no address of their own.
+  getPathFromState: (state, config) =>
+    state.routes[0]?.name === 'Tabs'
+      ? getPathFromState(state, config)
+      : `${basePath}/`,
+});
+
+type TabRouter<Action extends NavigationAction> = Router<
+  TabNavigationState<TabRoutes>,
+  Action
+>;
+
+/** Makes navigating within a tab a step that Back undoes. By itself the router counts only a change of tab. */
+export const everyStepInHistory = <Action extends NavigationAction>(
+  router: TabRouter<Action>,
+): Partial<TabRouter<Action>> => ({
+  getStateForAction(state, action, options) {
+    const next = router.getStateForAction(state, action, options);
+    const left = state.routes[state.index];
+    if (
+      action.type !== 'NAVIGATE' ||
+      next?.stale !== false ||
+      next.index !== state.index ||
+      !left ||
+      shallowEqual(left.params ?? {}, next.routes[next.index]?.params ?? {})
+    ) {
+      return next;
+    }
+    const step = { type: 'route', key: left.key, params: left.params } as const;
+    return {
+      ...next,
+      history: [...next.history.slice(0, -1), step, ...next.history.slice(-1)],
+    };
+  },
+});
