@@ -1,0 +1,3 @@
+export * from './gestures';
+export * from './stage';
+export * from './visit-steps';
