@@ -1,6 +1,7 @@
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Container } from './container';
+import { deskRouter } from './http/desk';
 import { replyNotFound, replyWithError } from './http/error-replies';
 import { apiRouter } from './http/router';
 import { accountRoutes } from './routes/accounts-routes';
@@ -13,12 +14,26 @@ import { reportRoutes } from './routes/reports-routes';
 import { verificationRoutes } from './routes/verifications-routes';
 import { authenticator } from './services/accounts/authenticate';
 
-export function createApp(container: Container): Express {
+interface Hosting {
+  /** Sees every request before anything else does. */
+  front?: RequestHandler[];
+  /** The built desk, to serve under /desk/. */
+  deskFolder?: string;
+}
+
+export function createApp(
+  container: Container,
+  { front = [], deskFolder }: Hosting = {},
+): Express {
   const app = express();
   // No reply of the API may be cached, so hashing each one for an ETag would be wasted.
   app.set('etag', false);
   app.set('trust proxy', container.trustProxy ?? false);
-  app.use(helmet());
+  app.use(helmet(), ...front);
+  if (deskFolder) {
+    app.get('/', (_request, response) => response.redirect('/desk/'));
+    app.use('/desk', deskRouter(deskFolder));
+  }
   app.use(
     apiRouter(container, authenticator(container), {
       ...healthRoutes,

@@ -62,7 +62,7 @@ export const settingsSchema = z.object({
   DATABASE_URL: z.stringFormat('postgres', /^postgres(ql)?:\/\//, {
     error: 'must be an address like postgres://user:password@host/doorproof',
   }),
-  DATABASE_POOL_SIZE: wholeNumber(2, 1000).default(10),
+  DATABASE_POOL_SIZE: wholeNumber(4, 1000).default(10),
   HOST: z.string().optional(),
   PORT: port.default(8443),
   PUBLIC_URL: url(/^https?$/, 'https://doorproof.example.com').transform(

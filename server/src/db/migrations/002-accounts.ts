@@ -48,6 +48,11 @@ create table rate_limits (
   expire bigint
 );
 
+create table job_leases (
+  worker_id text primary key,
+  ends_at timestamptz not null
+);
+
 create table activity (
   id uuid primary key default gen_random_uuid(),
   position bigint generated always as identity,

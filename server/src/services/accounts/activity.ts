@@ -1,10 +1,11 @@
 import {
-  Refusal,
   type Activity,
   type ApiReply,
   type ParsedRequest,
 } from '@doorproof/domain';
+import * as z from 'zod';
 import type { Container, Context } from '../../container';
+import { keyInCursor, pageOf } from '../../db/page-cursor';
 
 interface NewActivity {
   orgId: string;
@@ -43,20 +44,15 @@ export async function listActivity(
     query = query.where('kind', '=', kind);
   }
   if (cursor) {
-    if (!/^\d{1,15}$/.test(cursor)) {
-      throw new Refusal('bad_cursor');
-    }
-    query = query.where('position', '<', Number(cursor));
+    query = query.where('position', '<', keyInCursor(cursor, z.int()));
   }
   const rows = await query
     .orderBy('position', 'desc')
     .limit(limit + 1)
     .execute();
-  const page = rows.slice(0, limit);
-  const more = rows.length > limit;
+  const { page, ...paging } = pageOf(rows, limit, row => row.position);
   return {
     activity: page.map(({ position, ...activity }) => activity),
-    cursor: more ? String(page.at(-1)?.position) : null,
-    more,
+    ...paging,
   };
 }

@@ -131,6 +131,7 @@ export async function renewSignIn(
     throw new Refusal('deactivated');
   }
   const signIn = await advanceTo(container, claims);
+  await rememberOrigin(container, { ...device, email: user.email });
   if (device.deviceRooted && !signIn.deviceRooted) {
     await recordFromDevice(container, 'rooted_device', user, device);
     await db

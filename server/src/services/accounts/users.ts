@@ -7,6 +7,7 @@ import {
 } from '@doorproof/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../container';
+import { keyInCursor, pageOf } from '../../db/page-cursor';
 import { recordActivity } from './activity';
 import { toUser, userWith, type UserRow } from './user-rows';
 
@@ -34,11 +35,9 @@ export async function listUsers(
     );
   }
   if (cursor) {
-    if (!fields.id.safeParse(cursor).success) {
-      throw new Refusal('bad_cursor');
-    }
+    const lastId = keyInCursor(cursor, fields.id);
     query = query.where(
-      sql<SqlBool>`(lower(name), id) > (select lower(name), id from users where id = ${cursor} and org_id = ${caller.orgId})`,
+      sql<SqlBool>`(lower(name), id) > (select lower(name), id from users where id = ${lastId} and org_id = ${caller.orgId})`,
     );
   }
   const rows = await query
@@ -46,9 +45,8 @@ export async function listUsers(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  const users = rows.slice(0, limit).map(toUser);
-  const more = rows.length > limit;
-  return { users, cursor: (more && users.at(-1)?.id) || null, more };
+  const { page, ...paging } = pageOf(rows, limit, row => row.id);
+  return { users: page.map(toUser), ...paging };
 }
 
 async function assertAnAdminRemains({ db, caller }: Context): Promise<void> {

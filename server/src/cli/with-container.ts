@@ -1,0 +1,11 @@
+import type { Container } from '../container';
+import { openContainer } from '../runtime/open-container';
+import { readSettings } from '../settings/read-settings';
+
+/** Does a command's work with the server's own settings. */
+export async function withContainer(
+  work: (container: Container) => Promise<void>,
+): Promise<void> {
+  const container = await openContainer(readSettings(process.env));
+  await work(container).finally(() => container.pool.end());
+}
