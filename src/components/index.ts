@@ -1,5 +1,6 @@
 export * from './buttons';
 export * from './cards';
+export * from './charts';
 export * from './chips';
 export * from './dialogs';
 export * from './feedback';
@@ -7,6 +8,7 @@ export * from './forms';
 export * from './icons';
 export * from './inputs';
 export * from './layout';
+export * from './lists';
 export * from './rows';
 export * from './settings';
 export * from './states';

@@ -9,6 +9,7 @@ export * from './useDiscardQuestion';
 export * from './useFailureText';
 export * from './useKeys';
 export * from './useLeaveGuard';
+export * from './useNumbers';
 export * from './useOnline';
 export * from './usePlatform';
 export * from './useRefetchOnReturn';

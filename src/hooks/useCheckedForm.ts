@@ -24,7 +24,9 @@ interface CheckedFormOptions<Input, Output, Saved> {
   defaults: NoInfer<DefaultValues<Input>>;
   save: (
     values: Output,
-  ) => Promise<{ data: Saved; error?: undefined } | { error: Failure }>;
+  ) => Promise<
+    { data: Saved; error?: undefined } | { data?: undefined; error: Failure }
+  >;
   onSaved?: (saved: Saved, values: Output) => void;
 }
 

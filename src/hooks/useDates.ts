@@ -36,6 +36,7 @@ export function useDates() {
       locale,
     });
   const shortDate = written('d MMM');
+  const fullDate = written('d MMM yyyy');
   const daysUntil = (date: string) =>
     differenceInCalendarDays(parseISO(date), parseISO(today));
 
@@ -47,7 +48,11 @@ export function useDates() {
     day: written('d'),
     month: written('MMM'),
     shortDate,
-    date: written('d MMM yyyy'),
+    date: fullDate,
+    range: (from: string, to: string) =>
+      from === to
+        ? fullDate(to)
+        : t('common.dateRange', { from: fullDate(from), to: fullDate(to) }),
     time: written('p'),
     dateTime: written('d MMM yyyy, p'),
     ago(instant: string | number): string {

@@ -11,6 +11,7 @@ import { caseReadingHandlers } from './case-reading-handlers';
 import { caseWritingHandlers } from './case-writing-handlers';
 import { placeHandlers } from './place-handlers';
 import { orNotFound, type Call, type Handlers, type Records } from './records';
+import { reportHandlers } from './report-handlers';
 import { visitHandlers } from './visit-handlers';
 
 export const HANDLERS: Handlers = {
@@ -20,6 +21,7 @@ export const HANDLERS: Handlers = {
   ...caseWritingHandlers,
   ...visitHandlers,
   ...placeHandlers,
+  ...reportHandlers,
 };
 
 const PARTS = ['params', 'query', 'body', 'form'] as const;

@@ -15,7 +15,11 @@ export const ERRORS_BY_STATUS = {
   },
   404: { not_found: 'This could not be found.' },
   409: { case_not_assigned: 'Case no longer assigned to you' },
-  413: { too_large: 'This is over the limit of {{limit}}.' },
+  413: {
+    too_large: 'This is over the limit of {{limit}}.',
+    too_many_cases:
+      'This export holds at most {{max}} cases. Choose fewer days, or one client.',
+  },
   422: {
     validation: 'Some details need correcting.',
     wrong_status: 'The case has moved on, and this can no longer be done.',

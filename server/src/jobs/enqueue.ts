@@ -1,3 +1,4 @@
+import type { ReportRange } from '@doorproof/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
@@ -7,6 +8,7 @@ export interface JobPayloads {
   /** Null for an unknown address, which is queued all the same so that the reply takes as long. */
   mailCode: { userId: string | null };
   mailInvitation: { userId: string };
+  mailExport: { userId: string; range: ReportRange };
 }
 export type JobName = keyof JobPayloads;
 

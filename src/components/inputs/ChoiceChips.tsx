@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks';
 import { RADIUS, SIZE, SPACE } from '../../themes';
 import { Touchable } from '../buttons';
@@ -20,48 +20,64 @@ export interface ChoiceProps<Value> extends FieldProps {
   onChange: (value: NoInfer<Value>) => void;
 }
 
+interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
+  /** Scrolls sideways instead of wrapping. */
+  oneLine?: boolean;
+}
+
 /** A few options, all in view, so that choosing takes one tap. */
 export function ChoiceChips<const Value>({
   options,
   value,
   onChange,
+  oneLine,
   ...field
-}: ChoiceProps<Value>) {
+}: ChoiceChipsProps<Value>) {
   const { colors } = useTheme();
+  const chips = (
+    <Row wrap={!oneLine} role="radiogroup" aria-label={field.label}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        const tone = chosen ? 'onPrimary' : 'text';
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.chip,
+              chosen
+                ? {
+                    backgroundColor: colors.primary,
+                    borderColor: colors.green,
+                  }
+                : {
+                    backgroundColor: colors.input,
+                    borderColor: colors.outline,
+                  },
+            ]}
+          >
+            {option.icon && <Icon icon={option.icon} tone={tone} />}
+            <Text variant="label" tone={tone}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+
   return (
     <FieldFrame {...field}>
-      <Row wrap role="radiogroup" aria-label={field.label}>
-        {options.map(option => {
-          const chosen = option.value === value;
-          const tone = chosen ? 'onPrimary' : 'text';
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.chip,
-                chosen
-                  ? {
-                      backgroundColor: colors.primary,
-                      borderColor: colors.green,
-                    }
-                  : {
-                      backgroundColor: colors.input,
-                      borderColor: colors.outline,
-                    },
-              ]}
-            >
-              {option.icon && <Icon icon={option.icon} tone={tone} />}
-              <Text variant="label" tone={tone}>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
+      {oneLine ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
     </FieldFrame>
   );
 }

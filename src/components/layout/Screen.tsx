@@ -17,6 +17,8 @@ interface ScreenProps extends Partial<HeaderProps> {
   footer?: ReactNode;
   /** False for a list or a map, which then fills the screen with no padding. */
   scroll?: boolean;
+  /** The content scrolls back to its top when this changes. */
+  scrollKey?: string;
   centred?: boolean;
   width?: 'narrow' | 'readable' | 'broad' | 'full';
   refreshing?: boolean;
@@ -31,6 +33,7 @@ export function Screen({
   top,
   footer,
   scroll = true,
+  scrollKey,
   centred,
   width = 'readable',
   refreshing = false,
@@ -55,6 +58,7 @@ export function Screen({
       </View>
       {scroll ? (
         <KeyboardAwareScrollView
+          key={scrollKey}
           bottomOffset={footerHeight + SPACE.huge}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrolled}

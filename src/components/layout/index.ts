@@ -4,3 +4,4 @@ export * from './Header';
 export * from './Row';
 export * from './Screen';
 export * from './Section';
+export * from './Toolbar';

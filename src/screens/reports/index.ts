@@ -1,1 +1,1 @@
-export const ReportsScreen = () => null;
+export { ReportsScreen } from './ReportsScreen';

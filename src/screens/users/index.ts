@@ -1,2 +1,2 @@
-export const UsersScreen = () => null;
-export const ActivityScreen = () => null;
+export { ActivityScreen } from './ActivityScreen';
+export { UsersScreen } from './UsersScreen';

@@ -5,7 +5,6 @@ import type { DeliverableTables } from './deliverables';
 import type { GeocodingTables } from './geocoding';
 import type { IntakeTables } from './intake';
 import type { KeyTables } from './keys';
-import type { ReportTables } from './reports';
 import type { VerificationTables } from './verifications';
 
 /** Names are camelCase here and snake_case in the database. */
@@ -15,6 +14,5 @@ export type Tables = KeyTables &
   VerificationTables &
   GeocodingTables &
   IntakeTables &
-  ReportTables &
   DeliverableTables &
   CheckTables;

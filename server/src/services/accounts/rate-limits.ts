@@ -20,6 +20,7 @@ const RATE_LIMITS = {
   codeMailsByOrigin: { most: 10, perMs: HOUR_MS },
   codeMailsByAccount: { most: 30, perMs: HOUR_MS },
   codeMailsByNetwork: { most: 1000, perMs: HOUR_MS },
+  exportMailsByAccount: { most: 60, perMs: HOUR_MS },
   invitationsByAccount: { most: 10, perMs: HOUR_MS },
 };
 

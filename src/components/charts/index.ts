@@ -1,0 +1,3 @@
+export * from './BarList';
+export * from './Donut';
+export * from './slice';

@@ -1,0 +1,57 @@
+import {
+  buildReport,
+  english,
+  isApproximate,
+  type ReportRange,
+  type Tally,
+} from '@doorproof/domain';
+import {
+  dayOf,
+  isWithin,
+  type CaseRecord,
+  type Handlers,
+  type Records,
+} from './records';
+
+const casesIn = (records: Records, { from, to, client }: ReportRange) =>
+  [...records.cases.values()].filter(
+    found =>
+      isWithin(dayOf(records, found.statusChangedAt), from, to) &&
+      (!client || found.client === client),
+  );
+
+function tallyOf(records: Records, counted: CaseRecord): Tally {
+  const submittedAt = records.events
+    .filter(
+      ({ caseId, action }) => caseId === counted.id && action === 'submit',
+    )
+    .at(-1)?.at;
+  return {
+    ...counted,
+    cases: 1,
+    approximatePins: Number(isApproximate(counted.pinPrecision)),
+    onTime:
+      submittedAt && dayOf(records, submittedAt) <= counted.dueDate ? 1 : 0,
+    turnaroundMs: submittedAt
+      ? Date.parse(submittedAt) - Date.parse(counted.createdAt)
+      : 0,
+  };
+}
+
+export const reportHandlers: Handlers = {
+  getReport: ({ records, query }) =>
+    buildReport(
+      casesIn(records, query).map(counted => tallyOf(records, counted)),
+      [...records.accounts.values()],
+    ),
+
+  mailExport: () => ({ accepted: true }),
+
+  exportCsv({ records, query }) {
+    const rows = casesIn(records, query).map(
+      ({ reference, status }) =>
+        `${reference},${english(`status.${status}`)}\r\n`,
+    );
+    return Buffer.from(`\uFEFFReference,Status\r\n${rows.join('')}`);
+  },
+};
