@@ -24,6 +24,12 @@ export const deskKit: DeskKit = {
     );
   },
 
+  holdPage() {
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
+
   onKey(listener) {
     const press = (event: KeyboardEvent) => {
       // Autofill sends key events that have no key.

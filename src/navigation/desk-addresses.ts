@@ -21,7 +21,7 @@ export const deskAddresses = (
         screens: {
           Today: 'today',
           Cases: 'cases',
-          Map: 'map-of-cases',
+          Map: 'map',
           Review: 'review',
           Reports: 'reports',
           Profile: 'profile',

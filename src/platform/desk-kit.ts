@@ -24,6 +24,8 @@ export interface DeskKit {
   basePath: string;
   /** Extensions come with their dot. Null when the user cancels. */
   chooseFile(extensions: readonly string[]): Promise<ChosenFile | null>;
+  /** Until stopped, the browser asks before it reloads or closes the page. */
+  holdPage(): Stop;
   /** The listener returns true when it used the key. */
   onKey(listener: (press: KeyPress) => boolean): Stop;
 }

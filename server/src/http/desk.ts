@@ -54,22 +54,19 @@ const endWith =
 /** Serves the built desk from its folder. Mount it at /desk. */
 export function deskRouter(folder: string): Router {
   const root = path.resolve(folder);
-  return (
-    Router()
-      // The pack has no file for an empty tile, which is no error.
-      .use(
-        '/map',
-        mapPolicy,
-        files(path.join(root, 'map'), UNTIL_CHANGED),
-        endWith(204),
-      )
-      .use(deskPolicy)
-      .use('/assets', files(path.join(root, 'assets'), FOREVER), endWith(404))
-      .use(files(root, UNTIL_CHANGED))
-      .get('/*bookmark', (_request, response) =>
-        response
-          .set('Cache-Control', UNTIL_CHANGED)
-          .sendFile('index.html', { root }),
-      )
-  );
+  const page: RequestHandler = (_request, response) =>
+    response
+      .set('Cache-Control', UNTIL_CHANGED)
+      .sendFile('index.html', { root });
+  const assets = files(path.join(root, 'assets'), FOREVER);
+  const mapFiles = files(path.join(root, 'map'), UNTIL_CHANGED);
+  // The pack has no file for a tile with nothing on it, which is no error.
+  const emptyTile = endWith(204);
+
+  return Router()
+    .get('/map', deskPolicy, page)
+    .use('/map', mapPolicy, mapFiles, emptyTile)
+    .use('/assets', assets, endWith(404))
+    .use(deskPolicy, files(root, UNTIL_CHANGED))
+    .get('/*bookmark', page);
 }
