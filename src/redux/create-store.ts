@@ -25,11 +25,9 @@ export function createStore(storage: KeyValueStore, services: QueryServices) {
         whitelist,
         // Its default gives up on a slow read, and then writes over the data.
         timeout: 0,
-        // No persisted slice holds work, so one in another format starts afresh,
+        // No persisted slice holds work, so one in another format starts afresh.
         migrate: async stored =>
           stored?._persist.version === SLICE_FORMAT ? stored : undefined,
-        // and a failed write only means a longer pull after the next start.
-        writeFailHandler: () => {},
       },
       slice.reducer,
     );

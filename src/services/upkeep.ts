@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@doorproof/domain';
+import { shallowEqual } from 'react-redux';
 import type { Persistor } from 'redux-persist';
 import type { Platform } from '../platform';
-import type { AppStore } from '../redux/create-store';
+import type { AppState, AppStore } from '../redux/create-store';
 import { serverApi } from '../redux/queries/server-api';
-import { selectUser } from '../redux/slices/session-slice';
 import { syncStatusChanged } from '../redux/slices/sync-status-slice';
 import type { Credentials } from './auth/credentials';
 import type { FieldServices } from './field-services';
@@ -16,6 +16,9 @@ interface UpkeepParts {
   field: FieldServices | undefined;
 }
 
+const selectSignedInAs = ({ session: { user } }: AppState) =>
+  user && `${user.id} ${user.role}`;
+
 /** Starts all that the app does unasked: at launch, sign-in, foreground, reconnect and each minute. */
 export function startUpkeep({
   platform: { clock, online, foreground },
@@ -24,14 +27,21 @@ export function startUpkeep({
   credentials,
   field,
 }: UpkeepParts) {
-  // Android stops timers in the background, redux-persist's among them.
-  const flush = () =>
-    Promise.all([persistor.flush(), field?.drafts.saveAgain()]);
+  function onChange(select: (state: AppState) => unknown, react: () => void) {
+    let last = select(store.getState());
+    store.subscribe(() => {
+      const current = select(store.getState());
+      if (!shallowEqual(current, last)) {
+        last = current;
+        react();
+      }
+    });
+  }
 
   async function makeRound(options?: { insist: boolean }): Promise<void> {
     await credentials.endIfOfflineTooLong();
     await Promise.all([field?.checkSpace(), field?.outbox.sync(options)]);
-    await flush();
+    await field?.drafts.saveAgain();
   }
 
   function everyMinute(): void {
@@ -41,19 +51,16 @@ export function startUpkeep({
     }
   }
 
-  function signedInAs(): string | undefined {
-    const user = selectUser(store.getState());
-    return user ? `${user.id} ${user.role}` : undefined;
-  }
-
-  let lastSignedInAs = signedInAs();
-  store.subscribe(() => {
-    if (signedInAs() !== lastSignedInAs) {
-      lastSignedInAs = signedInAs();
-      field?.capture.cancel();
-      void field?.outbox.syncNow();
-    }
+  onChange(selectSignedInAs, () => {
+    field?.capture.cancel();
+    void field?.outbox.syncNow();
   });
+
+  // redux-persist writes on a timer, and Android stops timers in the background.
+  const flush = () => void persistor.flush();
+  onChange(state => state.settings, flush);
+  onChange(state => state.cases, flush);
+  onChange(state => state.syncStatus.lastSyncAt, flush);
 
   online.subscribe(isOnline => {
     const { onOnline, onOffline } = serverApi.internalActions;
@@ -63,7 +70,9 @@ export function startUpkeep({
       void field?.outbox.syncNow();
     }
   });
-  foreground.subscribe(isOpen => void (isOpen ? makeRound() : flush()));
+  foreground.subscribe(
+    isOpen => void (isOpen ? makeRound() : field?.drafts.saveAgain()),
+  );
   store.dispatch(syncStatusChanged({ online: online.get() }));
   everyMinute();
 

@@ -19,11 +19,13 @@ export function createSignedCalls(
   const renewal = new Mutex();
 
   async function renew(stale: SignedIn): Promise<ApiResult<SignedIn>> {
+    const isRenewed =
+      credentials.current()?.refreshToken !== stale.refreshToken;
     const held = await credentials.latest();
     if (held?.user.id !== stale.user.id) {
       return { error: NOT_SIGNED_IN };
     }
-    if (held.refreshToken !== stale.refreshToken) {
+    if (isRenewed) {
       return { data: held };
     }
     const result = await transport.send('refresh', {

@@ -39,7 +39,9 @@ export function createCaptureService(
     const isRetake = isLocationSettled(record);
     let failedCaptures = isRetake ? 0 : record.failedCaptures;
     let secondsLeft = SECONDS_A_TRY;
-    let best: Partial<Capture> = {};
+    let best: Partial<Capture> = isRetake
+      ? {}
+      : { gpsAccuracyM: record.gpsAccuracyM };
     let mocked = false;
 
     function keep(): void {

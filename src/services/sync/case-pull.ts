@@ -21,6 +21,8 @@ export function createCasePull({
   api,
   ledger,
 }: FieldContext) {
+  const checkedIn = new Set<string>();
+
   const visitsOf = (ownerId: string) =>
     selectVisits(getState()).filter(visit => visit.ownerId === ownerId);
 
@@ -100,16 +102,33 @@ export function createCasePull({
       : api.serverNow() - deliveredAt >= LIMITS.keepSentVisitMs;
   }
 
+  async function pullList(ownerId: string): Promise<ApiFailure | null> {
+    const failure = await pullPages(ownerId);
+    if (!failure) {
+      await giveUpLostDrafts(ownerId);
+      await fetchEarlierAnswers(ownerId);
+    }
+    return failure;
+  }
+
+  /**
+   * A supervisor's pull would bring the organisation's whole history. With no cursor to reveal a
+   * restore, the visits from their days as an executive go again once at each start of the app.
+   */
+  async function checkIn(ownerId: string): Promise<ApiFailure | null> {
+    const { error } = await api.call('health', {});
+    if (!error && !checkedIn.has(ownerId)) {
+      await sendAllAgain(ownerId);
+      checkedIn.add(ownerId);
+    }
+    return error ?? null;
+  }
+
   /** Rejects when storage refuses a write. The next pull then takes up the same work. */
   return async function pull(user: User): Promise<ApiFailure | null> {
-    // A supervisor's pull would bring the whole organisation's history.
-    if (!supervises(user.role)) {
-      const failure = await pullPages(user.id);
-      if (failure) {
-        return failure;
-      }
-      await giveUpLostDrafts(user.id);
-      await fetchEarlierAnswers(user.id);
+    const failure = await (supervises(user.role) ? checkIn : pullList)(user.id);
+    if (failure) {
+      return failure;
     }
     await ledger.removeWhere(
       visit => visit.ownerId === user.id && isSpent(visit),

@@ -1,8 +1,8 @@
 import { MB, SECOND_MS } from '@doorproof/domain';
 
 // Far inside the request timeout, and short enough that a dropped piece wastes little.
-const PIECE_MS = 4 * SECOND_MS;
-const SMALLEST_BYTES = 8 * 1024;
+const PIECE_MS = 2.5 * SECOND_MS;
+const SMALLEST_BYTES = 12 * 1024;
 const LARGEST_BYTES = 2 * MB;
 
 const sizeAt = (bytes: number, ms: number) =>
