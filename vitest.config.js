@@ -11,7 +11,10 @@ export default defineConfig({
         include: ['{domain/test,server/test,test}/**/*.test.ts'],
         exclude: ['test/{browser,system}/**'],
       }),
-      project('browser', 180_000, { include: ['test/browser/**/*.test.ts'] }),
+      project('browser', 180_000, {
+        include: ['test/browser/**/*.test.ts'],
+        globalSetup: 'test/browser/support/global-setup.ts',
+      }),
       project('system', 180_000, { include: ['test/system/**/*.test.ts'] }),
     ],
   },

@@ -1,0 +1,30 @@
+import { SECOND_MS, type Point } from '@doorproof/domain';
+import type { Gps } from '../../../src/platform';
+import { controls } from '../controls';
+
+const METRES_PER_DEGREE = 111_195;
+
+export const steeredGps = (addressBeingVisited: () => Point): Gps => ({
+  watch(onFix, onFault) {
+    const report = () => {
+      const { gps, location, position, accuracyM } = controls();
+      if (location === 'denied' || location === 'blocked') {
+        onFault('denied');
+      } else if (gps === 'switched_off') {
+        onFault('switched_off');
+      } else if (gps !== 'no_signal') {
+        const { lat, lon } = addressBeingVisited();
+        onFix({
+          ...(typeof position === 'number'
+            ? { lat: lat + position / METRES_PER_DEGREE, lon }
+            : position),
+          accuracyM: location === 'approximate' ? 2000 : accuracyM,
+          fixedAt: Date.now(),
+          mocked: gps === 'mocked',
+        });
+      }
+    };
+    const timer = setInterval(report, SECOND_MS);
+    return () => clearInterval(timer);
+  },
+});
