@@ -18,7 +18,7 @@ export async function happen(event: () => unknown = () => {}) {
 /** Of several controls with that name it takes the last, which is the one in an open dialog. */
 export async function tap(name: Name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await happen(() => fireEvent.press(control));
+  await happen(() => void fireEvent.press(control));
 }
 
 export const choose = (name: Name) => tap(name, 'radio');

@@ -1,3 +1,4 @@
 export * from './gestures';
+export * from './sights';
 export * from './stage';
 export * from './visit-steps';

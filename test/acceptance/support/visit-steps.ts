@@ -1,9 +1,16 @@
-import { SECOND_MS } from '@doorproof/domain';
+import { SECOND_MS, type NewCase } from '@doorproof/domain';
 import { DOOR } from '../../fake-api';
 import { choose, openTab, tap, type } from './gestures';
-import type { Stage } from './stage';
+import { createStage, type Stage } from './stage';
 
 export const EIGHT_HUNDRED_M_AWAY = { lat: DOOR.lat + 0.007195 };
+
+export async function signInWithACase(details?: Partial<NewCase>) {
+  const stage = createStage();
+  const assigned = stage.api.addCase(stage.executive, details);
+  await stage.signIn();
+  return { ...stage, onServer: () => stage.api.caseFile(assigned) };
+}
 
 export const openCase = (customerName = 'Meera Nair') =>
   tap(new RegExp(customerName));
