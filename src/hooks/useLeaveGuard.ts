@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useConfirm } from './useConfirm';
 import { useDiscardQuestion } from './useDiscardQuestion';
+import { usePlatform } from './usePlatform';
 
 /**
  * Asks before the screen is left with unsaved text. After a save, call the
@@ -11,7 +12,10 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const question = useDiscardQuestion();
+  const { desk } = usePlatform();
   const saved = useRef(false);
+
+  useEffect(() => (unsaved ? desk?.holdPage() : undefined), [desk, unsaved]);
 
   usePreventRemove(unsaved, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
