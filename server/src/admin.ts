@@ -1,6 +1,10 @@
 import { Command } from 'commander';
 import { afterRestore } from './cli/after-restore';
 import { createOrg } from './cli/create-org';
+import {
+  importPlacesCommand,
+  importPostcodesCommand,
+} from './cli/import-region';
 import { verify } from './cli/verify';
 import { runProgram } from './runtime/run-program';
 
@@ -9,6 +13,8 @@ const program = new Command('npm run admin --')
     "Doorproof's commands for the operator. They read the server's settings.",
   )
   .addCommand(createOrg)
+  .addCommand(importPlacesCommand)
+  .addCommand(importPostcodesCommand)
   .addCommand(verify)
   .addCommand(afterRestore);
 

@@ -12,6 +12,8 @@ export const placeMatchSchema = z.object({
 });
 export type PlaceMatch = z.infer<typeof placeMatchSchema>;
 
+export const GEOCODE_BATCH = 100;
+
 export const GEOCODING_ROUTES = {
   geocode: {
     method: 'get',
@@ -21,6 +23,19 @@ export const GEOCODING_ROUTES = {
     query: z.object({ q: requiredText(LIMITS.text.address) }),
     reply: z.object({
       results: z.array(placeMatchSchema),
+      regionLoaded: z.boolean(),
+    }),
+  },
+  geocodeBatch: {
+    method: 'post',
+    path: '/geocode/batch',
+    summary: 'Find the best match for each of many addresses',
+    access: 'supervisor',
+    body: z.object({
+      addresses: z.array(requiredText(LIMITS.text.address)).max(GEOCODE_BATCH),
+    }),
+    reply: z.object({
+      matches: z.array(placeMatchSchema.nullable()),
       regionLoaded: z.boolean(),
     }),
   },

@@ -1,6 +1,7 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { pipeline, type TransformCallback } from 'node:stream';
 import { OSMTransform } from 'osm-pbf-parser-node';
+import { OperatorError } from '../../settings/operator-error';
 
 export type Tags = Partial<Record<string, string>>;
 
@@ -24,7 +25,7 @@ export interface OsmRelation extends Element {
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
 /** A file that can't be used as an extract. The message says why and what to do. */
-export class ExtractError extends Error {}
+export class ExtractError extends OperatorError {}
 
 const SIGNATURE = 'OSMHeader';
 

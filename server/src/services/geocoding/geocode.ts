@@ -1,0 +1,96 @@
+import { haversineM, isApproximate, type PlaceMatch } from '@doorproof/domain';
+import { chunk, round, uniqBy, zip } from 'es-toolkit';
+import type { Db } from '../../db/database';
+import { recallDoors } from './doors';
+import { gatherEvidence, type Evidence } from './search/gather';
+import { locate, type Finding } from './search/locate';
+import { areasAround, joinParts, type Surroundings } from './surroundings';
+import { parseAddress, wordsOf } from './text/parse-address';
+import { locatePlusCode } from './text/plus-code';
+
+const MOST_RESULTS = 5;
+// Other requests get their turn between one group of addresses and the next.
+const ADDRESSES_A_TURN = 20;
+const PLUS_CODE_WITHIN_M = 10_000;
+
+function findingsFor(evidence: Evidence, most: number): Finding[] {
+  const findings = locate(evidence, most);
+  const [best, ...others] = findings;
+  const { plusCode } = evidence.address;
+  if (!best || !plusCode) return findings;
+  const point = locatePlusCode(plusCode, best);
+  return haversineM(point, best) <= PLUS_CODE_WITHIN_M
+    ? [{ ...point, label: plusCode, precision: 'building' }, ...others]
+    : findings;
+}
+
+function matchOf(
+  { label, lat, lon, precision }: Finding,
+  { locality, city }: Surroundings = {},
+): PlaceMatch {
+  return {
+    label: joinParts([
+      label,
+      !isApproximate(precision) && locality?.label,
+      precision !== 'city' && city?.label,
+    ]),
+    lat: round(lat, 6),
+    lon: round(lon, 6),
+    precision,
+  };
+}
+
+async function matchesFor(
+  db: Db,
+  orgId: string,
+  all: Evidence[],
+  most: number,
+) {
+  const found = all.map(evidence => ({
+    evidence,
+    findings: findingsFor(evidence, most),
+  }));
+  const spots = found.flatMap(({ findings }) => findings);
+  const areas = new Map(zip(spots, await areasAround(db, spots)));
+  const doorOf = await recallDoors(db, orgId, all);
+  return found.map(({ evidence, findings }) => {
+    const door = doorOf(evidence, findings[0]);
+    const mapped = findings.map(finding =>
+      matchOf(finding, areas.get(finding)),
+    );
+    return uniqBy(
+      door ? [door, ...mapped] : mapped,
+      match => match.label,
+    ).slice(0, most);
+  });
+}
+
+/** The places that a written address may be, best first. Its last word may be unfinished. */
+export async function geocode(
+  db: Db,
+  orgId: string,
+  text: string,
+): Promise<PlaceMatch[]> {
+  const address = parseAddress(text);
+  const evidence = await gatherEvidence(
+    db,
+    [address],
+    wordsOf(address).at(-1)?.text,
+  );
+  return (await matchesFor(db, orgId, evidence, MOST_RESULTS)).flat();
+}
+
+/** The best match for each address, in their order. */
+export async function geocodeEach(
+  db: Db,
+  orgId: string,
+  texts: string[],
+): Promise<(PlaceMatch | null)[]> {
+  const best: (PlaceMatch | null)[] = [];
+  for (const group of chunk(texts, ADDRESSES_A_TURN)) {
+    const evidence = await gatherEvidence(db, group.map(parseAddress));
+    const matches = await matchesFor(db, orgId, evidence, 1);
+    best.push(...matches.map(([match]) => match ?? null));
+  }
+  return best;
+}

@@ -1,0 +1,149 @@
+import { LIMITS, type Point } from '@doorproof/domain';
+import type { Tags } from '../../osm/osm-elements';
+import type { OsmFeature } from '../../osm/read-extract';
+import { HEARSAY, type Place } from '../places';
+import { parseAddress, standardName } from '../text/parse-address';
+import { extentOf, piecesOf } from './shapes';
+import type { NewPlace } from './store-region';
+
+type Nature = Pick<Place, 'kind' | 'radiusM' | 'prominence'>;
+
+const nature = (kind: Place['kind'], radiusM: number, prominence: number) => ({
+  kind,
+  radiusM,
+  prominence,
+});
+
+const SETTLEMENTS = new Map<string | undefined, Nature>([
+  ['city', nature('city', 4500, 40)],
+  ['town', nature('city', 2000, 15)],
+  ['borough', nature('locality', 1500, 4)],
+  ['village', nature('locality', 600, 3)],
+  ['suburb', nature('locality', 500, 3)],
+  ['quarter', nature('locality', 400, 2)],
+  ['neighbourhood', nature('locality', 350, 2)],
+  ['hamlet', nature('locality', 350, 1)],
+  ['city_block', nature('locality', 200, 1)],
+  ['locality', nature('locality', 400, 0.5)],
+]);
+const DISTRICT = nature('city', 2000, 4);
+const ESTATE = nature('locality', 200, 1);
+const LANDMARK = nature('landmark', 150, 1);
+const STREET = nature('street', 200, 0.5);
+const BUILDING = nature('building', 30, 1);
+
+const STREET_PIECE_M = 250;
+const WIDEST_LOCALITY_M = 2500;
+const WIDEST_LANDMARK_M = 700;
+
+const LOCALITY_MENTION = nature('locality', 350, HEARSAY);
+const CITY_MENTION = nature('city', 2000, HEARSAY);
+
+/** An address on the map also shows roughly where the places that it names are. */
+const MENTIONS: Record<string, Nature> = {
+  'addr:full': LOCALITY_MENTION,
+  'addr:street': LOCALITY_MENTION,
+  'addr:place': LOCALITY_MENTION,
+  'addr:neighbourhood': LOCALITY_MENTION,
+  'addr:suburb': LOCALITY_MENTION,
+  'addr:village': LOCALITY_MENTION,
+  'addr:city': CITY_MENTION,
+  'addr:district': CITY_MENTION,
+  'addr:state': nature('city', 10_000, HEARSAY),
+  'addr:postcode': nature('postcode', 1000, HEARSAY),
+};
+
+const NAME_TAG = /^((alt|old|short|official|loc)_)?name(:[a-z]{2}|_\d)?$/;
+
+export const isPlace = (tags: Tags): boolean =>
+  Object.keys(tags).some(key => key === 'name' || key.startsWith('addr:'));
+
+/** Null for what no address is written by, such as a river, a railway or a state. */
+function natureOf({ tags, geometry }: OsmFeature, reachM: number) {
+  if (geometry.type === 'MultiLineString') return tags.highway ? STREET : null;
+  const settlement = SETTLEMENTS.get(tags.place);
+  if (settlement) return settlement;
+  if (tags.boundary === 'administrative') {
+    if (Number(tags.admin_level) < 5) return null;
+    return reachM > WIDEST_LOCALITY_M ? DISTRICT : ESTATE;
+  }
+  if (/^(country|state|region)$/.test(tags.place ?? '')) return null;
+  if (reachM > 2 * WIDEST_LOCALITY_M) return null;
+  const isEstate = tags.landuse === 'residential' || isNumbered(tags.name);
+  return isEstate || reachM > WIDEST_LANDMARK_M ? ESTATE : LANDMARK;
+}
+
+const isNumbered = (name = '') => /^(\w+:\w+ ?)+$/.test(standardName(name));
+
+function namesOf(tags: Tags): string[] {
+  const others = Object.keys(tags).filter(key => NAME_TAG.test(key));
+  const names = ['name', ...others].flatMap(key => tags[key]?.split(';') ?? []);
+  return [...new Set(names.map(standardName))];
+}
+
+function spotsOf({ geometry }: OsmFeature, centre: Point) {
+  if (geometry.type !== 'MultiLineString')
+    return [{ centre, course: [centre] }];
+  return geometry.coordinates
+    .flatMap(line => piecesOf(line, STREET_PIECE_M))
+    .map(course => ({ centre: course[course.length >> 1] ?? centre, course }));
+}
+
+function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
+  const label = feature.tags.name;
+  const found = label && natureOf(feature, reachM);
+  if (!found) return [];
+  const radiusM =
+    found === STREET ? found.radiusM : Math.max(found.radiusM, reachM * 0.6);
+  const names = namesOf(feature.tags);
+  return spotsOf(feature, centre).flatMap(spot =>
+    names.map((name, at): NewPlace => ({
+      ...found,
+      ...spot.centre,
+      radiusM,
+      label,
+      name,
+      doorNumber: null,
+      course: at === 0 ? spot.course : undefined,
+    })),
+  );
+}
+
+function buildings(tags: Tags, centre: Point): NewPlace[] {
+  const written = tags['addr:housenumber'];
+  if (!written) return [];
+  const street = tags['addr:street'] ?? tags['addr:place'] ?? '';
+  return parseAddress(`# ${written}`).doorNumbers.map(doorNumber => ({
+    ...BUILDING,
+    ...centre,
+    label: street ? `${written}, ${street}` : written,
+    name: standardName(street),
+    doorNumber,
+    postcode: tags['addr:postcode'],
+    course: [centre],
+  }));
+}
+
+function mentions(tags: Tags, centre: Point): NewPlace[] {
+  return Object.entries(MENTIONS).flatMap(([tag, mention]) =>
+    (tags[tag]?.split(',') ?? []).map(label => ({
+      ...mention,
+      ...centre,
+      label: label.trim(),
+      name: standardName(label),
+      doorNumber: null,
+    })),
+  );
+}
+
+export function placesOf(feature: OsmFeature): NewPlace[] {
+  const { centre, reachM } = extentOf(feature.geometry);
+  return [
+    ...namedPlaces(feature, centre, reachM),
+    ...buildings(feature.tags, centre),
+    ...mentions(feature.tags, centre),
+  ].filter(
+    ({ name, doorNumber }) =>
+      (name || doorNumber) && name.length <= LIMITS.text.name,
+  );
+}

@@ -1,0 +1,60 @@
+import type { PinPrecision, Point } from '@doorproof/domain';
+import { joined, wordsOfStandardName, type Word } from './text/parse-address';
+
+export type PlaceKind = Exclude<PinPrecision, 'visited' | 'manual'>;
+
+/** One name at one spot. A long street, or a place with many names, is several of these. */
+export interface Place extends Point {
+  kind: PlaceKind;
+  label: string;
+  /** In standard words. A building's is its street's, and is empty if it has none. */
+  name: string;
+  doorNumber: string | null;
+  /** How far from the spot an address that names this place usually lies. */
+  radiusM: number;
+  /** How likely this place is to be the one meant, beside others of its name. */
+  prominence: number;
+}
+
+/** The prominence of a name known only because some other address mentions it. */
+export const HEARSAY = 0.125;
+
+export const isHearsay = (place: Place): boolean => place.prominence <= HEARSAY;
+
+const CELLS_PER_DEGREE = 5;
+
+/** Squares of about 20 km, which narrow the search for a name that many places share. */
+export const cellOf = ({ lat, lon }: Point): number =>
+  Math.floor((lat + 90) * CELLS_PER_DEGREE) * 360 * CELLS_PER_DEGREE +
+  Math.floor((lon + 180) * CELLS_PER_DEGREE);
+
+export const isTelling = ({ type }: Word): boolean =>
+  type !== 'common' && type !== 'number';
+
+export const doorKey = (key: string, doorNumber: string): string =>
+  `${key}#${doorNumber}`;
+
+/** What a place is found by: each telling word, and the whole name run together. */
+export function keysOf({ name, doorNumber }: Place): string[] {
+  const words = wordsOfStandardName(name);
+  const keys = [
+    ...words.filter(isTelling).map(word => word.text),
+    joined(words),
+  ];
+  return [
+    ...new Set(
+      doorNumber ? ['', ...keys].map(key => doorKey(key, doorNumber)) : keys,
+    ),
+  ];
+}
+
+export const METRES_PER_DEGREE = 111_195;
+
+export const metresPerDegreeOfLongitude = (lat: number): number =>
+  METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+
+/** A PostgreSQL point in Mercator degrees, where nearest means nearest on the ground. */
+export function mercatorPoint({ lat, lon }: Point): string {
+  const y = (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;
+  return `(${lon.toFixed(6)},${y.toFixed(6)})`;
+}

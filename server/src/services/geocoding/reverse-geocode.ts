@@ -1,0 +1,25 @@
+import type { Point } from '@doorproof/domain';
+import type { Db } from '../../db/database';
+import { joinParts, placesAround } from './surroundings';
+
+const AT_THE_DOOR_M = 25;
+
+/** A readable address for a point, in one query. Null where the map has nothing near. */
+export async function reverseGeocode(
+  db: Db,
+  point: Point,
+): Promise<string | null> {
+  const [around = {}] = await placesAround(db, [point]);
+  const { building, landmark, street, locality, city } = around;
+  const door =
+    building && building.distanceM <= AT_THE_DOOR_M ? building : undefined;
+  const address = joinParts([
+    door?.label,
+    !door?.name && street?.label,
+    landmark && `near ${landmark.label}`,
+    locality?.label,
+    city?.label,
+  ]);
+  if (!address) return null;
+  return `${address.replace(/^near/, 'Near')} ${building?.postcode ?? ''}`.trim();
+}

@@ -1,0 +1,154 @@
+import { partition, sum, uniq, uniqBy } from 'es-toolkit';
+import type { Db } from '../../../db/database';
+import { cellOf, doorKey, isTelling } from '../places';
+import {
+  joined,
+  wordsOf,
+  type Address,
+  type Word,
+} from '../text/parse-address';
+import { isCorrectable } from '../text/spelling';
+import {
+  cluesFrom,
+  nameMatcher,
+  runsOf,
+  type Clue,
+  type NameMatcher,
+} from './clues';
+import {
+  findAnywhere,
+  findInCells,
+  findSpellings,
+  keyInCell,
+  MOST_ANYWHERE,
+  type KnownPlace,
+  type PlacesByKey,
+  type Spellings,
+} from './gazetteer';
+
+/** All that the gazetteer has to say about one address. */
+export interface Evidence {
+  address: Address;
+  clues: Clue[];
+  /** Those with the address's door number. */
+  buildings: KnownPlace[];
+  match: NameMatcher;
+}
+
+const MOST_CELLS = 4;
+const MOST_DOOR_NUMBERS = 2;
+// About 7 km: an address can lie in the cell next to its town's centre.
+const OUTSKIRTS_DEGREES = 0.06;
+
+function keysToAsk(address: Address, spellings: Spellings): string[] {
+  const words = wordsOf(address)
+    .filter(isTelling)
+    .flatMap(({ text }) => [text, ...(spellings.get(text)?.keys() ?? [])]);
+  const names = uniq([
+    ...words,
+    ...address.phrases.flatMap(runsOf).map(joined),
+  ]);
+  const doors = address.doorNumbers
+    .slice(0, MOST_DOOR_NUMBERS)
+    .flatMap(number => ['', ...names].map(name => doorKey(name, number)));
+  return [...names, ...doors];
+}
+
+const cellsAround = ({ lat, lon }: KnownPlace) =>
+  [-OUTSKIRTS_DEGREES, OUTSKIRTS_DEGREES].flatMap((north, _, sides) =>
+    sides.map(east => cellOf({ lat: lat + north, lon: lon + east })),
+  );
+
+/** The cells in which most of the address's words, and the rarest, are found. */
+function likeliestCells(clues: Clue[]): number[] {
+  const votes = new Map<Word, Map<number, number>>();
+  for (const { words, quality, place } of clues) {
+    for (const word of words) {
+      const cells = votes.get(word) ?? new Map<number, number>();
+      votes.set(word, cells);
+      for (const cell of cellsAround(place)) {
+        cells.set(
+          cell,
+          Math.max(cells.get(cell) ?? 0, quality * place.prominence),
+        );
+      }
+    }
+  }
+  const totals = new Map<number, number>();
+  for (const cells of votes.values()) {
+    const all = sum([...cells.values()]);
+    cells.forEach((vote, cell) =>
+      totals.set(cell, (totals.get(cell) ?? 0) + Math.sqrt(vote / all)),
+    );
+  }
+  return [...totals]
+    .sort(([, a], [, b]) => b - a)
+    .slice(0, MOST_CELLS)
+    .map(([cell]) => cell);
+}
+
+const placesAt = (found: PlacesByKey, keys: string[]) =>
+  keys.flatMap(key => found.get(key) ?? []);
+
+function evidenceFrom(
+  address: Address,
+  match: NameMatcher,
+  found: KnownPlace[],
+): Evidence {
+  const [buildings, named] = partition(
+    uniqBy(found, place => place.id),
+    place => place.kind === 'building',
+  );
+  return { address, match, buildings, clues: cluesFrom(named, match) };
+}
+
+/**
+ * Looks up any number of addresses in three queries: their words' spellings, the places
+ * that have those words, and more of the places with a crowded word near where the rest point.
+ */
+export async function gatherEvidence(
+  db: Db,
+  addresses: Address[],
+  unfinished?: string,
+): Promise<Evidence[]> {
+  const written = addresses
+    .flatMap(wordsOf)
+    .filter(word => word.type === 'name');
+  const spellings = await findSpellings(
+    db,
+    written.map(word => word.text).filter(isCorrectable),
+    unfinished,
+  );
+  const asked = addresses.map(address => ({
+    address,
+    match: nameMatcher(address, spellings),
+    keys: keysToAsk(address, spellings),
+  }));
+  const anywhere = await findAnywhere(
+    db,
+    asked.flatMap(({ keys }) => keys),
+  );
+
+  const narrowed = asked.map(({ address, match, keys }) => {
+    const places = placesAt(anywhere, keys);
+    const crowded = keys.filter(
+      key => anywhere.get(key)?.length === MOST_ANYWHERE,
+    );
+    const cells =
+      crowded.length > 0
+        ? likeliestCells(evidenceFrom(address, match, places).clues)
+        : [];
+    const cellKeys = cells.flatMap(cell =>
+      crowded.map(key => keyInCell(key, cell)),
+    );
+    return { address, match, places, cellKeys };
+  });
+  const nearby = await findInCells(
+    db,
+    narrowed.flatMap(({ cellKeys }) => cellKeys),
+  );
+
+  return narrowed.map(({ address, match, places, cellKeys }) =>
+    evidenceFrom(address, match, [...places, ...placesAt(nearby, cellKeys)]),
+  );
+}

@@ -1,0 +1,127 @@
+import { sql } from 'kysely';
+import type { Db } from '../../../db/database';
+import { prepared } from '../../../db/prepared';
+import type { Place } from '../places';
+import { likeness, variantsOf } from '../text/spelling';
+
+/** For each written word, the known words that it may be, with how alike they are. */
+export type Spellings = Map<string, Map<string, number>>;
+
+export interface KnownPlace extends Place {
+  id: number;
+}
+
+export type PlacesByKey = Map<string, KnownPlace[]>;
+
+/** A key with this many places may have more, to be looked for cell by cell. */
+export const MOST_ANYWHERE = 60;
+const MOST_IN_A_CELL = 250;
+const MOST_SPELLINGS = 5;
+const UNFINISHED_LIKENESS = 0.8;
+
+const PLACE = sql`places.region_id::bigint << 32 | places.serial as id,
+  kind, label, name, door_number, lat, lon, radius_m, places.prominence`;
+
+const anyRegion = prepared<object, object>(db =>
+  db.selectFrom('regions').select('id').limit(sql.lit(1)),
+);
+
+export const hasRegions = async (db: Db): Promise<boolean> =>
+  (await anyRegion(db, {})).length > 0;
+
+// Each of these reads one short run of an index for each value. The limits keep that plan.
+const wordsByVariant = prepared<
+  { written: string[]; variants: string[] },
+  { written: string; word: string }
+>(
+  (_, { written, variants }) => sql`
+    select distinct written, word
+    from unnest(${written}::text[], ${variants}::text[]) as asked (written, variant),
+      lateral (select word from place_spellings where variant = asked.variant limit 200) as known`,
+);
+
+const wordsByStart = prepared<{ start: string }, { word: string }>(
+  (_, { start }) => sql`
+    select word from (
+      select variant, word from place_spellings where variant > ${start} order by variant limit 100
+    ) as following
+    where variant = word and starts_with(word, ${start})`,
+);
+
+const placesAnywhere = prepared<
+  { keys: string[] },
+  KnownPlace & { key: string }
+>(
+  (_, { keys }) => sql`
+    select asked.key, found.* from unnest(${keys}::text[]) as asked (key), lateral (
+      select ${PLACE} from place_keys join places using (region_id, serial)
+      where key = asked.key order by place_keys.prominence desc limit ${sql.lit(MOST_ANYWHERE)}
+    ) as found`,
+);
+
+const placesInCells = prepared<
+  { keys: string[] },
+  KnownPlace & { key: string }
+>(
+  (_, { keys }) => sql`
+    select asked.key, found.* from unnest(${keys}::text[]) as asked (key), lateral (
+      select ${PLACE} from place_keys join places using (region_id, serial)
+      where key = split_part(asked.key, '@', 1) and cell = split_part(asked.key, '@', 2)::integer
+      order by place_keys.prominence desc limit ${sql.lit(MOST_IN_A_CELL)}
+    ) as found`,
+);
+
+const lookUp =
+  (query: typeof placesAnywhere) =>
+  async (db: Db, keys: string[]): Promise<PlacesByKey> => {
+    const found: PlacesByKey = new Map(keys.map(key => [key, []]));
+    if (found.size === 0) return found;
+    for (const place of await query(db, { keys: [...found.keys()] })) {
+      found.get(place.key)?.push(place);
+    }
+    return found;
+  };
+
+/** The most prominent places of each key, wherever they are. */
+export const findAnywhere = lookUp(placesAnywhere);
+
+export const keyInCell = (key: string, cell: number): string =>
+  `${key}@${cell}`;
+
+/** Takes keys made by `keyInCell`. */
+export const findInCells = lookUp(placesInCells);
+
+/** `unfinished` is a word that may still be being typed. */
+export async function findSpellings(
+  db: Db,
+  words: string[],
+  unfinished?: string,
+): Promise<Spellings> {
+  const spellings: Spellings = new Map(
+    words.map(word => [word, new Map<string, number>()]),
+  );
+  const asked = [...spellings.keys()].flatMap(word =>
+    variantsOf(word).map(variant => ({ word, variant })),
+  );
+  const found = await wordsByVariant(db, {
+    written: asked.map(({ word }) => word),
+    variants: asked.map(({ variant }) => variant),
+  });
+  const options = found.map(pair => ({
+    ...pair,
+    alike: likeness(pair.written, pair.word),
+  }));
+  if (unfinished && !found.some(({ word }) => word === unfinished)) {
+    for (const { word } of await wordsByStart(db, { start: unfinished })) {
+      options.push({ written: unfinished, word, alike: UNFINISHED_LIKENESS });
+    }
+  }
+  options.sort((a, b) => b.alike - a.alike || (a.word < b.word ? -1 : 1));
+  for (const { written, word, alike } of options) {
+    const kept = spellings.get(written);
+    if (kept && alike > 0 && kept.size < MOST_SPELLINGS && !kept.has(word)) {
+      kept.set(word, alike);
+    }
+  }
+  return spellings;
+}

@@ -1,0 +1,94 @@
+import { likeness } from './spelling';
+import {
+  DOOR_WORDS,
+  NUMBERED_AREAS,
+  NUMBERED_STREETS,
+  ROMAN_NUMERALS,
+  STANDARD_FORMS,
+} from './vocabulary';
+
+const DEVANAGARI_ZERO = 0x966;
+
+const anyOf = (words: string[]) => `(?:${words.join('|')})`;
+
+/** Matches whole words only. `\b` would do, but knows no script beyond Latin. */
+const words = (source: string) => new RegExp(`(?<= )(?:${source})(?= )`, 'g');
+
+const AREA = anyOf(NUMBERED_AREAS);
+const STREET = anyOf(NUMBERED_STREETS);
+const NUMBER_WORD = '(?:no|number|num|नं|नंबर|संख्या)';
+
+const FLOOR = words(
+  String.raw`(?:\d+(?:st|nd|rd|th)|ground|top) floor|(?:floor|level) \d\d?|basement`,
+);
+const DOOR_MARK = words(
+  String.raw`(?:(?:${anyOf(DOOR_WORDS)}|#)(?: ${NUMBER_WORD})?|(?:[hdf] )?${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
+);
+const BEFORE_NUMBER = words(String.raw`[a-z]{5,7}(?= \d)`);
+const ROMAN_AREA = words(`(${AREA}) (${anyOf(ROMAN_NUMERALS)})`);
+const ORDINAL_AREA = words(String.raw`(\d+)(?:st|nd|rd|th) (${AREA})(?! \d)`);
+const NUMBERED_AREA = words(
+  String.raw`(${AREA})(?: ,| ${NUMBER_WORD})? 0*(\d{1,3})(?: ?([a-z])\d?(?! ${NUMBER_WORD} | block ))?`,
+);
+const LETTERED_AREA = words('(block|pocket|sector) ([a-z])|([a-z]) (block)');
+const NUMBERED_STREET = words(
+  String.raw`(?:(?<=, )(${STREET})|(${STREET}) ${NUMBER_WORD}) (\d{1,3})`,
+);
+
+function foldLetters(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|\u093c|\p{Cf}|['’`]/gu, '')
+    .replace(/\u0901|[ङञणनम]\u094d(?=[क-भ])/g, '\u0902')
+    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(/ß/g, 'ss');
+}
+
+function splitWords(text: string): string[] {
+  return (
+    text
+      .replace(/\b[cdsw]\/o\b[^,\d#]*,/g, ',')
+      .replace(/(?<![\d-] ?)\b[a-z](?:[. ] ?[a-z](?![a-z\d]))+/g, initials =>
+        initials.replace(/[. ]/g, ''),
+      )
+      .replace(/(?<=\b[1-9]\d\d) (?=\d{3}\W*(?:india\W*)?$)/, '')
+      .replace(/(?<=[\p{L}\p{M}]{2})(?=\d)|(?<=\d)(?=\p{L}{3})/gu, ' ')
+      .replace(/[;()|\n]/g, ',')
+      .match(/\d+[a-z]?(?:\/\d+[a-z]?)+|[\p{L}\p{M}\d]+|[#,]/gu) ?? []
+  );
+}
+
+const standardForm = (word: string) =>
+  STANDARD_FORMS.get(word) ?? word.replace(/(?<=...)str$/, 'strasse');
+
+const mendedArea = (word: string) =>
+  NUMBERED_AREAS.find(area => likeness(word, area) > 0) ?? word;
+
+/** "Sector 35-C" lies in Sector 35, so it becomes both `sector:35` and `sector:35c`. */
+function joinNumberedPlaces(text: string): string {
+  return text
+    .replace(BEFORE_NUMBER, mendedArea)
+    .replace(
+      ROMAN_AREA,
+      (_, area: string, numeral: string) =>
+        `${area} ${ROMAN_NUMERALS.indexOf(numeral) + 1}`,
+    )
+    .replace(ORDINAL_AREA, '$2 $1')
+    .replace(NUMBERED_AREA, (_, area: string, number: string, part?: string) =>
+      part ? `${area}:${number} ${area}:${number}${part}` : `${area}:${number}`,
+    )
+    .replace(LETTERED_AREA, '$1$4:$2$3')
+    .replace(NUMBERED_STREET, '$1$2:$3');
+}
+
+/** An address or a name as standard words, with `,` between parts and `#` before a door number. */
+export function normalise(text: string): string[] {
+  const standard = splitWords(foldLetters(text)).map(standardForm);
+  return joinNumberedPlaces(` , ${standard.join(' ')} `.replace(FLOOR, ','))
+    .replace(DOOR_MARK, '#')
+    .replace(/(?<=[#,] [a-z]) (?=\d)|(?<=[#,] \d+) (?=[a-z] )/g, '')
+    .replace(/(?<= \d+) (?=[a-z] (?:,|\d|$))/g, '')
+    .trim()
+    .split(/ +/);
+}

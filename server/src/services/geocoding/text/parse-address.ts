@@ -1,0 +1,104 @@
+import { normalise } from './normalise';
+import { PLUS_CODE } from './plus-code';
+import {
+  COMMON_WORDS,
+  FILLER_WORDS,
+  NEAR_AFTER,
+  NEAR_BEFORE,
+} from './vocabulary';
+
+// Well above any real address, and it bounds the work of a lookup.
+const MOST_TOKENS = 80;
+
+/** `numbered` is a place known by its number, such as `sector:35`. */
+type WordType = 'name' | 'common' | 'numbered' | 'number' | 'postcode';
+
+export interface Word {
+  text: string;
+  type: WordType;
+  /** How much it does to tell one place from another. */
+  weight: number;
+}
+
+/** Words that stand together, and so may be one name. */
+export interface Phrase {
+  words: Word[];
+  /** It names a neighbour of the address: "opp. Gurudwara". */
+  near: boolean;
+}
+
+export interface Address {
+  phrases: Phrase[];
+  /** The numbers that could be on the door, likeliest first. */
+  doorNumbers: string[];
+  plusCode?: string;
+}
+
+function typeOf(text: string): WordType {
+  if (text.includes(':')) return 'numbered';
+  if (/^\d{5,}$/.test(text)) return 'postcode';
+  if (/^[a-z]?\d+[a-z]?(\/|$)/.test(text)) return 'number';
+  return COMMON_WORDS.has(text) || text.length === 1 ? 'common' : 'name';
+}
+
+function wordOf(text: string): Word {
+  const type = typeOf(text);
+  return { text, type, weight: type === 'common' ? 0.3 : 1 };
+}
+
+export const weightOf = (words: readonly Word[]): number =>
+  words.reduce((sum, word) => sum + word.weight, 0);
+
+export const joined = (words: readonly Word[]): string =>
+  words.map(word => word.text).join('');
+
+const standsAlone = ({ type }: Word) =>
+  type === 'numbered' || type === 'postcode';
+
+function phrasesOf(tokens: string[]): Phrase[] {
+  let current: Phrase = { words: [], near: false };
+  const phrases = [current];
+  const begin = (near = false) => phrases.push((current = { words: [], near }));
+  for (const [at, token] of tokens.entries()) {
+    if (token === ',' || token === '#' || tokens[at - 1] === '#') begin();
+    else if (NEAR_BEFORE.has(token)) begin(true);
+    else if (NEAR_AFTER.has(token)) {
+      current.near = true;
+      begin();
+    } else if (!FILLER_WORDS.has(token)) {
+      const word = wordOf(token);
+      if (standsAlone(word) && current.words.length > 0) begin();
+      current.words.push(word);
+      if (standsAlone(word)) begin();
+    }
+  }
+  return phrases.filter(phrase => phrase.words.length > 0);
+}
+
+export function parseAddress(text: string): Address {
+  const tokens = normalise(text.replace(PLUS_CODE, ',')).slice(0, MOST_TOKENS);
+  const marked = tokens.filter(
+    (token, at) => tokens[at - 1] === '#' && /\d/.test(token),
+  );
+  const bare = tokens.filter(token => typeOf(token) === 'number');
+  const distinct = new Map(
+    phrasesOf(tokens).map(phrase => [joined(phrase.words), phrase]),
+  );
+  return {
+    phrases: [...distinct.values()],
+    doorNumbers: [...new Set([...marked, ...bare])],
+    plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
+  };
+}
+
+export const wordsOf = ({ phrases }: Pick<Address, 'phrases'>): Word[] =>
+  phrases.flatMap(phrase => phrase.words);
+
+/** A place's name in the form in which it is stored and compared. */
+export const standardName = (name: string): string =>
+  wordsOf(parseAddress(name))
+    .map(word => word.text)
+    .join(' ');
+
+export const wordsOfStandardName = (name: string): Word[] =>
+  name === '' ? [] : name.split(' ').map(wordOf);
