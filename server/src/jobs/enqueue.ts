@@ -8,6 +8,7 @@ export interface JobPayloads {
   /** Null for an unknown address, which is queued all the same so that the reply takes as long. */
   mailCode: { userId: string | null };
   mailInvitation: { userId: string };
+  checkVisit: { orgId: string; caseId: string; verificationId: string };
   mailExport: { userId: string; range: ReportRange };
 }
 export type JobName = keyof JobPayloads;

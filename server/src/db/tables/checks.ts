@@ -1,1 +1,8 @@
-export type CheckTables = object;
+export interface CheckTables {
+  photoPrints: {
+    attachmentId: string;
+    orgId: string;
+    bucket: number;
+    miniature: Buffer;
+  };
+}

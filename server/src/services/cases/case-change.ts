@@ -7,8 +7,9 @@ import {
   type Case,
   type CaseDetails,
   type CaseStatus,
+  type Flag,
+  type FlagCode,
   type Transition,
-  type Verification,
 } from '@doorproof/domain';
 import { extendChain, type ChainedEvent } from '../audit/chain';
 import {
@@ -39,15 +40,9 @@ export const aboutVisit = (visit: SettledVisit): EventFacts => ({
   subjectHash: visitFingerprint(visit),
 });
 
-/** What a case repeats of its latest accepted attempt, so that lists need no join. */
-export const summaryOf = (
-  attempt: Pick<Verification, 'id' | 'outcome' | 'flags' | 'checksPending'>,
-) => ({
-  latestVerificationId: attempt.id,
-  outcome: attempt.outcome,
-  flagCodes: [...new Set(attempt.flags.map(flag => flag.code))],
-  checksPending: attempt.checksPending,
-});
+export const flagCodesOf = (flags: readonly Flag[]): FlagCode[] => [
+  ...new Set(flags.map(flag => flag.code)),
+];
 
 /** The steps that one transaction takes on one case. Each step writes its audit event. */
 export class CaseChange {

@@ -29,7 +29,7 @@ const updateCases = writeStatement(sql`
   set (${columnList(CASE_COLUMNS)}) = (${columnList(CASE_COLUMNS, 'excluded.')})`);
 
 // Always in the same order, so that two bulk changes can't deadlock.
-const lockCases = prepared(
+export const lockCases = prepared(
   (db, { orgId, ids }: Slots<{ orgId: string; ids: readonly string[] }>) =>
     asCases(db.selectFrom('cases'))
       .select(['submittedAt', 'chainHead'])

@@ -1,5 +1,6 @@
 import { Refusal, type Case, type ParsedRequest } from '@doorproof/domain';
 import type { Context } from '../../container';
+import { learnDoor } from '../geocoding/doors';
 import { caseFor } from './case-scope';
 import { withCase } from './case-transaction';
 
@@ -25,6 +26,9 @@ export function reviewCase(
       .executeTakeFirstOrThrow();
     if (attempt.executiveId === context.caller.id) {
       throw new Refusal('self_review');
+    }
+    if (decision === 'approve') {
+      await learnDoor(trx, { ...change.current, ...attempt.caseSeen }, attempt);
     }
     return caseFor(context.caller, change.current);
   });

@@ -9,11 +9,19 @@ import {
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import * as z from 'zod';
 import type { Caller, Context } from '../../container';
+import type { Db } from '../../db/database';
 import { keyInCursor, pageOf } from '../../db/page-cursor';
 import type { Tables } from '../../db/tables';
-import { asCases, caseFor, seesFlag, visibleCases } from './case-scope';
+import {
+  asCases,
+  caseFor,
+  seesFlag,
+  visibleCases,
+  type CaseQuery,
+} from './case-scope';
 
 type Search = ParsedRequest<'searchCases'>['query'];
+type Filters = Omit<Search, 'status' | 'sort' | 'order' | 'cursor' | 'limit'>;
 
 const MOST_WORDS = 8;
 
@@ -34,10 +42,10 @@ function containing(word: string): Expression<SqlBool> {
 
 function* conditionsOf(
   caller: Caller,
-  search: Search,
+  filters: Filters,
 ): Iterable<Expression<SqlBool>> {
   const { q, assigneeId, client, outcome, flag, from, to, dueFrom, dueTo } =
-    search;
+    filters;
   const midnight = (date: string, daysLater: number) =>
     sql<string>`(${date}::date + ${sql.lit(daysLater)})::timestamp at time zone ${caller.timeZone}`;
 
@@ -63,18 +71,28 @@ function* conditionsOf(
   if (dueTo) {
     yield where('dueDate', '<=', dueTo);
   }
-  if (search.cursor) {
-    const [value, id] = keyInCursor(
-      search.cursor,
-      z.tuple([SORT_VALUES[search.sort], fields.id]),
-    );
-    const beyond = search.order === 'asc' ? '>' : '<';
-    yield where(
-      where.refTuple(search.sort, 'id'),
-      beyond,
-      where.tuple(value, id),
-    );
+}
+
+export const casesMatching = (
+  db: Db,
+  caller: Caller,
+  filters: Filters,
+): CaseQuery =>
+  visibleCases(db, caller).where(where.and([...conditionsOf(caller, filters)]));
+
+function beyondCursor({ cursor, sort, order }: Search): Expression<SqlBool> {
+  if (!cursor) {
+    return where.lit(true);
   }
+  const [value, id] = keyInCursor(
+    cursor,
+    z.tuple([SORT_VALUES[sort], fields.id]),
+  );
+  return where(
+    where.refTuple(sort, 'id'),
+    order === 'asc' ? '>' : '<',
+    where.tuple(value, id),
+  );
 }
 
 export async function searchCases(
@@ -82,9 +100,9 @@ export async function searchCases(
   search: Search,
 ): Promise<ApiReply<'searchCases'>> {
   const { sort, order, limit, status = CASE_STATUSES } = search;
-  const matches = visibleCases(db, caller)
+  const matches = casesMatching(db, caller, search)
     .select(['id', sql.ref(sort).as('sortValue')])
-    .where(where.and([...conditionsOf(caller, search)]))
+    .where(beyondCursor(search))
     .orderBy(sort, order)
     .orderBy('id', order)
     .limit(limit + 1);

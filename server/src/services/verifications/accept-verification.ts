@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
+import { enqueue } from '../../jobs/enqueue';
 import { FINDING_FIELDS } from '../audit/fingerprints';
-import { aboutVisit, summaryOf, type CaseChange } from '../cases/case-change';
+import { aboutVisit, flagCodesOf, type CaseChange } from '../cases/case-change';
 
 const markAccepted = prepared(
   (db, { id, caseId }: Slots<{ id: string; caseId: string }>) =>
@@ -17,12 +18,7 @@ const markAccepted = prepared(
       .where(
         sql<boolean>`not exists (select from attachments where verification_id = ${id} and remote_handle is null)`,
       )
-      .returning([
-        ...FINDING_FIELDS,
-        'contentHash',
-        'outcome',
-        'checksPending',
-      ]),
+      .returning([...FINDING_FIELDS, 'contentHash', 'outcome']),
 );
 
 /** Accepts a record that has all its files and still counts, and submits its case. */
@@ -31,9 +27,18 @@ export async function acceptIfWhole(
   change: CaseChange,
   id: string,
 ): Promise<boolean> {
-  const [accepted] = await markAccepted(trx, { id, caseId: change.current.id });
-  if (accepted) {
-    change.move('submit', aboutVisit(accepted), summaryOf(accepted));
+  const { id: caseId, orgId } = change.current;
+  const [accepted] = await markAccepted(trx, { id, caseId });
+  if (!accepted) {
+    return false;
   }
-  return accepted !== undefined;
+  // The case repeats these facts of its latest attempt, so that lists need no join.
+  change.move('submit', aboutVisit(accepted), {
+    latestVerificationId: id,
+    outcome: accepted.outcome,
+    flagCodes: flagCodesOf(accepted.flags),
+    checksPending: true,
+  });
+  await enqueue(trx, 'checkVisit', { orgId, caseId, verificationId: id });
+  return true;
 }

@@ -2,6 +2,7 @@ import {
   allows,
   assessVisit,
   isOpen,
+  pointOf,
   Refusal,
   validateVisit,
   type ApiReply,
@@ -19,6 +20,7 @@ import type { CaseChange } from '../cases/case-change';
 import { caseFor, verificationFor } from '../cases/case-scope';
 import { withCase } from '../cases/case-transaction';
 import { requireOnceHeld } from '../cases/change-feed';
+import { reverseGeocode } from '../geocoding/reverse-geocode';
 import { readVerifications, STORED_VISIT_FIELDS } from './read-verifications';
 
 /** A submission, and what is known of it before its case is locked. */
@@ -141,12 +143,13 @@ export async function receiveVerification(
 ): Promise<ApiReply<'sendVerification'>> {
   const { caller } = context;
   const now = context.clock.now();
+  const fix = pointOf(submission.gpsLat, submission.gpsLon);
   const arrival = {
     submission,
     contentHash: submissionFingerprint(submission),
     sender: caller,
     receivedAt: now.toISOString(),
-    geocodedAddress: null,
+    geocodedAddress: fix && (await reverseGeocode(context.db, fix)),
     clockOffsetMs: Date.parse(deviceTime) - now.getTime() || 0,
   };
   const reply = await withCase(

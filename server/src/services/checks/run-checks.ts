@@ -1,0 +1,120 @@
+import type { Flag } from '@doorproof/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { flagCodesOf } from '../cases/case-change';
+import { lockCases } from '../cases/case-transaction';
+import { announceChanges } from '../cases/change-feed';
+import type { MediaAccess } from '../media/encrypted-objects';
+import { readVerifications } from '../verifications/read-verifications';
+import type { Finding } from './finding';
+import { findReusedPhotos } from './reused-photos';
+import { conductFlags } from './visit-rules';
+import { checkWhereabouts } from './whereabouts';
+
+interface AcceptedVisit {
+  orgId: string;
+  caseId: string;
+  verificationId: string;
+}
+
+const readFlags = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  db
+    .selectFrom('verifications')
+    .select(['id', 'caseId', 'flags', 'checksPending'])
+    .where('id', '=', sql<string>`any(${ids})`),
+);
+
+const writeFlags = prepared(
+  (
+    _,
+    visit: Slots<{
+      id: string;
+      caseId: string;
+      flags: string;
+      codes: string[];
+      checksPending: boolean;
+    }>,
+  ) => sql`
+    with flagged as (
+      update verifications set flags = ${visit.flags}, checks_pending = ${visit.checksPending}
+      where id = ${visit.id}
+    )
+    update cases set flag_codes = ${visit.codes}, checks_pending = ${visit.checksPending}
+    where id = ${visit.caseId} and latest_verification_id = ${visit.id}`,
+);
+
+const subjectOf = (flag: Flag) =>
+  'attachmentId' in flag ? `${flag.code} ${flag.attachmentId}` : flag.code;
+
+/** A visit keeps the first flag of each kind, or of each kind for each photo. */
+const withoutRepeats = (flags: Flag[]) =>
+  flags.filter(
+    (flag, index) =>
+      flags.findIndex(other => subjectOf(other) === subjectOf(flag)) === index,
+  );
+
+async function saveFindings(
+  trx: Db,
+  checked: AcceptedVisit,
+  findings: Finding[],
+): Promise<void> {
+  const touched = [checked, ...findings];
+  const cases = await lockCases(trx, {
+    orgId: checked.orgId,
+    ids: touched.map(visit => visit.caseId),
+  });
+  const changedIds = new Set<string>();
+  for (const visit of await readFlags(trx, {
+    ids: touched.map(({ verificationId }) => verificationId),
+  })) {
+    const found = findings.filter(
+      finding => finding.verificationId === visit.id,
+    );
+    const flags = withoutRepeats([
+      ...visit.flags,
+      ...found.map(finding => finding.flag),
+    ]);
+    const isChecked = visit.id === checked.verificationId;
+    if (isChecked || flags.length > visit.flags.length) {
+      const checksPending = visit.checksPending && !isChecked;
+      await writeFlags(trx, {
+        ...visit,
+        flags: JSON.stringify(flags),
+        codes: flagCodesOf(flags),
+        checksPending,
+      });
+      changedIds.add(visit.caseId);
+    }
+  }
+  await announceChanges(
+    trx,
+    cases.filter(({ id }) => changedIds.has(id)),
+  );
+}
+
+/** Compares an accepted visit with the organisation's others. A second run adds nothing. */
+export async function runChecks(
+  access: MediaAccess,
+  accepted: AcceptedVisit,
+): Promise<void> {
+  const { orgId, caseId, verificationId } = accepted;
+  const records = await readVerifications(access.db, caseId);
+  const index = records.findIndex(record => record.id === verificationId);
+  const visit = records[index];
+  if (!visit) {
+    throw new Error(`The visit ${verificationId} is missing`);
+  }
+  const findings = [
+    ...(await findReusedPhotos(access, orgId, visit)),
+    ...(await checkWhereabouts(access.db, verificationId)),
+    ...conductFlags(visit, records.slice(0, index)).map(flag => ({
+      caseId,
+      verificationId,
+      flag,
+    })),
+  ];
+  await access.db
+    .transaction()
+    .execute(trx => saveFindings(trx, accepted, findings));
+}
