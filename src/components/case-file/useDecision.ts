@@ -1,6 +1,6 @@
 import type { ApiRequest, Case, Verification } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../hooks';
+import { useFailureText, useToast, type Failure } from '../../hooks';
 import { useReviewCaseMutation } from '../../redux/queries/case-queries';
 
 export interface Review {
@@ -10,9 +10,14 @@ export interface Review {
   onDecided?: (decided: Case) => void;
 }
 
+const isOvertaken = (failure: Failure) =>
+  failure.kind === 'refused' &&
+  ['wrong_status', 'stale_review'].includes(failure.code);
+
 export function useDecision({ item, visit, onDecided }: Review) {
   const { t } = useTranslation();
   const toast = useToast();
+  const failureText = useFailureText();
   const [reviewCase, { isLoading, isSuccess }] = useReviewCaseMutation();
 
   async function decide(verdict: ApiRequest<'reviewCase'>['body']) {
@@ -27,6 +32,9 @@ export function useDecision({ item, visit, onDecided }: Review) {
         }),
       );
       onDecided?.(result.data);
+    } else if (isOvertaken(result.error)) {
+      // The case is about to reload without its dialog, which would take the reason with it.
+      toast(failureText(result.error), 'failed');
     }
     return result;
   }
