@@ -1,8 +1,7 @@
 import { SECOND_MS, type Point } from '@doorproof/domain';
 import type { Gps } from '../../../src/platform';
+import { northOf } from '../../north-of';
 import { controls } from '../controls';
-
-const METRES_PER_DEGREE = 111_195;
 
 export const steeredGps = (addressBeingVisited: () => Point): Gps => ({
   watch(onFix, onFault) {
@@ -13,10 +12,9 @@ export const steeredGps = (addressBeingVisited: () => Point): Gps => ({
       } else if (gps === 'switched_off') {
         onFault('switched_off');
       } else if (gps !== 'no_signal') {
-        const { lat, lon } = addressBeingVisited();
         onFix({
           ...(typeof position === 'number'
-            ? { lat: lat + position / METRES_PER_DEGREE, lon }
+            ? northOf(addressBeingVisited(), position)
             : position),
           accuracyM: location === 'approximate' ? 2000 : accuracyM,
           fixedAt: Date.now(),
