@@ -1,0 +1,7 @@
+import { writeFile } from 'node:fs/promises';
+import { openApiText } from './openapi';
+
+await writeFile(
+  new URL('../docs/openapi.json', import.meta.url),
+  openApiText(),
+);
