@@ -1,6 +1,7 @@
 import {
   errorBodySchema,
   LIMITS,
+  MINUTE_MS,
   ROUTES,
   verificationSchema,
   type ApiReply,
@@ -46,6 +47,10 @@ const refusalSchema = errorBodySchema.extend({
   verification: verificationSchema.optional(),
 });
 
+// A zip of a day's reports is made as it streams, which takes minutes.
+const timeoutMsOf = ({ produces }: Route) =>
+  produces === 'application/zip' ? 10 * MINUTE_MS : LIMITS.requestTimeoutMs;
+
 const jsonOf = ({ data }: RawReply): unknown =>
   parseJson(typeof data === 'string' ? data : strFromU8(new Uint8Array(data)));
 
@@ -79,7 +84,6 @@ export function createTransport({ http, clock }: Platform) {
   const client = axios.create({
     baseURL: http.baseUrl,
     adapter: http.adapter,
-    timeout: LIMITS.requestTimeoutMs,
     validateStatus: null,
   });
   let serverTimeAtStart: number | undefined;
@@ -101,6 +105,7 @@ export function createTransport({ http, clock }: Platform) {
       url: route.path.replace(/:(\w+)/g, (_, name: string) =>
         encodeURIComponent(call.params?.[name] ?? ''),
       ),
+      timeout: timeoutMsOf(route),
       params: call.query,
       data: call.file ? multipart(call.form, call.file) : call.body,
       responseType: route.produces ? 'arraybuffer' : 'text',
