@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useFailureText } from '../../hooks';
+import { useConfirm, useFailureText, useTerms } from '../../hooks';
 import { useField, type OutboxItem } from '../../redux';
 import type { VisitFault } from '../../services';
 import { Button } from '../buttons';
 import { Banner } from '../feedback';
 import { Row } from '../layout';
 import { Text } from '../text';
+import { isAnswerField } from './answer-field';
 import { useAttempt } from './useAttempt';
 
 interface DeliveryFaultProps {
@@ -20,6 +21,7 @@ export function DeliveryFault({
   fault,
 }: DeliveryFaultProps) {
   const { t } = useTranslation();
+  const terms = useTerms();
   const navigation = useNavigation();
   const failureText = useFailureText();
   const confirm = useConfirm();
@@ -59,7 +61,12 @@ export function DeliveryFault({
       >
         {Object.entries(fields).map(([field, message]) => (
           <Text key={field} variant="small">
-            {message}
+            {isAnswerField(field)
+              ? t('sync.fault.field', {
+                  field: terms(`answer.${field}`),
+                  message,
+                })
+              : message}
           </Text>
         ))}
       </Banner>

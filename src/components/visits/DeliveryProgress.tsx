@@ -56,16 +56,24 @@ export function DeliveryProgress({ item }: DeliveryProgressProps) {
   );
 }
 
+function useTickingNow(): number {
+  const { clock } = usePlatform();
+  const [now, setNow] = useState(clock.now);
+  useEffect(() => {
+    let stop = clock.after(SECOND_MS, function tick() {
+      setNow(clock.now());
+      stop = clock.after(SECOND_MS, tick);
+    });
+    return () => stop();
+  }, [clock]);
+  return now;
+}
+
 function NextTry({ at, because }: NonNullable<Visit['retry']>) {
   const { t } = useTranslation();
   const terms = useTerms();
   const failureText = useFailureText();
-  const { clock } = usePlatform();
-  const [now, setNow] = useState(clock.now);
-  useEffect(
-    () => clock.after(SECOND_MS, () => setNow(clock.now())),
-    [clock, now],
-  );
+  const now = useTickingNow();
 
   const wait = describeDuration(Math.max(0, at - now), terms);
   return (

@@ -1,3 +1,4 @@
+export * from './answer-field';
 export * from './CaptureMap';
 export * from './Delivery';
 export * from './held-file';

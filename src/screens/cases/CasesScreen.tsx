@@ -28,6 +28,7 @@ import type { ApiFailure } from '../../services';
 import { SPACE } from '../../themes';
 import { CaseListRow } from './CaseListRow';
 import { CaseOrderChoice } from './CaseOrderChoice';
+import { FailedVisits, RefusedVisits } from './OutboxNotices';
 import { useCaseOrder } from './useCaseOrder';
 import { useCaseRows, type CaseRow } from './useCaseRows';
 import { Workload } from './Workload';
@@ -117,6 +118,7 @@ function CaseList({ failure, refreshing, onRefresh }: Refresh) {
               message={failureText(failure)}
             />
           )}
+          <FailedVisits />
           {cases.length > 0 && (
             <>
               <Workload cases={cases} />
@@ -130,6 +132,7 @@ function CaseList({ failure, refreshing, onRefresh }: Refresh) {
           )}
         </Column>
       }
+      ListFooterComponent={RefusedVisits}
       ListEmptyComponent={
         <EmptyState
           icon={lack === 'empty' ? ClipboardCheck : SearchX}

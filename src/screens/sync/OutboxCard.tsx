@@ -13,7 +13,8 @@ export function OutboxCard({ item }: OutboxCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: caseId, customerName, reference } = item.visit.case;
-  const count = item.visit.record.attachments.length;
+  const { attachments, incomplete } = item.visit.record;
+  const kind = incomplete ? 'unfinished' : item.kind;
 
   return (
     <Card bar={item.refused || item.state === 'failed' ? 'red' : 'amber'}>
@@ -21,7 +22,7 @@ export function OutboxCard({ item }: OutboxCardProps) {
         <Column grow>
           <Text variant="strong">{customerName}</Text>
           <Text variant="caption" tone="muted">
-            {reference} · {t(`sync.${item.kind}`, { count })}
+            {reference} · {t(`sync.${kind}`, { count: attachments.length })}
           </Text>
         </Column>
         <IconButton

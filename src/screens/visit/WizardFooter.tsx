@@ -1,9 +1,9 @@
 import { isLocationSettled } from '@doorproof/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Row } from '../../components';
+import { Button, FieldError, IconButton, Row } from '../../components';
 import { useAttempt } from '../../components/visits';
-import { useToast } from '../../hooks';
 import { selectLocationBlocker, useAppSelector, useField } from '../../redux';
 import type { StepProps } from './steps';
 
@@ -14,17 +14,17 @@ interface WizardFooterProps extends StepProps {
 
 export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
   const { t } = useTranslation();
-  const toast = useToast();
   const { drafts } = useField();
   const { attempt, busy } = useAttempt();
   const blocker = useAppSelector(selectLocationBlocker);
+  const [unready, setUnready] = useState(false);
   const { current, previous, next, problems, goTo } = steps;
   const awaitsFix =
     current === 'location' && !blocker && !isLocationSettled(draft.record);
 
   function submit() {
     if (problems.length > 0) {
-      toast(t('visit.review.unready'), 'failed');
+      setUnready(true);
       onUnready();
     } else {
       void attempt(drafts.submit(draft.id));
@@ -32,31 +32,40 @@ export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
   }
 
   return (
-    <Row gap="md">
-      {previous && (
-        <IconButton
-          raised
-          icon={ChevronLeft}
-          label={t('visit.previous')}
-          onPress={() => goTo(previous)}
-        />
-      )}
-      {next ? (
-        <Button
-          grow
-          label={t('visit.next')}
-          disabled={awaitsFix}
-          onPress={() => goTo(next)}
-        />
-      ) : (
-        <Button
-          grow
-          label={t('visit.submit')}
-          busy={busy}
-          disabled={blocker === 'denied'}
-          onPress={submit}
-        />
-      )}
-    </Row>
+    <>
+      <FieldError
+        message={
+          unready && !next && problems.length > 0
+            ? t('visit.review.unready')
+            : undefined
+        }
+      />
+      <Row gap="md">
+        {previous && (
+          <IconButton
+            raised
+            icon={ChevronLeft}
+            label={t('visit.previous')}
+            onPress={() => goTo(previous)}
+          />
+        )}
+        {next ? (
+          <Button
+            grow
+            label={t('visit.next')}
+            disabled={awaitsFix}
+            onPress={() => goTo(next)}
+          />
+        ) : (
+          <Button
+            grow
+            label={t('visit.submit')}
+            busy={busy}
+            disabled={blocker === 'denied'}
+            onPress={submit}
+          />
+        )}
+      </Row>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { settle } from '../../fakes';
 
@@ -6,12 +6,16 @@ type Name = string | RegExp;
 
 // A render starts a request, whose reply causes another render, which may start a third.
 const ROUNDS = 3;
+const FRAME_MS = 20;
 
 /** Makes something happen to the app, then lets it finish all that waits on no clock. */
 export async function happen(event: () => unknown = () => {}) {
   await act(async () => void (await event()));
   for (let round = 0; round < ROUNDS; round++) {
-    await act(() => settle().then(() => setTimeout()));
+    await act(async () => {
+      await settle();
+      jest.advanceTimersByTime(FRAME_MS);
+    });
   }
 }
 

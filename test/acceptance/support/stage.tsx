@@ -1,10 +1,8 @@
-import { afterEach } from '@jest/globals';
+import { afterEach, jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 import App from '../../../App';
 import type { Platform } from '../../../src/platform';
-import { serverApi } from '../../../src/redux/queries/server-api';
-import { runtimeOf } from '../../../src/services';
 import { createFakeApi } from '../../fake-api';
 import { createFakeClock, createFakePhone } from '../../fakes';
 import { happen, tap, type } from './gestures';
@@ -13,6 +11,14 @@ import { happen, tap, type } from './gestures';
 View.prototype.measureInWindow.mockImplementation(report =>
   report(0, 100, 320, 56),
 );
+
+// The libraries' own timers then fire inside a gesture, and never between two.
+jest.useFakeTimers({
+  doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'],
+});
+
+// React records a stack for every element, which at Jest's depth of 100 outweighs the render.
+Error.stackTraceLimit = 6;
 
 let closeApp = async () => {};
 afterEach(() => closeApp());
@@ -51,8 +57,6 @@ export function createStage() {
       closeApp = async () => {};
       phone.restart();
       unmount();
-      // The cache's own timers would keep Jest running.
-      runtimeOf(platform).store.dispatch(serverApi.util.resetApiState());
     };
     await happen();
   }

@@ -24,11 +24,15 @@ import { DraftFiles } from './DraftFiles';
 import type { StepProps } from './step-props';
 import { Viewfinder } from './Viewfinder';
 
+const { max, bytes } = LIMITS.document;
+
 export function DocumentsStep({ draft }: StepProps) {
   const { t } = useTranslation();
   const terms = useTerms();
   const { attachments } = useField();
+  const { attempt, busy } = useAttempt();
   const [nextType, setNextType] = useState<DocType>('id_proof');
+  const [photographing, setPhotographing] = useState(false);
   const documents = draft.record.attachments.filter(
     ({ kind }) => kind === 'document',
   );
@@ -36,8 +40,39 @@ export function DocumentsStep({ draft }: StepProps) {
     value,
     label: terms(`docType.${value}`),
   }));
-  const { max, bytes } = LIMITS.document;
+  const reminder = nextType === 'id_proof' && (
+    <Banner
+      tone="amber"
+      icon={EyeOff}
+      message={t('visit.documents.maskedAadhaar')}
+    />
+  );
 
+  async function photograph(camera: CameraHandle) {
+    if (
+      await attempt(attachments.photographDocument(draft.id, camera, nextType))
+    ) {
+      setPhotographing(false);
+    }
+  }
+
+  if (photographing) {
+    return (
+      <>
+        <Viewfinder
+          shutterLabel={t('visit.documents.take')}
+          busy={busy}
+          onShutter={photograph}
+        />
+        <LinkButton
+          centred
+          label={t('common.cancel')}
+          onPress={() => setPhotographing(false)}
+        />
+        {reminder}
+      </>
+    );
+  }
   return (
     <>
       <DraftFiles
@@ -59,22 +94,19 @@ export function DocumentsStep({ draft }: StepProps) {
         <>
           <ChoiceChips
             optional
-            label={t('visit.documents.type')}
+            label={t('visit.documents.add')}
             options={types}
             value={nextType}
             onChange={setNextType}
           />
-          {nextType === 'id_proof' && (
-            <Banner
-              tone="amber"
-              icon={EyeOff}
-              message={t('visit.documents.maskedAadhaar')}
-            />
-          )}
-          <DocumentSources visitId={draft.id} docType={nextType} />
-          <Text variant="small" tone="muted">
-            {t('visit.documents.hint', { max, megabytes: bytes / MB })}
-          </Text>
+          {reminder}
+          <DocumentSources
+            busy={busy}
+            onPhotograph={() => setPhotographing(true)}
+            onPick={from =>
+              attempt(attachments.pickDocument(draft.id, from, nextType))
+            }
+          />
         </>
       ) : (
         <Banner message={t('visit.documents.full', { max })} />
@@ -84,64 +116,40 @@ export function DocumentsStep({ draft }: StepProps) {
 }
 
 interface DocumentSourcesProps {
-  visitId: string;
-  docType: DocType;
+  busy: boolean;
+  onPhotograph: () => void;
+  onPick: (from: 'images' | 'files') => unknown;
 }
 
-function DocumentSources({ visitId, docType }: DocumentSourcesProps) {
+function DocumentSources({ busy, onPhotograph, onPick }: DocumentSourcesProps) {
   const { t } = useTranslation();
-  const { attachments } = useField();
-  const { attempt, busy } = useAttempt();
-  const [photographing, setPhotographing] = useState(false);
-
-  const pick = (from: 'images' | 'files') =>
-    attempt(attachments.pickDocument(visitId, from, docType));
-
-  async function photograph(camera: CameraHandle) {
-    if (
-      await attempt(attachments.photographDocument(visitId, camera, docType))
-    ) {
-      setPhotographing(false);
-    }
+  if (busy) {
+    return <LoadingState message={t('visit.documents.adding')} />;
   }
-
-  if (photographing) {
-    return (
-      <>
-        <Viewfinder
-          shutterLabel={t('visit.documents.take')}
-          busy={busy}
-          onShutter={photograph}
+  return (
+    <>
+      <Card flush>
+        <MenuRow
+          icon={Camera}
+          label={t('visit.documents.photograph')}
+          onPress={onPhotograph}
         />
-        <LinkButton
-          centred
-          label={t('common.cancel')}
-          onPress={() => setPhotographing(false)}
+        <Divider />
+        <MenuRow
+          icon={Images}
+          label={t('visit.documents.gallery')}
+          onPress={() => onPick('images')}
         />
-      </>
-    );
-  }
-  return busy ? (
-    <LoadingState message={t('visit.documents.adding')} />
-  ) : (
-    <Card flush>
-      <MenuRow
-        icon={Camera}
-        label={t('visit.documents.photograph')}
-        onPress={() => setPhotographing(true)}
-      />
-      <Divider />
-      <MenuRow
-        icon={Images}
-        label={t('visit.documents.gallery')}
-        onPress={() => pick('images')}
-      />
-      <Divider />
-      <MenuRow
-        icon={FileUp}
-        label={t('visit.documents.file')}
-        onPress={() => pick('files')}
-      />
-    </Card>
+        <Divider />
+        <MenuRow
+          icon={FileUp}
+          label={t('visit.documents.file')}
+          onPress={() => onPick('files')}
+        />
+      </Card>
+      <Text variant="small" tone="muted">
+        {t('visit.documents.hint', { max, megabytes: bytes / MB })}
+      </Text>
+    </>
   );
 }

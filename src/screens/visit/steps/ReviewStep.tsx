@@ -1,19 +1,15 @@
-import {
-  BLANK_ANSWERS,
-  describeProblem,
-  type Answers,
-  type VisitProblem,
-} from '@doorproof/domain';
+import { describeProblem, type VisitProblem } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, MenuRow, Section } from '../../../components';
-import { LocationBlocked, VisitSummary } from '../../../components/visits';
+import {
+  isAnswerField,
+  LocationBlocked,
+  VisitSummary,
+} from '../../../components/visits';
 import { useTerms } from '../../../hooks';
 import { selectLocationBlocker, useAppSelector } from '../../../redux';
 import { STEP_ICONS } from '../StepStrip';
 import type { StepProps } from './step-props';
-
-const isAnswer = (field: string): field is keyof Answers =>
-  field in BLANK_ANSWERS;
 
 export function ReviewStep({ draft, steps: { problems, goTo } }: StepProps) {
   const { t } = useTranslation();
@@ -22,7 +18,7 @@ export function ReviewStep({ draft, steps: { problems, goTo } }: StepProps) {
 
   function placeOf(problem: VisitProblem) {
     const step = t(`visit.step.${problem.step}`);
-    return isAnswer(problem.field) && problem.field !== problem.step
+    return isAnswerField(problem.field) && problem.field !== problem.step
       ? t('visit.review.where', {
           step,
           field: terms(`answer.${problem.field}`),
