@@ -1,7 +1,28 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
-import { calendarDate, id, text } from '../model/fields';
+import { id } from '../model/fields';
+import type { Case } from '../model/case';
+import type { Verification } from '../model/verification';
+import { reportRangeSchema } from '../model/report';
 import type { Route } from './route';
+
+/** What lies at the top of an evidence bundle. */
+export const BUNDLE_FILES = {
+  sums: 'SHA256SUMS',
+  signature: 'SHA256SUMS.sig',
+  note: 'README.txt',
+  report: 'report.pdf',
+  record: 'record.json',
+  history: 'history.json',
+} as const;
+
+/** What a bundle's record.json holds. */
+export interface SealedRecord {
+  agency: string;
+  sealedAt: string;
+  case: Case;
+  /** The accepted attempts, oldest first. */
+  verifications: Verification[];
+}
 
 const ofCase = z.object({ id });
 
@@ -27,11 +48,7 @@ export const DELIVERABLE_ROUTES = {
     path: '/reports/approved.zip',
     summary: "The approved cases' reports, with their Excel sheet",
     access: 'supervisor',
-    query: z.object({
-      from: calendarDate,
-      to: calendarDate,
-      client: text(LIMITS.text.name).optional(),
-    }),
+    query: reportRangeSchema,
     produces: 'application/zip',
   },
   evidenceKey: {

@@ -6,6 +6,7 @@ import type { Route } from './route';
 export const EXPORT_LIMITS = {
   mail: 20_000,
   sheet: 10_000,
+  zip: 1000,
   csv: 2_000_000,
 } as const;
 

@@ -25,6 +25,9 @@ export const ERRORS_BY_STATUS = {
     wrong_status: 'The case has moved on, and this can no longer be done.',
     stale_review: 'A newer attempt has arrived. Read it before you decide.',
     self_review: 'You made this visit, so someone else must review it.',
+    evidence_damaged:
+      "This case's stored evidence fails its check, so it can't be exported. Tell whoever runs your server.",
+    no_reports: 'No case was approved in these days.',
     id_reused: 'This was already sent with other content.',
     file_damaged: 'A file did not arrive as it was listed. Send it again.',
     file_wrong_type: 'A file is not the PDF, JPG or PNG that it claims to be.',

@@ -4,7 +4,6 @@ import { cases } from './003-cases';
 import { verifications } from './004-verifications';
 import { geocoding } from './005-geocoding';
 import { intake } from './006-intake';
-import { deliverables } from './008-deliverables';
 import { checks } from './009-checks';
 
 /** The SQL of each migration, applied in the order of the names. */
@@ -15,6 +14,5 @@ export const MIGRATIONS = {
   '004-verifications': verifications,
   '005-geocoding': geocoding,
   '006-intake': intake,
-  '008-deliverables': deliverables,
   '009-checks': checks,
 };

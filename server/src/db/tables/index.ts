@@ -1,7 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { CaseTables } from './cases';
 import type { CheckTables } from './checks';
-import type { DeliverableTables } from './deliverables';
 import type { GeocodingTables } from './geocoding';
 import type { IntakeTables } from './intake';
 import type { KeyTables } from './keys';
@@ -14,5 +13,4 @@ export type Tables = KeyTables &
   VerificationTables &
   GeocodingTables &
   IntakeTables &
-  DeliverableTables &
   CheckTables;
