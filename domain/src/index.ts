@@ -13,6 +13,7 @@ export * from './model/place';
 export * from './model/report';
 export * from './model/user';
 export * from './model/verification';
+export * from './rules/allocate';
 export * from './rules/assess-visit';
 export * from './rules/backoff';
 export * from './rules/compare-attempts';

@@ -16,6 +16,11 @@ export const ERRORS_BY_STATUS = {
   404: { not_found: 'This could not be found.' },
   409: { case_not_assigned: 'Case no longer assigned to you' },
   413: {
+    sheet_too_long: 'The sheet has more than {{max}} rows. Split it.',
+    sheet_too_wide:
+      'The sheet has more than {{max}} columns. Delete those that are not needed.',
+    workbook_too_large:
+      'The workbook unpacks to more than {{max}} MB. Copy the cases into a new one.',
     too_large: 'This is over the limit of {{limit}}.',
     too_many_cases:
       'This export holds at most {{max}} cases. Choose fewer days, or one client.',

@@ -32,11 +32,11 @@ create table place_keys (
   region_id integer not null,
   serial integer not null,
   cell integer not null,
-  prominence real not null,
+  rank real not null,
   key text collate "C" not null
 );
-create index place_keys_anywhere on place_keys (key, prominence desc);
-create index place_keys_by_cell on place_keys (key, cell, prominence desc);
+create index place_keys_anywhere on place_keys (key, rank desc);
+create index place_keys_by_cell on place_keys (key, cell, rank desc);
 
 create table place_spellings (
   region_id integer not null,

@@ -25,7 +25,7 @@ export interface GeocodingTables {
       spot: string | null;
       course: string | null;
     };
-  placeKeys: PlaceId & { cell: number; prominence: number; key: string };
+  placeKeys: PlaceId & { cell: number; rank: number; key: string };
   placeSpellings: { regionId: number; variant: string; word: string };
   /** What an organisation's visits have taught it, a row for each key of a door. */
   doors: Point & {

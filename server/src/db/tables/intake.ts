@@ -1,1 +1,12 @@
-export type IntakeTables = object;
+import type { SheetMapping } from '@doorproof/domain';
+
+export interface IntakeTables {
+  sheetMappings: {
+    orgId: string;
+    /** Empty for sheets that name no client. */
+    client: string;
+    headings: string[];
+    mapping: SheetMapping;
+    savedAt: string;
+  };
+}

@@ -34,6 +34,11 @@ export const isTelling = ({ type }: Word): boolean =>
 export const doorKey = (key: string, doorNumber: string): string =>
   `${key}#${doorNumber}`;
 
+/** 1204 is in the row `120x`, which finds its neighbours when the map lacks the door itself. */
+export function rowOf(doorNumber: string): string {
+  return doorNumber.replace(/\d[a-z]?(\/.*)?$/, 'x');
+}
+
 /** What a place is found by: each telling word, and the whole name run together. */
 export function keysOf({ name, doorNumber }: Place): string[] {
   const words = wordsOfStandardName(name);

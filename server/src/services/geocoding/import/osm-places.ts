@@ -1,8 +1,8 @@
 import { LIMITS, type Point } from '@doorproof/domain';
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
-import { HEARSAY, type Place } from '../places';
-import { parseAddress, standardName } from '../text/parse-address';
+import { HEARSAY, rowOf, type Place } from '../places';
+import { parseAddress, standardName, wordsOf } from '../text/parse-address';
 import { extentOf, piecesOf } from './shapes';
 import type { NewPlace } from './store-region';
 
@@ -31,10 +31,11 @@ const ESTATE = nature('locality', 200, 1);
 const LANDMARK = nature('landmark', 150, 1);
 const STREET = nature('street', 200, 0.5);
 const BUILDING = nature('building', 30, 1);
+const ROW_OF_DOORS = nature('street', 200, 1);
 
 const STREET_PIECE_M = 250;
 const WIDEST_LOCALITY_M = 2500;
-const WIDEST_LANDMARK_M = 700;
+const WIDEST_LANDMARK_M = 500;
 
 const LOCALITY_MENTION = nature('locality', 350, HEARSAY);
 const CITY_MENTION = nature('city', 2000, HEARSAY);
@@ -53,6 +54,7 @@ const MENTIONS: Record<string, Nature> = {
   'addr:postcode': nature('postcode', 1000, HEARSAY),
 };
 
+const ONLY_NUMBERS = /^([a-z]?\d{1,4}[a-z]?([ ,/-]+|$))+$/i;
 const NAME_TAG = /^((alt|old|short|official|loc)_)?name(:[a-z]{2}|_\d)?$/;
 
 export const isPlace = (tags: Tags): boolean =>
@@ -69,11 +71,15 @@ function natureOf({ tags, geometry }: OsmFeature, reachM: number) {
   }
   if (/^(country|state|region)$/.test(tags.place ?? '')) return null;
   if (reachM > 2 * WIDEST_LOCALITY_M) return null;
-  const isEstate = tags.landuse === 'residential' || isNumbered(tags.name);
+  const isEstate = tags.landuse === 'residential' || isAreaName(tags.name);
   return isEstate || reachM > WIDEST_LANDMARK_M ? ESTATE : LANDMARK;
 }
 
-const isNumbered = (name = '') => /^(\w+:\w+ ?)+$/.test(standardName(name));
+/** Such as "Sector 12" or "Industrial Area Phase 1", whatever thing bears it. */
+function isAreaName(name = ''): boolean {
+  const types = wordsOf(parseAddress(name)).map(word => word.type);
+  return types.includes('numbered') && !types.includes('name');
+}
 
 function namesOf(tags: Tags): string[] {
   const others = Object.keys(tags).filter(key => NAME_TAG.test(key));
@@ -110,18 +116,22 @@ function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
 }
 
 function buildings(tags: Tags, centre: Point): NewPlace[] {
-  const written = tags['addr:housenumber'];
+  const isNamedByNumber = tags.building && ONLY_NUMBERS.test(tags.name ?? '');
+  const written = tags['addr:housenumber'] ?? (isNamedByNumber && tags.name);
   if (!written) return [];
   const street = tags['addr:street'] ?? tags['addr:place'] ?? '';
-  return parseAddress(`# ${written}`).doorNumbers.map(doorNumber => ({
-    ...BUILDING,
-    ...centre,
-    label: street ? `${written}, ${street}` : written,
-    name: standardName(street),
-    doorNumber,
-    postcode: tags['addr:postcode'],
-    course: [centre],
-  }));
+  const label = street ? `${written}, ${street}` : written;
+  const shared = { ...centre, name: standardName(street) };
+  const postcode = tags['addr:postcode'];
+  return parseAddress(`# ${written}`).doorNumbers.flatMap(doorNumber => [
+    { ...BUILDING, ...shared, label, doorNumber, postcode, course: [centre] },
+    {
+      ...ROW_OF_DOORS,
+      ...shared,
+      label: `Near ${label}`,
+      doorNumber: rowOf(doorNumber),
+    },
+  ]);
 }
 
 function mentions(tags: Tags, centre: Point): NewPlace[] {
@@ -144,6 +154,7 @@ export function placesOf(feature: OsmFeature): NewPlace[] {
     ...mentions(feature.tags, centre),
   ].filter(
     ({ name, doorNumber }) =>
-      (name || doorNumber) && name.length <= LIMITS.text.name,
+      name.length <= LIMITS.text.name &&
+      (doorNumber ?? (name && !ONLY_NUMBERS.test(name))),
   );
 }

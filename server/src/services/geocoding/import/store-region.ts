@@ -45,6 +45,10 @@ function repeatKey({ kind, name, doorNumber, lat, lon, ...place }: Place) {
   ].join();
 }
 
+/** Towns come first under a crowded key, because they say where to look for the rest. */
+const rankOf = ({ kind, prominence }: Place) =>
+  prominence + (kind === 'city' ? 100 : 0);
+
 function columnsOf({ course = [], postcode, ...place }: NewPlace) {
   return {
     ...place,
@@ -67,7 +71,7 @@ async function* batchesOf(regionId: number, places: AsyncIterable<NewPlace>) {
     if (keys.length === 0 && !place.course) continue;
 
     const id = { regionId, serial: ++serial };
-    const filing = { ...id, cell: cellOf(place), prominence: place.prominence };
+    const filing = { ...id, cell: cellOf(place), rank: rankOf(place) };
     batch.places.push({ ...id, ...columnsOf(place) });
     batch.placeKeys.push(...keys.map(key => ({ ...filing, key })));
     for (const word of place.name.split(' ').filter(isCorrectable)) {

@@ -1,5 +1,5 @@
 import { maxBy, memoize } from 'es-toolkit';
-import { isTelling } from '../places';
+import { isHearsay, isTelling } from '../places';
 import {
   joined,
   weightOf,
@@ -131,10 +131,12 @@ export function cluesFrom(places: KnownPlace[], match: NameMatcher): Clue[] {
   // A town's name is part of a hundred shops' names, and means none of them.
   const towns = townWordsIn(clues);
   return clues.filter(
-    ({ place, words }) =>
+    ({ place, words, quality }) =>
       place.kind === 'city' ||
       words.some(word => !towns.has(word)) ||
       (place.kind === 'locality' &&
-        place.name.split(' ').length <= words.length),
+        !isHearsay(place) &&
+        quality === 1 &&
+        !place.name.includes(':')),
   );
 }

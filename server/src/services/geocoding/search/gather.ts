@@ -1,6 +1,6 @@
 import { partition, sum, uniq, uniqBy } from 'es-toolkit';
 import type { Db } from '../../../db/database';
-import { cellOf, doorKey, isTelling } from '../places';
+import { cellOf, doorKey, isTelling, rowOf } from '../places';
 import {
   joined,
   wordsOf,
@@ -12,6 +12,7 @@ import {
   cluesFrom,
   nameMatcher,
   runsOf,
+  townWordsIn,
   type Clue,
   type NameMatcher,
 } from './clues';
@@ -30,8 +31,8 @@ import {
 export interface Evidence {
   address: Address;
   clues: Clue[];
-  /** Those with the address's door number. */
-  buildings: KnownPlace[];
+  /** The buildings with the address's door number, and the rows that it would be in. */
+  doors: KnownPlace[];
   match: NameMatcher;
 }
 
@@ -50,6 +51,7 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
   ]);
   const doors = address.doorNumbers
     .slice(0, MOST_DOOR_NUMBERS)
+    .flatMap((number, at) => (at === 0 ? [number, rowOf(number)] : number))
     .flatMap(number => ['', ...names].map(name => doorKey(name, number)));
   return [...names, ...doors];
 }
@@ -87,6 +89,15 @@ function likeliestCells(clues: Clue[]): number[] {
     .map(([cell]) => cell);
 }
 
+function narrow(crowdedKeys: string[], clues: Clue[]): string[] {
+  const towns = [...townWordsIn(clues)].map(word => word.text);
+  const keys = crowdedKeys.filter(key => !towns.includes(key));
+  if (keys.length === 0) return [];
+  return likeliestCells(clues).flatMap(cell =>
+    keys.map(key => keyInCell(key, cell)),
+  );
+}
+
 const placesAt = (found: PlacesByKey, keys: string[]) =>
   keys.flatMap(key => found.get(key) ?? []);
 
@@ -95,11 +106,11 @@ function evidenceFrom(
   match: NameMatcher,
   found: KnownPlace[],
 ): Evidence {
-  const [buildings, named] = partition(
+  const [doors, named] = partition(
     uniqBy(found, place => place.id),
-    place => place.kind === 'building',
+    place => place.doorNumber !== null,
   );
-  return { address, match, buildings, clues: cluesFrom(named, match) };
+  return { address, match, doors, clues: cluesFrom(named, match) };
 }
 
 /**
@@ -134,21 +145,18 @@ export async function gatherEvidence(
     const crowded = keys.filter(
       key => anywhere.get(key)?.length === MOST_ANYWHERE,
     );
-    const cells =
-      crowded.length > 0
-        ? likeliestCells(evidenceFrom(address, match, places).clues)
-        : [];
-    const cellKeys = cells.flatMap(cell =>
-      crowded.map(key => keyInCell(key, cell)),
-    );
-    return { address, match, places, cellKeys };
+    const first = evidenceFrom(address, match, places);
+    return { first, places, cellKeys: narrow(crowded, first.clues) };
   });
   const nearby = await findInCells(
     db,
     narrowed.flatMap(({ cellKeys }) => cellKeys),
   );
 
-  return narrowed.map(({ address, match, places, cellKeys }) =>
-    evidenceFrom(address, match, [...places, ...placesAt(nearby, cellKeys)]),
-  );
+  return narrowed.map(({ first, places, cellKeys }) => {
+    const more = placesAt(nearby, cellKeys);
+    return more.length > 0
+      ? evidenceFrom(first.address, first.match, [...places, ...more])
+      : first;
+  });
 }

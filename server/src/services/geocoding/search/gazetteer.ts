@@ -20,7 +20,7 @@ const MOST_SPELLINGS = 5;
 const UNFINISHED_LIKENESS = 0.8;
 
 const PLACE = sql`places.region_id::bigint << 32 | places.serial as id,
-  kind, label, name, door_number, lat, lon, radius_m, places.prominence`;
+  kind, label, name, door_number, lat, lon, radius_m, prominence`;
 
 const anyRegion = prepared<object, object>(db =>
   db.selectFrom('regions').select('id').limit(sql.lit(1)),
@@ -55,7 +55,7 @@ const placesAnywhere = prepared<
   (_, { keys }) => sql`
     select asked.key, found.* from unnest(${keys}::text[]) as asked (key), lateral (
       select ${PLACE} from place_keys join places using (region_id, serial)
-      where key = asked.key order by place_keys.prominence desc limit ${sql.lit(MOST_ANYWHERE)}
+      where key = asked.key order by rank desc limit ${sql.lit(MOST_ANYWHERE)}
     ) as found`,
 );
 
@@ -67,7 +67,7 @@ const placesInCells = prepared<
     select asked.key, found.* from unnest(${keys}::text[]) as asked (key), lateral (
       select ${PLACE} from place_keys join places using (region_id, serial)
       where key = split_part(asked.key, '@', 1) and cell = split_part(asked.key, '@', 2)::integer
-      order by place_keys.prominence desc limit ${sql.lit(MOST_IN_A_CELL)}
+      order by rank desc limit ${sql.lit(MOST_IN_A_CELL)}
     ) as found`,
 );
 

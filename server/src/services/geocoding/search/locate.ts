@@ -1,5 +1,5 @@
 import { haversineM, LIMITS, type Point } from '@doorproof/domain';
-import { maxBy, sumBy, uniqBy } from 'es-toolkit';
+import { capitalize, maxBy, sumBy, uniqBy } from 'es-toolkit';
 import { isHearsay, type PlaceKind } from '../places';
 import { weightOf } from '../text/parse-address';
 import { bestFit, GOOD_FIT, type Clue } from './clues';
@@ -23,6 +23,7 @@ const MOST_CANDIDATES = 400;
 // Scores are logs of odds, so these are added.
 const DOOR_ON_ITS_STREET = 5;
 const DOOR_IN_THE_AREA = 1;
+const ROW_SHARE = 0.6;
 const WORTH_OFFERING = 5;
 // A precise result needs this share of the odds close to it.
 const SURE = 0.85;
@@ -44,7 +45,7 @@ function namesSpot({ place, quality, words }: Clue): boolean {
 
 /** A number belongs to its street where the map gives one, and otherwise to its locality. */
 function doorCandidates(
-  { address, buildings, clues, match }: Evidence,
+  { address, doors, clues, match }: Evidence,
   score: (point: Point) => number,
 ): Candidate[] {
   const namesStreet = clues.some(
@@ -55,8 +56,11 @@ function doorCandidates(
     ({ place, quality }) =>
       place.kind !== 'city' && place.kind !== 'postcode' && quality >= GOOD_FIT,
   );
-  return buildings.flatMap(place => {
-    const rank = 1 + address.doorNumbers.indexOf(place.doorNumber ?? '');
+  return doors.flatMap(place => {
+    const isRow = place.kind !== 'building';
+    const rank = isRow
+      ? 1
+      : 1 + address.doorNumbers.indexOf(place.doorNumber ?? '');
     const street = bestFit(match(place.name))?.quality ?? 0;
     const isInArea = () =>
       rank === 1 &&
@@ -67,7 +71,11 @@ function doorCandidates(
       DOOR_IN_THE_AREA,
       (street * DOOR_ON_ITS_STREET) / rank,
     );
-    return { place, score: score(place) + bonus, named: true };
+    return {
+      place,
+      score: score(place) + bonus * (isRow ? ROW_SHARE : 1),
+      named: true,
+    };
   });
 }
 
@@ -87,17 +95,30 @@ function candidatesFor(evidence: Evidence): Candidate[] {
     .sort((a, b) => b.score - a.score);
 }
 
+/** A numbered area that the map knows only from the name of something in it. */
+function mentionedArea({ place, words: [word] }: Clue): KnownPlace | undefined {
+  if (word?.type !== 'numbered') return undefined;
+  const [area = '', number = ''] = word.text.split(':');
+  return {
+    ...place,
+    kind: 'locality',
+    label: `${capitalize(area)} ${number.toUpperCase()}`,
+  };
+}
+
 /** The smallest kind of area that the address names and the point lies in. */
 function areaAround(point: Point, clues: Clue[]): KnownPlace | undefined {
-  const around = clues.filter(
-    clue => clue.quality >= GOOD_FIT && agrees(clue, point),
+  const around = clues.filter(clue => agrees(clue, point));
+  const [locality, ...wider] = AREA_KINDS.map(
+    kind =>
+      maxBy(
+        around.filter(
+          ({ place, quality }) => place.kind === kind && quality >= GOOD_FIT,
+        ),
+        beliefIn,
+      )?.place,
   );
-  return AREA_KINDS.map(kind =>
-    maxBy(
-      around.filter(clue => clue.place.kind === kind),
-      beliefIn,
-    ),
-  ).find(Boolean)?.place;
+  return [locality, ...around.map(mentionedArea), ...wider].find(Boolean);
 }
 
 function findingAt(

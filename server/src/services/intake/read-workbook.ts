@@ -1,0 +1,107 @@
+import { columnLetter, Refusal, SHEET_LIMITS } from '@doorproof/domain';
+import { range } from 'es-toolkit';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/universal';
+import {
+  badSheet,
+  MOST_LINES,
+  tooLargeUnpacked,
+  tooManyColumns,
+  tooManyRows,
+} from './refusals';
+
+export interface Tab {
+  name: string;
+  grid: string[][];
+}
+
+const PACKED_STEP = 8192;
+// A spreadsheet keeps 15 digits, and writes zeros for the rest.
+const LARGEST_EXACT = 1e15;
+const COLUMNS = new Map(
+  range(SHEET_LIMITS.columns).map(index => [columnLetter(index), index + 1]),
+);
+
+const EMPTY_CELL = /<c\b[^<>]*(\/>|><\/c>)/g;
+const EMPTY_ROW = /<row [^<>]*(\/>|><\/row>)/g;
+const POSITION = /[\s:]r\s*=\s*["']([A-Z]*)([^"']*)/g;
+
+/** Counts the bytes as they come out, since a zip's own word for its size can be false. */
+function unpack(bytes: Buffer): Map<string, Uint8Array[]> {
+  const parts = new Map<string, Uint8Array[]>();
+  let size = 0;
+  const zip = new Unzip(entry => {
+    if (!/\.(xml|rels)$/.test(entry.name)) return;
+    const chunks: Uint8Array[] = [];
+    parts.set(entry.name, chunks);
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      size += chunk.length;
+      chunks.push(chunk);
+    };
+    entry.start();
+  });
+  zip.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += PACKED_STEP) {
+    zip.push(
+      bytes.subarray(at, at + PACKED_STEP),
+      at + PACKED_STEP >= bytes.length,
+    );
+    if (size > SHEET_LIMITS.unpackedBytes) throw tooLargeUnpacked();
+  }
+  return parts;
+}
+
+function cellsSpanned(xml: string): number {
+  let [rows, columns] = [0, 1];
+  for (const [, letters, digits] of xml.matchAll(POSITION)) {
+    rows = Math.max(rows, Number(digits));
+    if (letters) columns = Math.max(columns, COLUMNS.get(letters) ?? Infinity);
+    if (!(rows <= MOST_LINES)) throw tooManyRows();
+    if (columns > SHEET_LIMITS.columns) throw tooManyColumns();
+  }
+  return rows * columns;
+}
+
+/** The reader fills in every cell up to the farthest, so it only gets a workbook of a safe size. */
+function vetted(bytes: Buffer): Uint8Array {
+  const parts: Record<string, Uint8Array> = {};
+  let cells = 0;
+  for (const [name, chunks] of unpack(bytes)) {
+    const part = (parts[name] = Buffer.concat(chunks));
+    if (!part.includes('sheetData')) continue;
+    const xml = part.toString().replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
+    cells += cellsSpanned(xml);
+    if (cells > MOST_LINES * SHEET_LIMITS.columns) throw tooLargeUnpacked();
+    parts[name] = Buffer.from(xml);
+  }
+  return zipSync(parts, { level: 0 });
+}
+
+function numberText(stored: string): string {
+  const number = Number(stored);
+  return Math.abs(number) < LARGEST_EXACT
+    ? String(Number(number.toPrecision(15)))
+    : number.toExponential(5).toUpperCase();
+}
+
+function cellText(value: unknown): string {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  return typeof value === 'string' || typeof value === 'boolean'
+    ? String(value)
+    : '';
+}
+
+export async function readWorkbook(bytes: Buffer): Promise<Tab[]> {
+  try {
+    const tabs = await readExcelFile(vetted(bytes), {
+      parseNumber: numberText,
+    });
+    return tabs.map(({ sheet, data }) => ({
+      name: sheet,
+      grid: data.map(row => row.map(cellText)),
+    }));
+  } catch (error) {
+    throw error instanceof Refusal ? error : badSheet('sheet_unreadable');
+  }
+}
