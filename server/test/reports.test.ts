@@ -123,6 +123,62 @@ describe('the report', () => {
     expect(turnaroundMs / HOUR_MS).toBeCloseTo(14, 1);
   });
 
+  test('stays true through edits and crossing bulk changes', async () => {
+    const { supervisor, executive } = agency;
+    const other = await agency.addUser('executive', { name: 'Zoya Ali' });
+    const holders = [executive, other, executive, other, executive, other];
+    const cases = await Promise.all(
+      holders.map(({ id }) =>
+        agency.addCase({ assigneeId: id, client: 'Ravi Bank' }),
+      ),
+    );
+    const swap = (moved, index) =>
+      supervisor.call('changeCases', {
+        body: {
+          action: 'reassign',
+          caseIds: [moved.id],
+          assigneeId: holders.at(index - 1).id,
+          note: 'Swapped',
+        },
+      });
+    await Promise.all(cases.map(swap));
+    await supervisor.call('updateCase', {
+      params: cases[0],
+      body: { client: 'Beas Finance' },
+    });
+    await supervisor.call('updateCase', {
+      params: cases[1],
+      body: { status: 'cancelled' },
+    });
+
+    expect((await report()).total).toBe(6);
+    expect(
+      (await report({ ...DAY, client: 'Ravi Bank' })).executives,
+    ).toMatchObject([
+      { id: executive.id, byStatus: { assigned: 2, cancelled: 1 } },
+      { id: other.id, byStatus: { assigned: 2, cancelled: 0 } },
+    ]);
+  });
+
+  test('gains the flags that later checks raise', async () => {
+    const startedAt = new Date(server.clock.now() - 20_000).toISOString();
+    await visitedCase(
+      {},
+      {
+        startedAt,
+        capturedAt: startedAt,
+        gpsFixAt: startedAt,
+        files: [{ takenAt: startedAt }, { takenAt: startedAt }],
+      },
+    );
+    await visitedCase({ addrLat: northOf(DOOR, 300_000).lat });
+    await server.runJobs();
+
+    const { byFlag } = await report();
+    expect(byFlag.short_visit).toBe(1);
+    expect(byFlag.impossible_travel).toBeGreaterThan(0);
+  });
+
   test('can be narrowed to one client, and so can the export', async () => {
     await agency.addCase({ client: 'Ravi Bank' });
     await agency.addCase({ client: 'Beas Finance' });

@@ -26,15 +26,24 @@ function tallyOf(records: Records, counted: CaseRecord): Tally {
       ({ caseId, action }) => caseId === counted.id && action === 'submit',
     )
     .at(-1)?.at;
+  const { assigneeId, status, outcome, flagCodes, pinPrecision } = counted;
+  const holds = [
+    status,
+    outcome,
+    ...flagCodes,
+    flagCodes.includes('location_mismatch') &&
+      isApproximate(pinPrecision) &&
+      'approximate_mismatch',
+    submittedAt && dayOf(records, submittedAt) <= counted.dueDate && 'on_time',
+  ].filter(Boolean);
   return {
-    ...counted,
-    cases: 1,
-    approximatePins: Number(isApproximate(counted.pinPrecision)),
-    onTime:
-      submittedAt && dayOf(records, submittedAt) <= counted.dueDate ? 1 : 0,
-    turnaroundMs: submittedAt
-      ? Date.parse(submittedAt) - Date.parse(counted.createdAt)
-      : 0,
+    assigneeId,
+    sums: {
+      ...Object.fromEntries(holds.map(measure => [measure, 1])),
+      turnaround_ms: submittedAt
+        ? Date.parse(submittedAt) - Date.parse(counted.createdAt)
+        : 0,
+    },
   };
 }
 

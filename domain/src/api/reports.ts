@@ -4,7 +4,7 @@ import type { Route } from './route';
 
 /** The most cases that each kind of export holds. */
 export const EXPORT_LIMITS = {
-  mail: 20_000,
+  mail: 10_000,
   sheet: 10_000,
   zip: 1000,
   csv: 2_000_000,

@@ -1,64 +1,51 @@
 import { OUTCOMES } from '../model/answers';
-import { CASE_STATUSES, type Case } from '../model/case';
+import { CASE_STATUSES } from '../model/case';
+import { FLAG_CODES } from '../model/flag';
 import type { Figures, Report } from '../model/report';
 import type { User } from '../model/user';
 
-/** Cases that are alike in all that a report tells apart. */
-export interface Tally extends Pick<
-  Case,
-  'assigneeId' | 'status' | 'outcome' | 'flagCodes'
-> {
-  cases: number;
-  approximatePins: number;
-  onTime: number;
-  /** The sum over these cases. */
-  turnaroundMs: number;
+export const TALLY_MEASURES = [
+  ...CASE_STATUSES,
+  ...OUTCOMES,
+  ...FLAG_CODES,
+  'approximate_mismatch',
+  'on_time',
+  'turnaround_ms',
+] as const;
+type Measure = (typeof TALLY_MEASURES)[number];
+
+/** Sums over some of one executive's cases. */
+export interface Tally {
+  assigneeId: string;
+  sums: Partial<Record<Measure, number>>;
 }
 
-const zeroFor = <Key extends string>(keys: readonly Key[]) =>
-  Object.fromEntries(keys.map(key => [key, 0])) as Record<Key, number>;
-
-const sum = (
-  tallies: readonly Tally[],
-  field: 'cases' | 'approximatePins' | 'onTime' | 'turnaroundMs',
-) => tallies.reduce((total, tally) => total + tally[field], 0);
-
-function countsOf(tallies: readonly Tally[]) {
-  const byStatus = zeroFor(CASE_STATUSES);
-  const byOutcome = zeroFor(OUTCOMES);
-  const byFlag: Figures['byFlag'] = {};
-  for (const { status, outcome, flagCodes, cases } of tallies) {
-    byStatus[status] += cases;
-    if (outcome) {
-      byOutcome[outcome] += cases;
-    }
-    for (const code of flagCodes) {
-      byFlag[code] = (byFlag[code] ?? 0) + cases;
-    }
-  }
-  return { total: sum(tallies, 'cases'), byStatus, byOutcome, byFlag };
-}
+const totalOf = (counts: Record<string, number>) =>
+  Object.values(counts).reduce((total, count) => total + count, 0);
 
 function figuresOf(tallies: readonly Tally[]): Figures {
-  const visited = tallies.filter(({ outcome }) => outcome);
-  const mismatched = visited.filter(({ flagCodes }) =>
-    flagCodes.includes('location_mismatch'),
-  );
-  const visits = sum(visited, 'cases');
-  const flagged = sum(mismatched, 'cases');
-  const onTime = sum(visited, 'onTime');
+  const sum = (measure: Measure) =>
+    tallies.reduce((total, { sums }) => total + (sums[measure] ?? 0), 0);
+  const sumEach = <Key extends Measure>(keys: readonly Key[]) =>
+    Object.fromEntries(keys.map(key => [key, sum(key)])) as Record<Key, number>;
+
+  const byStatus = sumEach(CASE_STATUSES);
+  const byOutcome = sumEach(OUTCOMES);
+  const visits = totalOf(byOutcome);
+  const perVisit = (measure: Measure) => visits && sum(measure) / visits;
   return {
-    ...countsOf(tallies),
+    total: totalOf(byStatus),
+    byStatus,
+    byOutcome,
+    byFlag: sumEach(FLAG_CODES.filter(code => sum(code) > 0)),
     locationMismatch: {
-      flagged,
-      approximate: sum(mismatched, 'approximatePins'),
+      flagged: sum('location_mismatch'),
+      approximate: sum('approximate_mismatch'),
       total: visits,
-      share: visits && flagged / visits,
+      share: perVisit('location_mismatch'),
     },
-    onTime: { count: onTime, share: visits && onTime / visits },
-    turnaroundMs: visits
-      ? Math.round(sum(visited, 'turnaroundMs') / visits)
-      : null,
+    onTime: { count: sum('on_time'), share: perVisit('on_time') },
+    turnaroundMs: visits ? Math.round(perVisit('turnaround_ms')) : null,
   };
 }
 
@@ -67,15 +54,13 @@ export function buildReport(
   tallies: readonly Tally[],
   users: readonly Pick<User, 'id' | 'name' | 'role' | 'active'>[],
 ): Report {
-  const held = new Map(
-    users.map(user => [user.id, { user, own: [] as Tally[] }]),
-  );
-  tallies.forEach(tally => held.get(tally.assigneeId)?.own.push(tally));
-  const executives = [...held.values()]
-    .filter(
-      ({ user, own }) =>
-        own.length > 0 || (user.active && user.role === 'executive'),
-    )
-    .map(({ user: { id, name }, own }) => ({ id, name, ...figuresOf(own) }));
+  const talliesOf = new Map<string, Tally[]>(users.map(({ id }) => [id, []]));
+  tallies.forEach(tally => talliesOf.get(tally.assigneeId)?.push(tally));
+  const executives = users.flatMap(({ id, name, role, active }) => {
+    const figures = figuresOf(talliesOf.get(id) ?? []);
+    return figures.total > 0 || (active && role === 'executive')
+      ? { id, name, ...figures }
+      : [];
+  });
   return { ...figuresOf(tallies), executives };
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef, useState, type Ref } from 'react';
+import { useId, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -42,6 +42,7 @@ export function Dropdown<const Value>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const listId = useId();
   const anchor = useRef<View>(null);
   const list = useRef<IDropdownRef>(null);
   const [expanded, setExpanded] = useState(false);
@@ -102,6 +103,7 @@ export function Dropdown<const Value>({
             renderRightIcon={() => null}
             selectedTextProps={{ style: styles.hidden }}
             flatListProps={{
+              id: listId,
               role: 'menu',
               'aria-label': field.label,
               CellRendererComponent: DropdownOption,
@@ -119,6 +121,8 @@ export function Dropdown<const Value>({
           role="combobox"
           aria-label={field.label}
           aria-expanded={expanded}
+          aria-haspopup="menu"
+          aria-controls={listId}
           accessibilityValue={{ text: shown }}
           onPress={open}
         >

@@ -35,6 +35,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import { cases } from './003-cases';
 import { verifications } from './004-verifications';
 import { geocoding } from './005-geocoding';
 import { intake } from './006-intake';
+import { reports } from './007-reports';
 import { checks } from './009-checks';
 
 /** The SQL of each migration, applied in the order of the names. */
@@ -14,5 +15,6 @@ export const MIGRATIONS = {
   '004-verifications': verifications,
   '005-geocoding': geocoding,
   '006-intake': intake,
+  '007-reports': reports,
   '009-checks': checks,
 };

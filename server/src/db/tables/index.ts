@@ -4,6 +4,7 @@ import type { CheckTables } from './checks';
 import type { GeocodingTables } from './geocoding';
 import type { IntakeTables } from './intake';
 import type { KeyTables } from './keys';
+import type { ReportTables } from './reports';
 import type { VerificationTables } from './verifications';
 
 /** Names are camelCase here and snake_case in the database. */
@@ -11,6 +12,7 @@ export type Tables = KeyTables &
   AccountTables &
   CaseTables &
   VerificationTables &
+  ReportTables &
   GeocodingTables &
   IntakeTables &
   CheckTables;

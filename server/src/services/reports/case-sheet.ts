@@ -17,7 +17,7 @@ function cellOf({ cell, kind }: ExportColumn, row: ExportRow): Cell {
     return { value: new Date(`${value}Z`), format: DATE_FORMATS[kind] };
   }
   // The Text format keeps 000451 and =1+1 as typed, even after the cell is edited.
-  return { value, type: String, format: '@' };
+  return /^\p{L}/u.test(value) ? value : { value, type: String, format: '@' };
 }
 
 export async function caseSheet(

@@ -1,14 +1,17 @@
 import {
   CONTACT_FIELDS,
   describeAnswer,
-  english,
+  HOUR_MS,
+  TERMS,
   type Answers,
 } from '@doorproof/domain';
 import type { ExportRow } from './export-rows';
 
+export type ExportCell = string | number | null;
+
 export interface ExportColumn {
   heading: string;
-  cell: (row: ExportRow) => string | number | null;
+  cell: (row: ExportRow) => ExportCell;
   /** How Excel lays it out. Dates are YYYY-MM-DD, and times add HH:MM in the organisation's zone. */
   kind?: 'date' | 'time' | 'prose';
 }
@@ -21,7 +24,7 @@ const column = (
 
 const answer = (field: keyof Answers, kind?: 'prose') =>
   column(
-    english(`answer.${field}`),
+    TERMS.answer[field],
     row => {
       const value = row[field];
       return value === null || typeof value === 'number'
@@ -32,7 +35,7 @@ const answer = (field: keyof Answers, kind?: 'prose') =>
   );
 
 const yesOrNo = (value: boolean | null) =>
-  value === null ? null : english(value ? 'choice.yes' : 'choice.no');
+  value === null ? null : TERMS.choice[value ? 'yes' : 'no'];
 
 const toTenths = (value: number | null) => value && Math.round(value * 10) / 10;
 
@@ -43,9 +46,9 @@ export const EXPORT_COLUMNS: readonly ExportColumn[] = [
   column('Client reference', row => row.clientReference),
   column('Customer name', row => row.customerName),
   column('Phone', row => row.customerPhone),
-  column('Visit type', row => english(`visitType.${row.visitType}`)),
+  column('Visit type', row => TERMS.visitType[row.visitType]),
   column('Address', row => row.address, 'prose'),
-  column('Status', row => english(`status.${row.status}`)),
+  column('Status', row => TERMS.status[row.status]),
   answer('outcome'),
   answer('reasonCode'),
   answer('remarks', 'prose'),
@@ -55,7 +58,9 @@ export const EXPORT_COLUMNS: readonly ExportColumn[] = [
   column('Due date', row => row.dueDate, 'date'),
   column('Visit received', row => row.submitted, 'time'),
   column('Status since', row => row.statusChanged, 'time'),
-  column('Turnaround (hours)', row => toTenths(row.turnaroundHours)),
+  column('Turnaround (hours)', row =>
+    toTenths(row.turnaroundMs && row.turnaroundMs / HOUR_MS),
+  ),
   column('On time', row => yesOrNo(row.onTime)),
   column('Attempt', row => row.attempt),
   column('Latitude', row => row.gpsLat),
@@ -63,10 +68,10 @@ export const EXPORT_COLUMNS: readonly ExportColumn[] = [
   column('Accuracy (m)', row => toTenths(row.gpsAccuracyM)),
   column('Distance from pin (m)', row => toTenths(row.distanceM)),
   column('Location mismatch', row => yesOrNo(row.locationMismatch)),
-  column('Pin', row => english(`precision.${row.pinPrecision}`)),
+  column('Pin', row => TERMS.precision[row.pinPrecision]),
   column(
     'Flags',
-    row => row.flagCodes.map(code => english(`flag.${code}`)).join(', '),
+    row => row.flagCodes.map(code => TERMS.flag[code]).join(', '),
     'prose',
   ),
   column('Review note', row => row.reviewNote, 'prose'),

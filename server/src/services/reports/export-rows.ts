@@ -1,9 +1,53 @@
 import { Readable } from 'node:stream';
-import { answersSchema, Refusal } from '@doorproof/domain';
-import { sql } from 'kysely';
+import {
+  answersSchema,
+  Refusal,
+  type Case,
+  type Verification,
+} from '@doorproof/domain';
+import { sql, type Nullable } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Context } from '../../container';
+import { prepared, type Slots } from '../../db/prepared';
 import type { CaseQuery } from '../cases/case-scope';
-import { isOnTime, turnaround } from './report-scope';
+
+const CASE_FIELDS = [
+  'reference',
+  'client',
+  'clientReference',
+  'customerName',
+  'customerPhone',
+  'visitType',
+  'address',
+  'pinPrecision',
+  'dueDate',
+  'status',
+  'reviewNote',
+  'flagCodes',
+] as const;
+
+const VISIT_FIELDS = [
+  ...answersSchema.keyof().options,
+  'attempt',
+  'gpsLat',
+  'gpsLon',
+  'gpsAccuracyM',
+  'distanceM',
+  'locationMismatch',
+] as const;
+
+/** A case with its latest accepted visit. Its times are the organisation's own. */
+export interface ExportRow
+  extends
+    Pick<Case, (typeof CASE_FIELDS)[number]>,
+    Nullable<Pick<Verification, (typeof VISIT_FIELDS)[number]>> {
+  executive: string;
+  created: string;
+  submitted: string | null;
+  statusChanged: string;
+  turnaroundMs: number | null;
+  onTime: boolean | null;
+}
 
 const ID_BYTES = 16;
 // Small enough that other requests get a turn every few milliseconds.
@@ -40,74 +84,57 @@ async function packIds(
   return ids;
 }
 
-function readBatch({ db, caller }: Context, ids: Buffer) {
-  const localTime = (column: string) =>
-    sql<
-      string | null
-    >`to_char(${sql.ref(column)} at time zone ${caller.timeZone}, 'YYYY-MM-DD HH24:MI')`;
-  const wanted = sql<{ id: string; place: number }>`
-    unnest(${ids.toString('hex').match(/.{32}/g)}::uuid[]) with ordinality`;
-  return db
-    .selectFrom(wanted.as<'wanted'>(sql`wanted (id, place)`))
-    .innerJoin('cases', 'cases.id', 'wanted.id')
-    .leftJoin('verifications as visit', 'visit.id', 'latestVerificationId')
-    .select([
-      'reference',
-      'client',
-      'clientReference',
-      'customerName',
-      'customerPhone',
-      'visitType',
-      'address',
-      'pinPrecision',
-      'dueDate',
-      'status',
-      'reviewNote',
-      'flagCodes',
-      'attempt',
-      'gpsLat',
-      'gpsLon',
-      'gpsAccuracyM',
-      'distanceM',
-      'locationMismatch',
-    ])
-    .select(
-      answersSchema.keyof().options.map(field => `visit.${field}` as const),
-    )
-    .select(({ selectFrom }) => [
-      selectFrom('users')
-        .select('name')
-        .whereRef('users.id', '=', 'assigneeId')
-        .as('executive'),
-      localTime('cases.createdAt').as('created'),
-      localTime('cases.submittedAt').as('submitted'),
-      localTime('cases.statusChangedAt').as('statusChanged'),
-      sql<number | null>`date_part('epoch', ${turnaround}) / 3600`.as(
-        'turnaroundHours',
-      ),
-      isOnTime(caller).$castTo<boolean | null>().as('onTime'),
-    ])
-    .orderBy('place')
-    .execute();
+function* unpackBatches(ids: Buffer) {
+  for (let start = 0; start < ids.length; start += BATCH_BYTES) {
+    yield ids.toString('hex', start, start + BATCH_BYTES).match(/.{32}/g);
+  }
 }
 
-export type ExportRow = Awaited<ReturnType<typeof readBatch>>[number];
+const columnsOf = (table: string, fields: readonly string[]) =>
+  Object.fromEntries(
+    fields.map(field => [field, sql.ref(`${table}.${field}`)]),
+  );
 
-/** The cases with their latest accepted visits, oldest first. Refuses more than `most`. */
+// Node reads a row several times faster as one JSON value than as 37 columns.
+const readRows = prepared(
+  (db, { ids, timeZone }: Slots<{ ids: string[]; timeZone: string }>) => {
+    const localTime = (column: string) =>
+      sql`to_char(${sql.ref(column)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
+    const row = jsonBuildObject({
+      ...columnsOf('cases', CASE_FIELDS),
+      ...columnsOf('verifications', VISIT_FIELDS),
+      executive: sql`(select name from users where users.id = assignee_id)`,
+      created: localTime('cases.createdAt'),
+      submitted: localTime('cases.submittedAt'),
+      statusChanged: localTime('cases.statusChangedAt'),
+      turnaroundMs: sql`turnaround_ms(created_at, cases.submitted_at)`,
+      onTime: sql`is_on_time(cases.submitted_at, due_date, ${timeZone})`,
+    });
+    const wanted = sql<{
+      id: string;
+      place: number;
+    }>`unnest(${ids}::uuid[]) with ordinality`;
+    return db
+      .selectFrom(wanted.as<'wanted'>(sql`wanted (id, place)`))
+      .innerJoin('cases', 'cases.id', 'wanted.id')
+      .leftJoin('verifications', 'verifications.id', 'latestVerificationId')
+      .select(row.$castTo<ExportRow>().as('row'))
+      .orderBy('place');
+  },
+);
+
+/** The cases, oldest first. Refuses more than `most`. */
 export async function exportBatches(
   context: Context,
   cases: CaseQuery,
   most: number,
 ): Promise<AsyncIterable<ExportRow[]>> {
-  const ids = await packIds(context, cases, most);
-  function* slices() {
-    for (let start = 0; start < ids.length; start += BATCH_BYTES) {
-      yield ids.subarray(start, start + BATCH_BYTES);
-    }
+  const { db, caller } = context;
+  async function readBatch(ids: string[]) {
+    const rows = await readRows(db, { ids, timeZone: caller.timeZone });
+    return rows.map(({ row }) => row);
   }
-  // The database reads the next batch while this one is written out.
-  return Readable.from(slices()).map(
-    (slice: Buffer) => readBatch(context, slice),
-    { concurrency: 2 },
-  );
+  const batches = unpackBatches(await packIds(context, cases, most));
+  // The database reads the next batches while this one is written out.
+  return Readable.from(batches).map(readBatch, { concurrency: 2 });
 }

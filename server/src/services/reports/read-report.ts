@@ -1,30 +1,29 @@
 import {
-  APPROXIMATE_PRECISIONS,
   buildReport,
+  TALLY_MEASURES,
   type Report,
   type ReportRange,
+  type Tally,
 } from '@doorproof/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../container';
-import { casesInRange, isOnTime, turnaround } from './report-scope';
 
-const ALIKE = ['assigneeId', 'status', 'outcome', 'flagCodes'] as const;
+const SUMS = sql<Tally['sums']>`json_build_object(${sql.join(
+  TALLY_MEASURES.map(
+    measure => sql`${sql.lit(measure)}, sum(${sql.ref(measure)})`,
+  ),
+)})`;
 
-const tallyCases = ({ db, caller }: Context, range: ReportRange) =>
-  casesInRange(db, caller, range)
-    .select(({ fn }) => [
-      ...ALIKE,
-      fn.countAll<number>().as('cases'),
-      fn
-        .countAll<number>()
-        .filterWhere('pinPrecision', 'in', APPROXIMATE_PRECISIONS)
-        .as('approximatePins'),
-      fn.countAll<number>().filterWhere(isOnTime(caller)).as('onTime'),
-      sql<number>`coalesce(date_part('epoch', sum(${turnaround})) * 1000, 0)`.as(
-        'turnaroundMs',
-      ),
-    ])
-    .groupBy(ALIKE)
+const sumTallies = (
+  { db, caller }: Context,
+  { from, to, client = '' }: ReportRange,
+) =>
+  db
+    .selectFrom('caseTallies')
+    .select(['assigneeId', SUMS.as('sums')])
+    .where(row => row.and({ orgId: caller.orgId, client }))
+    .where(row => row.between('day', from, to))
+    .groupBy('assigneeId')
     .execute();
 
 const listPeople = ({ db, caller }: Context) =>
@@ -40,7 +39,7 @@ export async function readReport(
   range: ReportRange,
 ): Promise<Report> {
   const [tallies, people] = await Promise.all([
-    tallyCases(context, range),
+    sumTallies(context, range),
     listPeople(context),
   ]);
   return buildReport(tallies, people);
