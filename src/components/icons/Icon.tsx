@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../hooks';
 import { SIZE, type Tone } from '../../themes';
@@ -10,7 +11,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers, since a word always stands beside it. */
-export function Icon({
+export const Icon = memo(function DrawnIcon({
   icon: Drawing,
   tone = 'text',
   size = SIZE.icon,
@@ -21,4 +22,4 @@ export function Icon({
       <Drawing color={colors[tone]} size={size} />
     </View>
   );
-}
+});
