@@ -21,7 +21,13 @@ export async function addAgency(
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  /** A user who is signed in however far the clock moves. `columns` go into their row. */
+  /** The user stays signed in however far the clock moves. */
+  function signedIn(user) {
+    const token = () => issueAccessToken(container, user);
+    return { ...user, password, token, ...clientFor(url, token) };
+  }
+
+  /** `columns` go into the user's row. */
   async function addUser(role = 'executive', columns = {}) {
     const user = await db
       .insertInto('users')
@@ -35,13 +41,17 @@ export async function addAgency(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    const token = () => issueAccessToken(container, user);
-    return { ...user, password, token, ...clientFor(url, token) };
+    return signedIn(user);
   }
 
   const admin = await addUser('admin', { name: 'Anita Rao' });
   const supervisor = await addUser('supervisor', { name: 'Sunil Mehta' });
   const executive = await addUser('executive', { name: 'Imran Khan' });
+
+  const changeRole = async ({ id }, role) =>
+    signedIn(
+      await admin.call('updateUser', { params: { id }, body: { role } }),
+    );
 
   const addCase = (changes = {}) =>
     supervisor.call('createCase', { body: caseDetails(executive, changes) });
@@ -68,6 +78,7 @@ export async function addAgency(
     supervisor,
     executive,
     addUser,
+    changeRole,
     addCase,
     submitVisit,
     review,

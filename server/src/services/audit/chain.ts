@@ -1,9 +1,10 @@
 import { createHmac } from 'node:crypto';
 import { auditEventSchema } from '@doorproof/domain';
+import { pick } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../../db/tables';
 import { storedKey } from '../keys/stored-key';
-import { fingerprintOf, pick } from './fingerprints';
+import { fingerprintOf } from './fingerprints';
 
 export type ChainedEvent = Omit<Selectable<Tables['auditEvents']>, 'position'>;
 

@@ -8,6 +8,7 @@ import {
   type Submission,
   type Verification,
 } from '@doorproof/domain';
+import { pick } from 'es-toolkit';
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -24,15 +25,6 @@ const inCanonicalForm = (_key: string, value: unknown) =>
 
 export const fingerprintOf = (value: object): Buffer =>
   hash('sha256', JSON.stringify(value, inCanonicalForm), 'buffer');
-
-export const pick = <Source, Field extends keyof Source>(
-  source: Source,
-  fields: readonly Field[],
-) =>
-  Object.fromEntries(fields.map(field => [field, source[field]])) as Pick<
-    Source,
-    Field
-  >;
 
 const DETAIL_FIELDS = caseDetailsSchema.keyof().options;
 const RECORD_FIELDS = submissionSchema.keyof().options;

@@ -6,9 +6,9 @@ import {
   type FlagCode,
   type Verification,
 } from '@doorproof/domain';
+import { pick } from 'es-toolkit';
 import type { Caller } from '../../container';
 import type { Db } from '../../db/database';
-import { pick } from '../audit/fingerprints';
 
 const CASE_FIELDS = caseSchema.keyof().options;
 export const STORED_CASE_FIELDS = CASE_FIELDS.filter(

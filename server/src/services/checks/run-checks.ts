@@ -1,4 +1,5 @@
 import type { Flag } from '@doorproof/domain';
+import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -44,15 +45,9 @@ const writeFlags = prepared(
     where id = ${visit.caseId} and latest_verification_id = ${visit.id}`,
 );
 
+/** A visit keeps only its first flag on each subject. */
 const subjectOf = (flag: Flag) =>
   'attachmentId' in flag ? `${flag.code} ${flag.attachmentId}` : flag.code;
-
-/** A visit keeps the first flag of each kind, or of each kind for each photo. */
-const withoutRepeats = (flags: Flag[]) =>
-  flags.filter(
-    (flag, index) =>
-      flags.findIndex(other => subjectOf(other) === subjectOf(flag)) === index,
-  );
 
 async function saveFindings(
   trx: Db,
@@ -71,10 +66,10 @@ async function saveFindings(
     const found = findings.filter(
       finding => finding.verificationId === visit.id,
     );
-    const flags = withoutRepeats([
-      ...visit.flags,
-      ...found.map(finding => finding.flag),
-    ]);
+    const flags = uniqBy(
+      [...visit.flags, ...found.map(finding => finding.flag)],
+      subjectOf,
+    );
     const isChecked = visit.id === checked.verificationId;
     if (isChecked || flags.length > visit.flags.length) {
       const checksPending = visit.checksPending && !isChecked;
