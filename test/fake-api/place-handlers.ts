@@ -19,7 +19,7 @@ export const addressAt = (point: Point) =>
   PLACES.find(place => haversineM(place, point) <= NAMED_WITHIN_M)?.label ??
   null;
 
-export const placesLike = (written: string) =>
+const placesLike = (written: string) =>
   PLACES.filter(({ label }) =>
     written.match(/\w{4,}/g)?.some(word => mentions([label], word)),
   );
