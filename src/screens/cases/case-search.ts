@@ -1,35 +1,33 @@
 import type { Case } from '@doorproof/domain';
 import Fuse from 'fuse.js';
 
-// Fuse searches again for every 32 characters of a query.
-const LONGEST_FUZZY_QUERY = 32;
+const NEARNESS = { threshold: 0.3, ignoreLocation: true };
 
-/**
- * Finds cases by name or reference. Near matches count only when nothing matches as typed,
- * because each reference is one slip away from its neighbours.
- */
-export function createCaseSearch(cases: readonly Case[]) {
-  const fuse = new Fuse(cases, {
-    keys: ['customerName', 'reference'],
-    threshold: 0.3,
-    ignoreLocation: true,
-  });
+const wordsIn = (text: string): string[] =>
+  text.toLowerCase().match(/\S+/g) ?? [];
 
-  return (typed: string): readonly Case[] => {
-    const query = typed.trim().toLowerCase();
-    const words = query.split(/\s+/);
-    const exact = cases.filter(
-      ({ customerName, reference, clientReference }) => {
-        const text = [customerName, reference, clientReference]
-          .join(' ')
-          .toLowerCase();
-        return words.every(word => text.includes(word));
-      },
-    );
-    return exact.length > 0
-      ? exact
-      : fuse
-          .search(query.slice(0, LONGEST_FUZZY_QUERY))
-          .map(({ item }) => item);
-  };
+const wordsOf = ({ customerName, reference, clientReference }: Case) =>
+  wordsIn([customerName, reference, clientReference].join(' '));
+
+/** Near matches count only when nothing matches as typed, as each reference is near the next. */
+function narrow(cases: readonly Case[], typed: string): readonly Case[] {
+  const having = (fits: (word: string) => boolean) =>
+    cases.filter(item => wordsOf(item).some(fits));
+
+  const exact = having(word => word.includes(typed));
+  if (exact.length > 0) {
+    return exact;
+  }
+  const shortest = typed.length * (1 - NEARNESS.threshold);
+  const words = [...new Set(cases.flatMap(wordsOf))].filter(
+    word => word.length >= shortest,
+  );
+  const near = new Set(
+    new Fuse(words, NEARNESS).search(typed).map(({ item }) => item),
+  );
+  return having(word => near.has(word));
 }
+
+/** The cases whose name or reference holds every word of the query, in any order. */
+export const searchCases = (cases: readonly Case[], query: string) =>
+  wordsIn(query).reduce(narrow, cases);

@@ -7,7 +7,7 @@ import {
 } from '@doorproof/domain';
 import { useDeferredValue, useMemo } from 'react';
 import { groupByStatus } from '../../redux';
-import { createCaseSearch } from './case-search';
+import { searchCases } from './case-search';
 
 export type CaseRow =
   | { type: 'heading'; key: CaseStatus; count: number }
@@ -40,13 +40,8 @@ export function useCaseRows(
   from: Point | null,
 ): CaseRow[] {
   const query = useDeferredValue(typed);
-  const searching = query !== '';
-  const search = useMemo(
-    () => (searching ? createCaseSearch(cases) : null),
-    [cases, searching],
-  );
   return useMemo(
-    () => rowsOf(search?.(query) ?? cases, from),
-    [cases, search, query, from],
+    () => rowsOf(searchCases(cases, query), from),
+    [cases, query, from],
   );
 }
