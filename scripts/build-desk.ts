@@ -9,7 +9,7 @@ import { browserConfig } from './vite-config';
 
 const inProject = (name: string) => path.join(import.meta.dirname, '..', name);
 
-const PAGES = ['desk/index.html'];
+const PAGES = ['desk/index.html', 'desk/check/index.html'];
 const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf)$/;
 
 // The highest quality saves a further tenth, and takes ten times as long.

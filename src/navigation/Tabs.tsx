@@ -2,6 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { Column } from '../components';
 import { usePlatform, useWide } from '../hooks';
 import { CasesScreen } from '../screens/cases';
 import { MapScreen } from '../screens/map';
@@ -20,6 +23,17 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const leaveToRail = () => null;
+const renderPage = ({ children }: PropsWithChildren) => <Page>{children}</Page>;
+
+/** In a browser the other tabs stay on the page, where the Tab key would wander into them. */
+function Page({ children }: PropsWithChildren) {
+  const covered = { inert: !useIsFocused() };
+  return (
+    <Column grow {...covered}>
+      {children}
+    </Column>
+  );
+}
 
 export function Tabs() {
   const { desk } = usePlatform();
@@ -32,6 +46,7 @@ export function Tabs() {
       tabBar={wide ? leaveToRail : renderTabBar}
       backBehavior={desk ? 'fullHistory' : 'history'}
       UNSTABLE_router={desk && everyStepInHistory}
+      screenLayout={renderPage}
       screenOptions={{ headerShown: false }}
     >
       {names.includes('Today') && (

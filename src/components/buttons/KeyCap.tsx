@@ -12,7 +12,7 @@ interface KeyCapProps {
 export function KeyCap({ name, tone = 'muted' }: KeyCapProps) {
   const { colors } = useTheme();
   return usePlatform().desk ? (
-    <View style={[styles.cap, { borderColor: colors[tone] }]}>
+    <View aria-hidden style={[styles.cap, { borderColor: colors[tone] }]}>
       <Text variant="caption" tone={tone}>
         {name}
       </Text>

@@ -1,6 +1,8 @@
 import type { Case } from '@doorproof/domain';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePlatform } from '../../hooks';
 import { OfflineBanner } from '../feedback';
 import { Screen } from '../layout';
 import { Loaded } from '../states';
@@ -23,10 +25,15 @@ export function CaseFileView({
   onDecided,
 }: CaseFileViewProps) {
   const { t } = useTranslation();
+  const { desk } = usePlatform();
+  const body = useRef<View>(null);
   const query = useCaseFile(caseId);
   const file = query.currentData;
   const awaitingReview =
     file?.case.status === 'submitted' && latestAttempt(file);
+
+  // The keys then scroll the case, and Tab need not walk a whole list to reach it.
+  useEffect(() => desk && body.current?.focus(), [desk]);
 
   return (
     <Screen
@@ -49,7 +56,13 @@ export function CaseFileView({
       }
     >
       {file && <OfflineBanner />}
-      <Loaded query={query}>{loaded => <CaseFileBody file={loaded} />}</Loaded>
+      <View ref={body} tabIndex={-1} style={styles.body}>
+        <Loaded query={query}>
+          {loaded => <CaseFileBody file={loaded} />}
+        </Loaded>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flexGrow: 1, outlineWidth: 0 } });

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useTerms } from '../../hooks';
 import { STATUS_TONES } from '../../themes';
 import { Card } from '../cards';
-import { OutcomeChip, StatusChip } from '../chips';
+import { CaseMarks } from '../case-lists';
+import { StatusChip } from '../chips';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 
@@ -24,7 +25,7 @@ export function CaseHeading({ item }: CaseHeadingProps) {
     <Column gap="sm">
       <Row wrap>
         <StatusChip status={item.status} />
-        {item.outcome && <OutcomeChip outcome={item.outcome} />}
+        <CaseMarks item={item} brief />
         <Text selectable variant="caption" tone="muted">
           {facts.filter(Boolean).join(' · ')}
         </Text>

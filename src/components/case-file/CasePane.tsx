@@ -75,7 +75,6 @@ interface StepProps {
 function Step({ label, shortcut, onPress }: StepProps) {
   return (
     <Touchable
-      aria-label={label}
       aria-keyshortcuts={shortcut}
       disabled={!onPress}
       onPress={onPress}

@@ -21,7 +21,7 @@ export function useCaseColumns() {
       title: t('desk.column.customer'),
       sortKey: 'customerName',
       width: 170,
-      grow: 4,
+      grow: 6,
       cell: item => (
         <TwoLines first={item.customerName} second={item.address} />
       ),
@@ -29,7 +29,7 @@ export function useCaseColumns() {
     reference: {
       title: t('caseForm.reference'),
       sortKey: 'reference',
-      width: 124,
+      width: 116,
       grow: 1,
       optional: true,
       cell: item => (
@@ -41,13 +41,13 @@ export function useCaseColumns() {
     },
     status: {
       title: t('desk.column.status'),
-      width: 140,
+      width: 144,
       cell: item => <StatusChip status={item.status} />,
     },
     due: {
       title: t('desk.column.due'),
       sortKey: 'dueDate',
-      width: 100,
+      width: 84,
       grow: 1,
       optional: true,
       cell: item => (
@@ -70,7 +70,7 @@ export function useCaseColumns() {
     },
     findings: {
       title: t('desk.column.findings'),
-      width: 204,
+      width: 192,
       optional: true,
       cell: item => (
         <Row wrap gap="xs">

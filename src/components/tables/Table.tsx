@@ -7,6 +7,7 @@ import { Checkbox } from '../inputs';
 import { fitColumns, type TableColumn } from './columns';
 import { TableHead, type SortProps } from './TableHead';
 import { TableRow } from './TableRow';
+import { useRowFocus } from './useRowFocus';
 
 interface Selection<Item> {
   keys: ReadonlySet<string>;
@@ -46,12 +47,15 @@ export function Table<Item, SortKey extends string = never>({
   const { width, onLayout } = useSize();
   const fitted = fitColumns(columns, width - (selection ? SIZE.touch : 0));
 
+  const bookmark = useRowFocus(currentKey);
+
   const renderRow = (item: Item): ReactElement => (
     <TableRow
       key={keyOf(item)}
       item={item}
       columns={fitted}
       current={keyOf(item) === currentKey}
+      buttonRef={keyOf(item) === bookmark.key ? bookmark.ref : undefined}
       onOpen={onOpen}
       checkbox={
         selection && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks';
 import { SIZE, SPACE, tint } from '../../themes';
@@ -11,6 +11,8 @@ interface TableRowProps<Item> {
   columns: readonly TableColumn<Item, string>[];
   checkbox?: ReactNode;
   current: boolean;
+  /** Given to the row that is current, or was last. */
+  buttonRef?: Ref<View>;
   onOpen?: (item: Item) => unknown;
 }
 
@@ -29,6 +31,7 @@ export function TableRow<Item>({
   columns,
   checkbox,
   current,
+  buttonRef,
   onOpen,
 }: TableRowProps<Item>) {
   const { colors } = useTheme();
@@ -60,6 +63,7 @@ export function TableRow<Item>({
         <View key={column.title} role="cell" style={cellStyle(column)}>
           {index === 0 && open ? (
             <Touchable
+              ref={buttonRef}
               aria-current={current}
               onPress={open}
               style={styles.middle}

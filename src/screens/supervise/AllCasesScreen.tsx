@@ -79,7 +79,7 @@ export function AllCasesScreen({ route, navigation }: TabProps<'Cases'>) {
           caseId={openId}
           cases={search.cases}
           onOpen={open}
-          onClose={() => navigation.setParams({ open: undefined })}
+          onClose={() => navigation.navigate('Cases', listing.filters)}
         />
       )}
     </View>

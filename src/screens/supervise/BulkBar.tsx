@@ -3,11 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, IconButton, Row, Text } from '../../components';
-import {
-  CASE_CHANGES,
-  ChangeCasesDialog,
-  type CaseChange,
-} from '../../components/case-file';
+import { ChangeCasesDialog, type CaseChange } from '../../components/case-file';
 
 interface BulkBarProps {
   selected: readonly Case[];
@@ -37,17 +33,19 @@ export function BulkBar({ selected, onClear }: BulkBarProps) {
           </Text>
         )}
       </Column>
-      {CHANGES.map(name => (
-        <Button
-          key={name}
-          compact
-          kind={name === 'cancel' ? 'danger' : 'outline'}
-          icon={CASE_CHANGES[name].icon}
-          label={t(`desk.change.${name}.label`)}
-          disabled={caseIds.length === 0}
-          onPress={() => setChange(name)}
-        />
-      ))}
+      <Row wrap>
+        {CHANGES.map(name => (
+          <Button
+            key={name}
+            compact
+            kind={name === 'cancel' ? 'danger' : 'outline'}
+
+            label={t(`desk.change.${name}.label`)}
+            disabled={caseIds.length === 0}
+            onPress={() => setChange(name)}
+          />
+        ))}
+      </Row>
       {change && (
         <ChangeCasesDialog
           change={change}

@@ -3,7 +3,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import House from 'lucide-react-native/icons/house';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
-import { useController } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -38,7 +38,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
     control,
     formState: { errors },
   } = form;
-  const { field: address } = useController({ control, name: 'address' });
+
   // These are a customer's details, which a browser must not keep as the user's own.
   const text = { control, autoComplete: 'off' } as const;
   const invalid = Object.keys(errors).length > 0;
@@ -100,14 +100,20 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
               },
             ]}
           />
-          <AddressField
-            ref={address.ref}
-            address={address.value}
-            onAddressChange={address.onChange}
-            addressError={errors.address?.message}
-            pin={pin}
-            onPinChange={setPin}
-            pinError={errors.addrLat && t('caseForm.pinMissing')}
+          <Controller
+            control={control}
+            name="address"
+            render={({ field: address }) => (
+              <AddressField
+                ref={address.ref}
+                address={address.value}
+                onAddressChange={address.onChange}
+                addressError={errors.address?.message}
+                pin={pin}
+                onPinChange={setPin}
+                pinError={errors.addrLat && t('caseForm.pinMissing')}
+              />
+            )}
           />
         </Column>
         <Column gap="lg" basis={COLUMN_WIDTH}>

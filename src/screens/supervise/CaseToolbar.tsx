@@ -1,7 +1,7 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import {
   Column,
   Dialog,
@@ -36,7 +36,7 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
   return (
     <Column>
       <Row wrap={roomy}>
-        <Column basis={220}>
+        <Column basis={180}>
           <SearchField
             ref={searchBox}
             label={t('desk.cases.search')}
@@ -46,7 +46,7 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
         </Column>
         {roomy ? (
           facets.map(facet => (
-            <Column key={facet.label} basis={120}>
+            <Column key={facet.label} style={styles.facet}>
               <Dropdown
                 {...facet}
                 labelHidden
@@ -96,3 +96,7 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  facet: { flexGrow: 1, minWidth: 124, maxWidth: 220 },
+});

@@ -1,0 +1,13 @@
+import { useEffect, useRef, useState } from 'react';
+import type { View } from 'react-native';
+
+/** Focuses a row as it becomes current, which scrolls it into view, and again when its detail closes. */
+export function useRowFocus(currentKey: string | undefined) {
+  const ref = useRef<View>(null);
+  const [key, setKey] = useState(currentKey);
+  if (currentKey !== undefined && currentKey !== key) {
+    setKey(currentKey);
+  }
+  useEffect(() => ref.current?.focus(), [currentKey]);
+  return { key, ref };
+}
