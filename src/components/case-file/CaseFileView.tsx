@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../hooks';
-import { OfflineBanner } from '../feedback';
+import { StaleBanner } from '../feedback';
 import { Screen } from '../layout';
 import { Loaded } from '../states';
 import { latestAttempt } from './attempts';
@@ -55,7 +55,7 @@ export function CaseFileView({
         ))
       }
     >
-      {file && <OfflineBanner />}
+      {file && <StaleBanner query={query} />}
       <View ref={body} tabIndex={-1} style={styles.body}>
         <Loaded query={query}>
           {loaded => <CaseFileBody file={loaded} />}

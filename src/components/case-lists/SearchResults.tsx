@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFailureText, useOnline, type CaseSearch } from '../../hooks';
-import { Banner, OfflineBanner } from '../feedback';
+import type { CaseSearch } from '../../hooks';
+import { StaleBanner } from '../feedback';
 import { Loaded } from '../states';
 
 interface SearchResultsProps {
@@ -10,28 +9,17 @@ interface SearchResultsProps {
   children: ReactNode;
 }
 
-/** A list of cases, or why there is none. A list that could not be refreshed says so. */
+/** A list of cases, or why there is none. */
 export function SearchResults({
   search: { query, cases },
   empty,
   children,
 }: SearchResultsProps) {
-  const { t } = useTranslation();
-  const failureText = useFailureText();
-  const online = useOnline();
-
   return (
     <Loaded query={query}>
       {() => (
         <>
-          <OfflineBanner />
-          {online && query.error && (
-            <Banner
-              tone="red"
-              message={failureText(query.error)}
-              action={{ label: t('common.retry'), onPress: query.refetch }}
-            />
-          )}
+          <StaleBanner query={query} />
           {cases.length === 0 ? empty : children}
         </>
       )}

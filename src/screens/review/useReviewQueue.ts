@@ -1,6 +1,7 @@
 import type { Case } from '@doorproof/domain';
 import { useEffect, useState } from 'react';
-import { useCaseSearch, useWide } from '../../hooks';
+import { useCaseSearch, useRefetchOnReturn, useWide } from '../../hooks';
+import { useGetTodayQuery } from '../../redux/queries/case-queries';
 import type { TabProps } from '../../types/routes';
 
 /** Submitted cases, oldest first. On a wide screen one of them is always open. */
@@ -13,6 +14,8 @@ export function useReviewQueue({ route, navigation }: TabProps<'Review'>) {
     sort: 'statusChangedAt',
     order: 'asc',
   });
+  // The tab's badge should agree with the queue that it counts.
+  useRefetchOnReturn(useGetTodayQuery({}).refetch);
   // These attempts leave the queue at once, without waiting for the server's new list.
   const [decided, setDecided] = useState<Case['latestVerificationId'][]>([]);
   const cases = found.cases.filter(

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Column, Loaded, OfflineBanner, Row, Screen } from '../../components';
+import { Column, Loaded, Row, Screen, StaleBanner } from '../../components';
 import {
   AddCaseButtons,
   RefreshButton,
@@ -48,7 +48,7 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
       <Loaded query={query}>
         {today => (
           <>
-            <OfflineBanner />
+            <StaleBanner query={query} />
             <WorkloadCard today={today} />
             <Row wrap gap="lg" align="flex-start">
               <Column basis={SHORTLIST_WIDTH}>
