@@ -27,7 +27,9 @@ export function createBasemap(map: LeafletMap) {
       async getZxy(z, x, y) {
         const key = [z, x, y].join('/');
         const base64 = keys.has(key) ? await request(key) : null;
-        return base64 ? { data: toByteArray(base64).slice().buffer } : undefined;
+        return base64
+          ? { data: toByteArray(base64).slice().buffer }
+          : undefined;
       },
     };
   }

@@ -19,7 +19,8 @@ export function send(message: FromPage): void {
 export function listen(receive: (message: ToPage) => void): void {
   const onMessage = ({ data, source }: MessageEvent<unknown>) => {
     const isFromApp = source === null || source === window.parent;
-    if (isFromApp && typeof data === 'string') receive(JSON.parse(data) as ToPage);
+    if (isFromApp && typeof data === 'string')
+      receive(JSON.parse(data) as ToPage);
   };
   // Android's WebView delivers to the document, and everything else to the window.
   document.addEventListener('message', onMessage);

@@ -1,4 +1,9 @@
-import { marker, type Map as LeafletMap, type Marker, type PointTuple } from 'leaflet';
+import {
+  marker,
+  type Map as LeafletMap,
+  type Marker,
+  type PointTuple,
+} from 'leaflet';
 import Supercluster, { type ClusterFeature } from 'supercluster';
 import type { PagePin } from '../src/components/maps/map-messages';
 import { send } from './bridge';
@@ -50,19 +55,29 @@ const onPress = (target: Marker, press: () => void) =>
   });
 
 /** Any number of pins, of which only those in view are in the document. */
-export function createClusteredPins(map: LeafletMap, clusterLabel: (count: number) => string) {
+export function createClusteredPins(
+  map: LeafletMap,
+  clusterLabel: (count: number) => string,
+) {
   let index = indexOf([]);
   let shown = new Map<string | number, Marker>();
   let selectedId: string | null = null;
 
   const pinMarker = ({ pin, offset }: Leaf) =>
     onPress(
-      marker(toLatLng(pin), { icon: pinIcon(pin, pin.glyph, offset), title: pin.label }),
+      marker(toLatLng(pin), {
+        icon: pinIcon(pin, pin.glyph, offset),
+        title: pin.label,
+      }),
       () => send({ type: 'pinPressed', id: pin.id }),
     );
 
   function clusterMarker(
-    { cluster_id: id, point_count: count, counts }: ClusterFeature<Tally>['properties'],
+    {
+      cluster_id: id,
+      point_count: count,
+      counts,
+    }: ClusterFeature<Tally>['properties'],
     [lon = 0, lat = 0]: number[],
   ) {
     const icon = clusterIcon(counts, count, clusterLabel(count));
@@ -83,7 +98,9 @@ export function createClusteredPins(map: LeafletMap, clusterLabel: (count: numbe
       const id = 'pin' in item ? item.pin.id : item.cluster_id;
       const drawn =
         before.get(id) ??
-        ('pin' in item ? pinMarker(item) : clusterMarker(item, geometry.coordinates));
+        ('pin' in item
+          ? pinMarker(item)
+          : clusterMarker(item, geometry.coordinates));
       drawn.addTo(map).setZIndexOffset(id === selectedId ? 1000 : 0);
       drawn.getElement()?.classList.toggle('selected', id === selectedId);
       shown.set(id, drawn);

@@ -1,4 +1,10 @@
-import { canvas, circleMarker, layerGroup, type CircleMarker, type Map as LeafletMap } from 'leaflet';
+import {
+  canvas,
+  circleMarker,
+  layerGroup,
+  type CircleMarker,
+  type Map as LeafletMap,
+} from 'leaflet';
 import type { PagePin } from '../src/components/maps/map-messages';
 import { send } from './bridge';
 import { textElement, toLatLng } from './icons';
@@ -29,7 +35,10 @@ export function createDotPins(map: LeafletMap) {
 
   function select(id: string | null) {
     dots.get(selectedId)?.setRadius(radius);
-    dots.get(id)?.setRadius(2 * radius).bringToFront();
+    dots
+      .get(id)
+      ?.setRadius(2 * radius)
+      .bringToFront();
     selectedId = id;
   }
 

@@ -1,5 +1,11 @@
 import type { Point } from '@doorproof/domain';
-import { divIcon, DomUtil, latLng, type LatLng, type PointTuple } from 'leaflet';
+import {
+  divIcon,
+  DomUtil,
+  latLng,
+  type LatLng,
+  type PointTuple,
+} from 'leaflet';
 import type { Glyph } from '../src/components/maps/map-messages';
 
 /** Every icon fills a square that a thumb can hit. */
@@ -33,7 +39,12 @@ export function textElement(className: string, text: string): HTMLElement {
 function icon(html: HTMLElement, label: string, iconAnchor?: PointTuple) {
   html.setAttribute('role', 'img');
   html.setAttribute('aria-label', label);
-  return divIcon({ html, className: 'target', iconSize: [TARGET, TARGET], iconAnchor });
+  return divIcon({
+    html,
+    className: 'target',
+    iconSize: [TARGET, TARGET],
+    iconAnchor,
+  });
 }
 
 interface Look {
@@ -41,7 +52,11 @@ interface Look {
   color: string;
 }
 
-export function pinIcon({ label, color }: Look, glyph: Glyph, [right, down]: PointTuple = [0, 0]) {
+export function pinIcon(
+  { label, color }: Look,
+  glyph: Glyph,
+  [right, down]: PointTuple = [0, 0],
+) {
   const pin = DomUtil.create('span', 'pin');
   pin.style.color = color;
   pin.innerHTML = `<svg viewBox="0 0 48 48"><path d="${TEARDROP}"/><path class="glyph" d="${GLYPHS[glyph]}"/></svg>`;
@@ -55,12 +70,19 @@ export function dotIcon({ label, color }: Look) {
 }
 
 /** The count, in a ring that shows each colour's share. */
-export function clusterIcon(counts: Record<string, number>, total: number, label: string) {
+export function clusterIcon(
+  counts: Record<string, number>,
+  total: number,
+  label: string,
+) {
   let turned = 0;
   const arcs = Object.entries(counts)
     .sort()
     .map(([color, count]) => `${color} 0 ${(turned += count / total)}turn`);
-  const ring = DomUtil.create('span', total < 100 ? 'cluster' : 'cluster large');
+  const ring = DomUtil.create(
+    'span',
+    total < 100 ? 'cluster' : 'cluster large',
+  );
   ring.style.background = `conic-gradient(${arcs.join()})`;
   ring.append(textElement('count', String(total)));
   return icon(ring, label);

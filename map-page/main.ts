@@ -67,6 +67,7 @@ listen(message => {
     case 'overlay':
       return overlay.show(message.overlay);
     case 'focus':
+      document.body.classList.add('placed');
       return camera.focus(message.focus, setup);
     case 'zoom':
       return camera.zoom(message.by);

@@ -13,6 +13,11 @@ body {
   --shadow: 0 1px 3px #00000059;
 }
 
+/* Until it knows its theme and its place, the app's own ground shows through. */
+body:not(.placed) {
+  opacity: 0;
+}
+
 body.dark {
   --paper: #111111;
   --ink: #ffffff;

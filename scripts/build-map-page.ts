@@ -16,7 +16,10 @@ async function bundle() {
   const output = (extension: string) =>
     outputFiles.find(file => file.path.endsWith(extension))?.text ?? '';
   // A browser turns CRLF into LF before it hashes a script.
-  return { script: output('.js').replaceAll('\r\n', '\n'), style: output('.css') };
+  return {
+    script: output('.js').replaceAll('\r\n', '\n'),
+    style: output('.css'),
+  };
 }
 
 /** Writes page.html: the whole map page in one file, whose policy allows it no request. */

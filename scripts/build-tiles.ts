@@ -16,16 +16,26 @@ function printProgress(stage: keyof typeof STAGES, share: number) {
 }
 
 async function buildTiles(extract: string, { out: folder }: { out: string }) {
-  const { pack, sizeBytes } = await buildTilePack({ extract, folder, onProgress: printProgress });
+  const { pack, sizeBytes } = await buildTilePack({
+    extract,
+    folder,
+    onProgress: printProgress,
+  });
   await buildMapPage(folder);
-  console.log(`Wrote ${pack.tiles.length} tiles (${(sizeBytes / MB).toFixed(1)} MB) to ${folder}`);
+  console.log(
+    `Wrote ${pack.tiles.length} tiles (${(sizeBytes / MB).toFixed(1)} MB) to ${folder}`,
+  );
 }
 
 await program
   .name('npm run build:tiles --')
   .description('Makes the tile pack that the app bundles.')
   .argument('<extract>', 'an OpenStreetMap extract, FILE.osm.pbf')
-  .option('--out <folder>', 'where the pack goes', path.join(import.meta.dirname, '../assets/map'))
+  .option(
+    '--out <folder>',
+    'where the pack goes',
+    path.join(import.meta.dirname, '../assets/map'),
+  )
   .showHelpAfterError()
   .action(buildTiles)
   .parseAsync()

@@ -1,6 +1,7 @@
 import {
   BUNDLE_FILES,
   describeAnswer,
+  isFinal,
   MB,
   type SealedRecord,
 } from '@doorproof/domain';
@@ -76,7 +77,7 @@ function caseFacts(record: SealedRecord) {
     Customer: record.case.customerName,
     Outcome: visit && describeAnswer(visit, 'outcome'),
     Reason: visit && describeAnswer(visit, 'reasonCode'),
-    Report: record.case.status === 'approved' ? 'Final' : 'NOT FINAL',
+    Report: isFinal(record.case) ? 'Final' : 'NOT FINAL',
     Sealed: new Date(record.sealedAt).toLocaleString('en-IN', {
       dateStyle: 'medium',
       timeStyle: 'short',

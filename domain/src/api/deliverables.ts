@@ -24,6 +24,10 @@ export interface SealedRecord {
   verifications: Verification[];
 }
 
+/** Whether the client may rely on the case's report. */
+export const isFinal = ({ status }: Pick<Case, 'status'>): boolean =>
+  status === 'approved';
+
 const ofCase = z.object({ id });
 
 export const DELIVERABLE_ROUTES = {

@@ -1,9 +1,10 @@
+import { isFinal } from '@doorproof/domain';
 import type { Dossier } from './dossier';
 
 /** The README.txt inside a bundle. */
 export const bundleNote = (dossier: Dossier, publicUrl: string): string => `\
 Sealed evidence of case ${dossier.case.reference}, from ${dossier.agency.name}
-${dossier.case.status === 'approved' ? '' : '\nNOT FINAL: the agency had not signed this case off when it was sealed.\n'}
+${isFinal(dossier.case) ? '' : '\nNOT FINAL: the agency had not signed this case off when it was sealed.\n'}
   report.pdf      The report
   record.json     The case, and each attempt's answers, position and flags
   history.json    Who did what to the case, and when

@@ -70,10 +70,11 @@ export class PageFlow {
     }
   }
 
-  /** Blocks side by side, kept on one page. */
+  /** Blocks side by side on one page, or one under another when they are too tall for that. */
   row(blocks: Block[], count = blocks.length, within: Column = BODY): void {
     const height = this.rowHeight(blocks, count, within);
     if (height === 0) return;
+    if (height > BODY.height) return this.write(blocks.flat(), within);
     this.reserve(height);
     const top = this.y;
     const ends = blocks.map((block, index) => {

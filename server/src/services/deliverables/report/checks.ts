@@ -6,7 +6,7 @@ import {
   type Verification,
 } from '@doorproof/domain';
 import { reviewOf, type Dossier } from '../dossier';
-import type { PageFlow } from '../pdf/page-flow';
+import { factBlock, type Block, type PageFlow } from '../pdf/page-flow';
 import { INK, TEXT } from '../pdf/print-style';
 
 /** Distance from the centre of an area says little about the visit, so it is not counted with the flags. */
@@ -27,45 +27,51 @@ export function tallyChecks(visit: Verification): string {
   return findings.filter(Boolean).join(' · ') || 'No flags raised';
 }
 
+const finding = (title: string, color: string, reason: string): Block => [
+  [title, { ...TEXT.strong, color }],
+  [reason, TEXT.body],
+];
+
+function findingsOf(visit: Verification): Block[] {
+  const findings = [
+    ...countedFlags(visit).map(flag =>
+      finding(english(`flag.${flag.code}`), INK.red, describeFlag(flag)),
+    ),
+    ...visit.flags
+      .filter(blamesThePin)
+      .map(flag =>
+        finding(
+          'Approximate pin, not counted as a mismatch',
+          INK.muted,
+          describeFlag(flag),
+        ),
+      ),
+  ];
+  if (visit.checksPending) {
+    const reason =
+      'This visit is still being compared with others, so more flags may follow.';
+    findings.push(finding('Checks pending', INK.amber, reason));
+  }
+  return findings.length > 0
+    ? findings
+    : [
+        finding(
+          'None',
+          INK.text,
+          'The position, times, phone and photos raised no flag.',
+        ),
+      ];
+}
+
+/** The flags, with the reviewer's note beside them. */
 export function writeChecks(
   flow: PageFlow,
   dossier: Dossier,
   visit: Verification,
 ): void {
-  const finding = (title: string, color: string, reason: string) =>
-    flow.row([
-      [
-        [title, { ...TEXT.strong, color }],
-        [reason, TEXT.body],
-      ],
-    ]);
-
-  flow.heading('Flags');
-  for (const flag of countedFlags(visit)) {
-    finding(english(`flag.${flag.code}`), INK.red, describeFlag(flag));
-  }
-  for (const flag of visit.flags.filter(blamesThePin)) {
-    finding(
-      'Approximate pin, not counted as a mismatch',
-      INK.muted,
-      describeFlag(flag),
-    );
-  }
-  if (visit.checksPending) {
-    finding(
-      'Checks pending',
-      INK.amber,
-      'This visit is still being compared with others, so more flags may follow.',
-    );
-  } else if (visit.flags.length === 0) {
-    flow.row([
-      [
-        [
-          'The checks of position, time, phone and photos raised no flag.',
-          TEXT.body,
-        ],
-      ],
-    ]);
-  }
-  flow.facts([["Reviewer's note", reviewOf(dossier, visit)?.note]], 1);
+  const findings = findingsOf(visit);
+  const note = factBlock(["Reviewer's note", reviewOf(dossier, visit)?.note]);
+  const blocks = note.length > 0 ? [findings.flat(), note] : [findings.flat()];
+  flow.heading('Flags', flow.rowHeight(blocks, blocks.length));
+  flow.row(blocks);
 }

@@ -1,4 +1,5 @@
 import type { AreaLayer, LineLayer, TileLayer } from '@doorproof/domain';
+import { canPrint } from '../pdf/fonts';
 import type { PageFlow } from '../pdf/page-flow';
 import { INK, type Box, type TextStyle } from '../pdf/print-style';
 import { lineHeight } from '../pdf/typesetter';
@@ -35,7 +36,7 @@ const NAMES: [TileLayer, TextStyle][] = [
 
 const MOST_NAMES = 18;
 /** Measuring a name is slow, and a city centre has thousands. */
-const MOST_TRIED = 25;
+const MOST_TRIED = 15;
 const NAME_GAP = 5;
 
 /** Writes PDF's path operators in one piece, where PDFKit would make a buffer for each point. */
@@ -66,14 +67,14 @@ function drawNames(
 ) {
   const taken = [...keepClear];
   const written = new Set<string>();
+  const fromMiddle = ({ x, y }: Spot) =>
+    Math.hypot(x - box.x - box.width / 2, y - box.y - box.height / 2);
   for (const [layer, style] of NAMES) {
-    const anchors = streets(layer).flatMap(feature => anchorOf(feature, box));
+    const anchors = streets(layer)
+      .flatMap(feature => anchorOf(feature, box))
+      .sort((a, b) => fromMiddle(a) - fromMiddle(b));
     for (const { name, angle, x, y } of anchors.slice(0, MOST_TRIED)) {
-      if (
-        written.size === MOST_NAMES ||
-        written.has(name) ||
-        !type.canPrint(name)
-      )
+      if (written.size === MOST_NAMES || written.has(name) || !canPrint(name))
         continue;
       const length = type.widthOf(name, style);
       const width = length * Math.cos(angle) + style.size + NAME_GAP;

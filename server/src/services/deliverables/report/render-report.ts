@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { isFinal } from '@doorproof/domain';
 import PDFDocument from 'pdfkit';
 import type { Container } from '../../../container';
 import type { Dossier } from '../dossier';
@@ -19,7 +20,7 @@ import {
 /** Pages get separated, so each one says what it belongs to and whether that is final. */
 function markPages({ pdf, type }: PageFlow, dossier: Dossier) {
   const { count } = pdf.bufferedPageRange();
-  const { reference, status } = dossier.case;
+  const { reference } = dossier.case;
   const origin = `${reference} · Made ${localTime(dossier, dossier.madeAt)} · Times are ${dossier.agency.timeZone}`;
   const foot = BODY.y + BODY.height + GUTTER;
   for (let page = 0; page < count; page++) {
@@ -32,7 +33,7 @@ function markPages({ pdf, type }: PageFlow, dossier: Dossier) {
       BODY.x + BODY.width - type.widthOf(number, TEXT.fine),
       foot,
     );
-    if (status !== 'approved' && page > 0) {
+    if (!isFinal(dossier.case) && page > 0) {
       type.draw(
         'NOT FINAL',
         { ...TEXT.heading, color: INK.amber },

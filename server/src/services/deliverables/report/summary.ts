@@ -2,6 +2,7 @@ import {
   CONTACT_FIELDS,
   describeAnswer,
   english,
+  isFinal,
   type Answers,
   type CaseStatus,
   type Outcome,
@@ -97,7 +98,11 @@ export function writeOutcome(
   dossier: Dossier,
   visit: Verification,
 ): void {
-  const color = visit.outcome ? OUTCOME_INKS[visit.outcome] : INK.muted;
+  // A green Positive would outshout the warning above it.
+  const color =
+    visit.outcome && isFinal(dossier.case)
+      ? OUTCOME_INKS[visit.outcome]
+      : INK.muted;
   const verdict: Block = [
     [english('answer.outcome'), TEXT.label],
     [describeAnswer(visit, 'outcome'), { ...TEXT.outcome, color }],

@@ -1,0 +1,67 @@
+import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
+
+type Font = ReturnType<typeof openSync>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- PDFKit takes a parsed font, which its types omit.
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      font(source: Font, size: number): this;
+    }
+  }
+}
+
+/** Each has a Noto Sans of its own. Plain Noto Sans has Latin, Greek and Cyrillic. */
+const SCRIPTS = [
+  'Devanagari',
+  'Bengali',
+  'Gujarati',
+  'Gurmukhi',
+  'Kannada',
+  'Malayalam',
+  'Oriya',
+  'Tamil',
+  'Telugu',
+];
+
+const lettersOf = (scripts: string[]) =>
+  scripts.map(script => `\\p{sc=${script}}`).join('');
+
+// The danda and the joiners belong to no one script, so they stay with the one that they follow.
+const RUN = new RegExp(
+  SCRIPTS.map(script => lettersOf([script]))
+    .map(letter => `(${letter}[${letter}।॥\\p{Join_Control}]*)`)
+    .concat(`[^${lettersOf(SCRIPTS)}]+`)
+    .join('|'),
+  'gu',
+);
+
+const PRINTABLE = new RegExp(
+  `^[${lettersOf([...SCRIPTS, 'Latin', 'Greek', 'Cyrillic', 'Common', 'Inherited'])}]*$`,
+  'u',
+);
+
+const { resolve } = createRequire(import.meta.url);
+
+/** Parsing a font's shaping tables takes longer than all the rest of a report. */
+const parsed = new Map<string, Font>();
+
+function fontOf(script: string, bold: boolean): Font {
+  const weight = bold ? '700Bold' : '400Regular';
+  const family = script ? `noto-sans-${script.toLowerCase()}` : 'noto-sans';
+  const file = `@expo-google-fonts/${family}/${weight}/NotoSans${script}_${weight}.ttf`;
+  const font = parsed.get(file) ?? openSync(resolve(file));
+  parsed.set(file, font);
+  return font;
+}
+
+/** PDFKit has no font fallback and shapes a word by its first script, which would break "S/o-शर्मा". */
+export const splitByFont = (text: string, bold = false) =>
+  Array.from(text.matchAll(RUN), ([run, ...byScript]) => ({
+    run,
+    font: fontOf(SCRIPTS[byScript.indexOf(run)] ?? '', bold),
+  }));
+
+/** Any other script comes out as boxes. */
+export const canPrint = (text: string) => PRINTABLE.test(text);
