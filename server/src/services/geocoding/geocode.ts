@@ -25,14 +25,14 @@ function findingsFor(evidence: Evidence, most: number): Finding[] {
 }
 
 function matchOf(
-  { label, lat, lon, precision }: Finding,
+  { label, lat, lon, precision, town }: Finding,
   { locality, city }: Surroundings = {},
 ): PlaceMatch {
   return {
     label: joinParts([
       label,
       !isApproximate(precision) && locality?.label,
-      precision !== 'city' && city?.label,
+      precision !== 'city' && (town ?? city?.label),
     ]),
     lat: round(lat, 6),
     lon: round(lon, 6),

@@ -18,7 +18,7 @@ export async function reverseGeocode(
     !door?.name && street?.label,
     landmark && `near ${landmark.label}`,
     locality?.label,
-    city?.label,
+    building?.town ?? city?.label,
   ]);
   if (!address) return null;
   return `${address.replace(/^near/, 'Near')} ${building?.postcode ?? ''}`.trim();

@@ -14,9 +14,12 @@ const REACH_M = {
 };
 type Kind = keyof typeof REACH_M;
 
+const CITY_RADII = 2.5;
+
 interface Neighbour {
   label: string;
   name: string;
+  town: string | null;
   postcode: string | null;
   distanceM: number;
   /** The distance in the place's own radii: a suburb reaches farther than a housing estate. */
@@ -25,7 +28,7 @@ interface Neighbour {
 
 export type Surroundings = Partial<Record<Kind, Neighbour>>;
 
-interface NearbyPlace extends Pick<Neighbour, 'label' | 'name' | 'postcode'> {
+interface NearbyPlace extends Omit<Neighbour, 'distanceM' | 'remoteness'> {
   position: number;
   kind: Kind;
   radiusM: number;
@@ -33,7 +36,7 @@ interface NearbyPlace extends Pick<Neighbour, 'label' | 'name' | 'postcode'> {
 }
 
 const nearest = (kind: Kind, count: number) => sql`(
-  select kind, label, name, postcode, radius_m,
+  select kind, label, name, town, postcode, radius_m,
     coalesce(asked.spot <-> course, asked.spot <-> places.spot) as degrees
   from places where kind = ${sql.lit(kind)} and places.spot is not null
   order by places.spot <-> asked.spot limit ${sql.lit(count)})`;
@@ -58,7 +61,10 @@ function surveyOf(searches: ReturnType<typeof nearest>[]) {
       const remoteness = distanceM / place.radiusM;
       const isNearer =
         remoteness < (around[place.kind]?.remoteness ?? Infinity);
-      if (isNearer && distanceM <= REACH_M[place.kind]) {
+      const isWithin =
+        distanceM <= REACH_M[place.kind] &&
+        (place.kind !== 'city' || remoteness <= CITY_RADII);
+      if (isNearer && isWithin) {
         around[place.kind] = { ...place, distanceM, remoteness };
       }
     }

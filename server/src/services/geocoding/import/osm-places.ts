@@ -3,6 +3,7 @@ import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
 import { HEARSAY, rowOf, type Place } from '../places';
 import { parseAddress, standardName, wordsOf } from '../text/parse-address';
+import { LOCALITY_ENDINGS } from '../text/vocabulary';
 import { extentOf, piecesOf } from './shapes';
 import type { NewPlace } from './store-region';
 
@@ -18,8 +19,8 @@ const SETTLEMENTS = new Map<string | undefined, Nature>([
   ['city', nature('city', 4500, 40)],
   ['town', nature('city', 2000, 15)],
   ['borough', nature('locality', 1500, 4)],
-  ['village', nature('locality', 600, 3)],
-  ['suburb', nature('locality', 500, 3)],
+  ['village', nature('locality', 500, 3)],
+  ['suburb', nature('locality', 420, 3)],
   ['quarter', nature('locality', 400, 2)],
   ['neighbourhood', nature('locality', 350, 2)],
   ['hamlet', nature('locality', 350, 1)],
@@ -29,7 +30,7 @@ const SETTLEMENTS = new Map<string | undefined, Nature>([
 const DISTRICT = nature('city', 2000, 4);
 const ESTATE = nature('locality', 200, 1);
 const LANDMARK = nature('landmark', 150, 1);
-const STREET = nature('street', 200, 0.5);
+const STREET = nature('street', 150, 0.5);
 const BUILDING = nature('building', 30, 1);
 const ROW_OF_DOORS = nature('street', 200, 1);
 
@@ -51,7 +52,7 @@ const MENTIONS: Record<string, Nature> = {
   'addr:city': CITY_MENTION,
   'addr:district': CITY_MENTION,
   'addr:state': nature('city', 10_000, HEARSAY),
-  'addr:postcode': nature('postcode', 1000, HEARSAY),
+  'addr:postcode': nature('postcode', 700, HEARSAY),
 };
 
 const ONLY_NUMBERS = /^([a-z]?\d{1,4}[a-z]?([ ,/-]+|$))+$/i;
@@ -75,10 +76,14 @@ function natureOf({ tags, geometry }: OsmFeature, reachM: number) {
   return isEstate || reachM > WIDEST_LANDMARK_M ? ESTATE : LANDMARK;
 }
 
-/** Such as "Sector 12" or "Industrial Area Phase 1", whatever thing bears it. */
+/** Such as "Sector 12" or "Sunny Enclave", whatever thing bears it. */
 function isAreaName(name = ''): boolean {
-  const types = wordsOf(parseAddress(name)).map(word => word.type);
-  return types.includes('numbered') && !types.includes('name');
+  const { phrases } = parseAddress(name);
+  const types = wordsOf({ phrases }).map(word => word.type);
+  return types.includes('numbered')
+    ? !types.includes('name')
+    : LOCALITY_ENDINGS.has(phrases[0]?.words.at(-1)?.text ?? '') &&
+        types.length <= 3;
 }
 
 function namesOf(tags: Tags): string[] {
@@ -110,7 +115,7 @@ function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
       label,
       name,
       doorNumber: null,
-      course: at === 0 ? spot.course : undefined,
+      course: at === 0 && found !== DISTRICT ? spot.course : undefined,
     })),
   );
 }
@@ -122,9 +127,9 @@ function buildings(tags: Tags, centre: Point): NewPlace[] {
   const street = tags['addr:street'] ?? tags['addr:place'] ?? '';
   const label = street ? `${written}, ${street}` : written;
   const shared = { ...centre, name: standardName(street) };
-  const postcode = tags['addr:postcode'];
+  const post = { town: tags['addr:city'], postcode: tags['addr:postcode'] };
   return parseAddress(`# ${written}`).doorNumbers.flatMap(doorNumber => [
-    { ...BUILDING, ...shared, label, doorNumber, postcode, course: [centre] },
+    { ...BUILDING, ...shared, label, doorNumber, ...post, course: [centre] },
     {
       ...ROW_OF_DOORS,
       ...shared,

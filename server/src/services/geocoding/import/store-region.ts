@@ -15,6 +15,7 @@ import {
 import { isCorrectable, variantsOf } from '../text/spelling';
 
 export interface NewPlace extends Place {
+  town?: string;
   postcode?: string;
   /** Its point, or a street's points. Without it, no point is described by this place. */
   course?: Point[];
@@ -49,9 +50,10 @@ function repeatKey({ kind, name, doorNumber, lat, lon, ...place }: Place) {
 const rankOf = ({ kind, prominence }: Place) =>
   prominence + (kind === 'city' ? 100 : 0);
 
-function columnsOf({ course = [], postcode, ...place }: NewPlace) {
+function columnsOf({ course = [], town, postcode, ...place }: NewPlace) {
   return {
     ...place,
+    town: town ?? null,
     postcode: postcode ?? null,
     spot: course.length > 0 ? mercatorPoint(place) : null,
     course: course.length > 1 ? `[${course.map(mercatorPoint).join()}]` : null,

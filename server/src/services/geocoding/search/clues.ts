@@ -21,11 +21,14 @@ export interface Fit {
 /** A place that a part of the address may mean. */
 export interface Clue extends Fit {
   place: KnownPlace;
+  /** The words are this very landmark's or street's name. */
+  namesSpot: boolean;
 }
 
 /** From here up, the words are taken to be the place's name and not only to resemble it. */
 export const GOOD_FIT = 0.3;
 
+const SURE_FIT = 0.5;
 const LONGEST_RUN = 4;
 const WEAKEST_FIT = 0.01;
 // "Govt School, Sector 22" is not Sector 22, but it does lie there.
@@ -110,33 +113,44 @@ export type NameMatcher = (name: string) => Fit[];
 export const bestFit = (fits: Fit[]): Fit | undefined =>
   maxBy(fits, fit => fit.quality);
 
-/** The words that name a town. */
-export const townWordsIn = (clues: Clue[]): Set<Word> =>
+const wordsNaming = (clues: Clue[], isMeant: (place: KnownPlace) => boolean) =>
   new Set(
     clues
-      .filter(({ place, quality }) => place.kind === 'city' && quality > 0.5)
-      .flatMap(clue => clue.words)
-      .filter(word => word.type !== 'numbered'),
+      .filter(({ place, quality }) => quality > SURE_FIT && isMeant(place))
+      .flatMap(clue => clue.words),
   );
 
+export const townWordsIn = (clues: Clue[]): Set<Word> =>
+  wordsNaming(
+    clues,
+    ({ kind, name }) => kind === 'city' && !name.includes(':'),
+  );
+
+function clueOf(place: KnownPlace, { phrase, words, quality }: Fit): Clue {
+  const namesSpot =
+    (place.kind === 'landmark' || place.kind === 'street') &&
+    quality >= GOOD_FIT &&
+    weightOf(words) > 0.5 &&
+    (words[0]?.type !== 'numbered' || !place.name.includes(' '));
+  return { place, phrase, words, quality, namesSpot };
+}
+
+/** Shops and bus stops are named after their town or locality, and that name alone means none of them. */
 export function cluesFrom(places: KnownPlace[], match: NameMatcher): Clue[] {
   const clues = places.flatMap(place =>
-    match(place.name).map(({ phrase, words, quality }) => ({
-      phrase,
-      words,
-      quality,
-      place,
-    })),
+    match(place.name).map(fit => clueOf(place, fit)),
   );
-  // A town's name is part of a hundred shops' names, and means none of them.
+  const isLocality = (place: KnownPlace) =>
+    place.kind === 'locality' && !isHearsay(place);
   const towns = townWordsIn(clues);
+  const localities = wordsNaming(clues, isLocality);
+  for (const clue of clues.filter(({ place }) => place.kind === 'landmark')) {
+    clue.namesSpot &&= clue.words.some(word => !localities.has(word));
+  }
   return clues.filter(
     ({ place, words, quality }) =>
       place.kind === 'city' ||
-      words.some(word => !towns.has(word)) ||
-      (place.kind === 'locality' &&
-        !isHearsay(place) &&
-        quality === 1 &&
-        !place.name.includes(':')),
+      (isLocality(place) && quality === 1) ||
+      words.some(word => !towns.has(word)),
   );
 }

@@ -9,10 +9,15 @@ const ANYWHERE_M = 30_000;
 // The prominence of all the places of a name that the map does not have.
 const UNMAPPED = 0.5;
 const NEAR_M = 150;
+// A place whose name only shares a word with the address stands for its neighbourhood.
+const VAGUE_M = 300;
 const NEAR_SHARE = 0.7;
-const POSTCODE_SHARE = 0.6;
+
 // A phrase heavier than this is several names without their commas.
 const HEAVIEST_NAME = 2;
+const SURVEY_RADII = [-1.5, -1, -0.5, 0, 0.5, 1, 1.5];
+
+export type Scorer = (point: Point) => number;
 
 /** A clue as a hill on the map: high and narrow for a landmark, low and wide for a city. */
 interface Hill extends Point {
@@ -21,8 +26,8 @@ interface Hill extends Point {
   height: number;
 }
 
-export const reachOf = ({ place, phrase }: Clue): number =>
-  place.radiusM + (phrase.near ? NEAR_M : 0);
+export const reachOf = ({ place, phrase, namesSpot }: Clue): number =>
+  Math.max(place.radiusM, namesSpot ? 0 : VAGUE_M) + (phrase.near ? NEAR_M : 0);
 
 export const beliefIn = ({ place, quality }: Clue): number =>
   quality * place.prominence;
@@ -54,7 +59,6 @@ function heightAt(point: Point, hills: Hill[]): number {
 }
 
 function shareOf(word: Word, phrase: Phrase): number {
-  if (word.type === 'postcode') return POSTCODE_SHARE;
   const named = phrase.words.filter(({ type }) => type !== 'number');
   const whole = Math.max(1, Math.min(weightOf(named), HEAVIEST_NAME));
   return (word.weight / whole) * (phrase.near ? NEAR_SHARE : 1);
@@ -64,7 +68,7 @@ function shareOf(word: Word, phrase: Phrase): number {
  * Scores a point by how well it explains each word of the address, as a log of odds.
  * A word that points elsewhere, such as a wrong PIN, adds nothing but rules nothing out.
  */
-export function scorerFor(clues: Clue[]): (point: Point) => number {
+export function scorerFor(clues: Clue[]): Scorer {
   const byWord = new Map<Word, { share: number; clues: Clue[] }>();
   for (const clue of clues) {
     for (const word of clue.words) {
@@ -85,4 +89,25 @@ export function scorerFor(clues: Clue[]): (point: Point) => number {
       words,
       ({ share, hills }) => share * Math.log1p(heightAt(point, hills)),
     );
+}
+
+/** The pin for an address that is only known to lie in an area: the balance point of its odds. */
+export function middleOfOdds(
+  score: Scorer,
+  around: Point,
+  radiusM: number,
+): Point {
+  const samples = SURVEY_RADII.flatMap(north =>
+    SURVEY_RADII.map(east => {
+      const lat = around.lat + (north * radiusM) / METRES_PER_DEGREE;
+      const lon =
+        around.lon + (east * radiusM) / metresPerDegreeOfLongitude(around.lat);
+      // Halved, because the words of one address are not independent witnesses.
+      return { lat, lon, odds: Math.exp(score({ lat, lon }) / 2) };
+    }),
+  );
+  const mean = (axis: keyof Point) =>
+    sumBy(samples, sample => sample[axis] * sample.odds) /
+    sumBy(samples, sample => sample.odds);
+  return { lat: mean('lat'), lon: mean('lon') };
 }

@@ -1,15 +1,23 @@
 import { haversineM, LIMITS, type Point } from '@doorproof/domain';
 import { capitalize, maxBy, sumBy, uniqBy } from 'es-toolkit';
-import { isHearsay, type PlaceKind } from '../places';
-import { weightOf } from '../text/parse-address';
+import type { PlaceKind } from '../places';
+
 import { bestFit, GOOD_FIT, type Clue } from './clues';
 import type { Evidence } from './gather';
 import type { KnownPlace } from './gazetteer';
-import { beliefIn, reachOf, scorerFor } from './likelihood';
+import {
+  beliefIn,
+  middleOfOdds,
+  reachOf,
+  scorerFor,
+  type Scorer,
+} from './likelihood';
 
 export interface Finding extends Point {
   label: string;
   precision: PlaceKind;
+  /** The one that the address names, if the spot lies in it. */
+  town?: string;
 }
 
 interface Candidate {
@@ -19,7 +27,7 @@ interface Candidate {
   named: boolean;
 }
 
-const MOST_CANDIDATES = 400;
+const MOST_CANDIDATES = 250;
 // Scores are logs of odds, so these are added.
 const DOOR_ON_ITS_STREET = 5;
 const DOOR_IN_THE_AREA = 1;
@@ -29,28 +37,19 @@ const WORTH_OFFERING = 5;
 const SURE = 0.85;
 const AGREEING_RADII = 2;
 
-const AREA_KINDS = ['locality', 'postcode', 'city'] as const;
-
 const isClose = (one: Point, other: Point) =>
   haversineM(one, other) <= LIMITS.mismatchDistanceM;
 
 const agrees = (clue: Clue, point: Point) =>
   haversineM(clue.place, point) <= AGREEING_RADII * reachOf(clue);
 
-function namesSpot({ place, quality, words }: Clue): boolean {
-  const isSpot = place.kind === 'landmark' || place.kind === 'street';
-  const isMention = words[0]?.type === 'numbered' && place.name.includes(' ');
-  return isSpot && !isMention && quality >= GOOD_FIT && weightOf(words) > 0.5;
-}
-
 /** A number belongs to its street where the map gives one, and otherwise to its locality. */
 function doorCandidates(
   { address, doors, clues, match }: Evidence,
-  score: (point: Point) => number,
+  score: Scorer,
 ): Candidate[] {
   const namesStreet = clues.some(
-    clue =>
-      clue.place.kind === 'street' && !clue.phrase.near && namesSpot(clue),
+    clue => clue.place.kind === 'street' && !clue.phrase.near && clue.namesSpot,
   );
   const local = clues.filter(
     ({ place, quality }) =>
@@ -79,8 +78,7 @@ function doorCandidates(
   });
 }
 
-function candidatesFor(evidence: Evidence): Candidate[] {
-  const score = scorerFor(evidence.clues);
+function candidatesFor(evidence: Evidence, score: Scorer): Candidate[] {
   const likeliest = evidence.clues.toSorted(
     (a, b) => beliefIn(b) - beliefIn(a),
   );
@@ -89,76 +87,90 @@ function candidatesFor(evidence: Evidence): Candidate[] {
     .map(clue => ({
       place: clue.place,
       score: score(clue.place),
-      named: namesSpot(clue),
+      named: clue.namesSpot,
     }))
     .concat(doorCandidates(evidence, score))
     .sort((a, b) => b.score - a.score);
 }
 
 /** A numbered area that the map knows only from the name of something in it. */
-function mentionedArea({ place, words: [word] }: Clue): KnownPlace | undefined {
-  if (word?.type !== 'numbered') return undefined;
+function mentionedArea(clue: Clue, point: Point): KnownPlace | undefined {
+  const [word] = clue.words;
+  if (word?.type !== 'numbered' || !agrees(clue, point)) return undefined;
   const [area = '', number = ''] = word.text.split(':');
   return {
-    ...place,
+    ...clue.place,
     kind: 'locality',
     label: `${capitalize(area)} ${number.toUpperCase()}`,
   };
 }
 
-/** The smallest kind of area that the address names and the point lies in. */
-function areaAround(point: Point, clues: Clue[]): KnownPlace | undefined {
-  const around = clues.filter(clue => agrees(clue, point));
-  const [locality, ...wider] = AREA_KINDS.map(
-    kind =>
-      maxBy(
-        around.filter(
-          ({ place, quality }) => place.kind === kind && quality >= GOOD_FIT,
-        ),
-        beliefIn,
-      )?.place,
+function bestAround(
+  point: Point,
+  clues: Clue[],
+  kind: PlaceKind,
+): KnownPlace | undefined {
+  const fitting = clues.filter(
+    clue =>
+      clue.place.kind === kind &&
+      clue.quality >= GOOD_FIT &&
+      agrees(clue, point),
   );
-  return [locality, ...around.map(mentionedArea), ...wider].find(Boolean);
+  return maxBy(fitting, beliefIn)?.place;
+}
+
+/** The smallest kind of area that the address names and the point lies in. */
+const areaAround = (point: Point, clues: Clue[]) =>
+  bestAround(point, clues, 'locality') ??
+  clues.map(clue => mentionedArea(clue, point)).find(Boolean) ??
+  bestAround(point, clues, 'postcode') ??
+  bestAround(point, clues, 'city');
+
+function isSure(best: Candidate, all: Candidate[]): boolean {
+  const oddsOf = ({ score }: Candidate) => Math.exp(score - best.score);
+  const close = all.filter(({ place }) => isClose(place, best.place));
+  return sumBy(close, oddsOf) / sumBy(all, oddsOf) >= SURE;
 }
 
 function findingAt(
   best: Candidate,
   all: Candidate[],
   clues: Clue[],
+  score: Scorer,
 ): Finding | null {
-  const oddsOf = ({ score }: Candidate) => Math.exp(score - best.score);
-  const close = all.filter(({ place }) => isClose(place, best.place));
-  const odds = sumBy(close, oddsOf);
   const { label, kind, lat, lon } = best.place;
+  if (best.named && isSure(best, all))
+    return { label, lat, lon, precision: kind };
   const area = areaAround(best.place, clues);
-  if (best.named) {
-    const isSure = odds / sumBy(all, oddsOf) >= SURE;
-    return { label, lat, lon, precision: isSure ? kind : 'locality' };
+  // A street or a landmark with rivals is worth showing, but not as more than a rough pin.
+  if (best.named && (kind === 'building' || area?.kind !== 'locality')) {
+    return { label, lat, lon, precision: 'locality' };
   }
   if (!area) return null;
-  if (area.kind !== 'locality' && !isHearsay(area))
-    return { ...area, precision: area.kind };
   return {
+    ...middleOfOdds(score, best.place, area.radiusM),
     label: area.label,
-    lat: sumBy(close, one => one.place.lat * oddsOf(one)) / odds,
-    lon: sumBy(close, one => one.place.lon * oddsOf(one)) / odds,
     precision: area.kind,
   };
 }
 
 /** The spots that explain an address best, each well apart from those before it. */
 export function locate(evidence: Evidence, most: number): Finding[] {
-  const all = candidatesFor(evidence);
+  const score = scorerFor(evidence.clues);
+  const all = candidatesFor(evidence, score);
   const findings: Finding[] = [];
   const taken: Candidate[] = [];
   for (const candidate of all) {
     const lead = (taken[0] ?? candidate).score - candidate.score;
     if (findings.length === most || lead > WORTH_OFFERING) break;
     if (taken.some(({ place }) => isClose(place, candidate.place))) continue;
-    const finding = findingAt(candidate, all, evidence.clues);
+    const finding = findingAt(candidate, all, evidence.clues, score);
     if (!finding) continue;
     taken.push(candidate);
-    findings.push(finding);
+    findings.push({
+      ...finding,
+      town: bestAround(finding, evidence.clues, 'city')?.label,
+    });
   }
   return findings;
 }

@@ -38,7 +38,9 @@ function typeOf(text: string): WordType {
   if (text.includes(':')) return 'numbered';
   if (/^\d{5,}$/.test(text)) return 'postcode';
   if (/^[a-z]?\d+[a-z]?(\/|$)/.test(text)) return 'number';
-  return COMMON_WORDS.has(text) || text.length === 1 ? 'common' : 'name';
+  return COMMON_WORDS.has(text) || /^[a-z]{1,2}$/.test(text)
+    ? 'common'
+    : 'name';
 }
 
 function wordOf(text: string): Word {

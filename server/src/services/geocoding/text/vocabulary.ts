@@ -62,9 +62,14 @@ export const STANDARD_FORMS = new Map(
 export const COMMON_WORDS = new Set(
   listed(`apartment area avenue bank bazar block boulevard building centre chowk
     city clinic college colony complex cross drive east enclave estate extension
-    garden government ground highway hospital hotel lane main marg market nagar
+    garden government ground highway hospital hotel industrial lane main marg market nagar
     new north office old park path phase public road rue school sector society
     south square station strasse street tower vihar west`),
+);
+
+/** A name that ends in one of these is a neighbourhood's. */
+export const LOCALITY_ENDINGS = new Set(
+  listed('area colony enclave nagar vihar'),
 );
 
 /** These say nothing about where a place is. */
