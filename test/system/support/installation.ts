@@ -107,5 +107,5 @@ export async function install(changes = {}) {
   const admin = (...args) =>
     run([process.execPath, join(dist, 'admin.js'), ...args]);
 
-  return { settings, smtp, serve, start, admin };
+  return { settings, smtp, serve, start, admin, dist };
 }
