@@ -40,8 +40,11 @@ export function startUpkeep({
 
   async function makeRound(options?: { insist: boolean }): Promise<void> {
     await credentials.endIfOfflineTooLong();
-    await Promise.all([field?.checkSpace(), field?.outbox.sync(options)]);
-    await field?.drafts.saveAgain();
+    await Promise.all([
+      field?.checkSpace(),
+      field?.drafts.saveAgain(),
+      field?.outbox.sync(options),
+    ]);
   }
 
   function everyMinute(): void {
@@ -76,5 +79,11 @@ export function startUpkeep({
   store.dispatch(syncStatusChanged({ online: online.get() }));
   everyMinute();
 
-  return { backgroundTurn: () => makeRound({ insist: true }) };
+  return {
+    async backgroundTurn(): Promise<void> {
+      await makeRound({ insist: true });
+      // The system may suspend the app as soon as the turn ends.
+      await field?.drafts.saveAgain();
+    },
+  };
 }

@@ -227,6 +227,18 @@ describe('the outbox', () => {
     expect(api.caseFile(door).case.status).toBe('submitted');
   });
 
+  test('removes a sent visit after three days, however often its owner signs in', async () => {
+    const { app, door, phone, clock, executive } = await signedInExecutive();
+    await app.submit(door);
+
+    for (const filesLeft of [2, 2, 0]) {
+      await app.runtime.session.signOut();
+      await clock.sleep(DAY_MS);
+      await app.signIn(executive);
+      expect(phone.storage.folder.size).toBe(filesLeft);
+    }
+  });
+
   test('never removes a visit that the server has not taken', async () => {
     const { app, api, door, phone, clock } = await signedInExecutive();
     api.refuseNext('sendVerification', new Refusal('not_found'));

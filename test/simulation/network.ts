@@ -37,7 +37,10 @@ export function createNetwork(clock: FakeClock, serverUrl: () => string) {
     replyLost: config => deliver(config).then(noReply),
     doubled: async config =>
       (await Promise.all([config, config].map(deliver)))[1],
-    late: config => (late.push(config), noReply()),
+    late(config) {
+      late.push(config);
+      return noReply();
+    },
     portal: config =>
       portal(PORTAL_STATUSES[portalPages++ % PORTAL_STATUSES.length])(config),
   };

@@ -37,7 +37,8 @@ async function visit(world, { app, phone }, { pick, document, ending }) {
   const remarks = `This is visit number ${++world.visitsMade} of the schedule.`;
   const taps = [
     draft => drafts.edit(draft.id, { ...ANSWERS, remarks }),
-    draft => (capture.begin(draft.id), world.clock.advance(SECOND_MS)),
+    draft => capture.begin(draft.id),
+    () => world.clock.advance(SECOND_MS),
     draft => void attachments.takePhoto(draft.id, camera),
     draft =>
       void (

@@ -99,7 +99,7 @@ export function createTransport({ http, clock }: Platform) {
     return form;
   }
 
-  function request(route: Route, call: AnyCall, accessToken?: string) {
+  async function request(route: Route, call: AnyCall, accessToken?: string) {
     return client.request<RawReply['data']>({
       method: route.method,
       url: route.path.replace(/:(\w+)/g, (_, name: string) =>
@@ -125,9 +125,7 @@ export function createTransport({ http, clock }: Platform) {
       accessToken?: string,
     ): Promise<ApiResult<AnswerOf<Name>>> {
       const route: Route = ROUTES[name];
-      const reply = await request(route, call as AnyCall, accessToken).catch(
-        () => null,
-      );
+      const reply = await request(route, call, accessToken).catch(() => null);
       if (!reply) {
         return { error: NETWORK_FAULT };
       }

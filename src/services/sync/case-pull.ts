@@ -12,7 +12,7 @@ import {
 } from '../../redux/slices/cases-slice';
 import { isRefusal, type ApiFailure } from '../api/failure';
 import type { FieldContext } from '../field-context';
-import { whileDraft, type Visit } from '../visits/visit';
+import { owesServer, whileDraft, type Visit } from '../visits/visit';
 import { queued, requeued } from '../visits/visit-stages';
 
 /** Brings the case list up to date, and acts on what it says about the visits in hand. */
@@ -67,9 +67,10 @@ export function createCasePull({
         ? queued(draft, { incomplete: true })
         : draft;
     };
-    for (const { id } of visitsOf(ownerId)) {
-      await ledger.commit(id, whileDraft(giveUp));
-    }
+    // On a full phone this waits for the next pull, and must not stop the clearing that makes room.
+    await Promise.allSettled(
+      visitsOf(ownerId).map(({ id }) => ledger.commit(id, whileDraft(giveUp))),
+    );
   }
 
   async function fetchEarlierAnswers(ownerId: string): Promise<void> {
@@ -96,10 +97,12 @@ export function createCasePull({
   }
 
   /** A delivered visit is kept for three days, in case the server is restored from a backup. */
-  function isSpent({ stage, startOwed, deliveredAt }: Visit): boolean {
-    return deliveredAt === null
-      ? stage === 'discarded' && !startOwed
-      : api.serverNow() - deliveredAt >= LIMITS.keepSentVisitMs;
+  function isSpent(visit: Visit): boolean {
+    const keptMs = api.serverNow() - (visit.deliveredAt ?? Infinity);
+    return (
+      !owesServer(visit) &&
+      (visit.stage === 'discarded' || keptMs >= LIMITS.keepSentVisitMs)
+    );
   }
 
   async function pullList(ownerId: string): Promise<ApiFailure | null> {

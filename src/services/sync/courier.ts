@@ -66,9 +66,11 @@ export function createCourier({
     const isDelivered =
       stage === 'sent' ||
       (stage === 'refused' && visit.record.attachments.every(isWhole));
+    // A server that still had it does not start the three days afresh.
+    const deliveredAt = visit.deliveredAt ?? api.serverNow();
     return isDelivered
-      ? { ...visit, stage, retry: null, deliveredAt: api.serverNow() }
-      : { ...visit, stage };
+      ? { ...visit, stage, deliveredAt, retry: null }
+      : { ...visit, stage, deliveredAt: null };
   }
 
   async function timed<Data>(

@@ -75,7 +75,6 @@ export const retried = (visit: Visit): Visit => ({
 export const requeued = (visit: Visit): Visit => ({
   ...visit,
   stage: 'queued',
-  deliveredAt: null,
 });
 
 /** A draft with the same content. The server never reuses an id, so all are new. */
