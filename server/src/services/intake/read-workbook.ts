@@ -24,7 +24,7 @@ const COLUMNS = new Map(
 
 const EMPTY_CELL = /<c\b[^<>]*(\/>|><\/c>)/g;
 const EMPTY_ROW = /<row [^<>]*(\/>|><\/row>)/g;
-const POSITION = /[\s:]r\s*=\s*["']([A-Z]*)([^"']*)/g;
+const POSITION = /(?:\s|(?<!xmlns):)r\s*=\s*["']([A-Z]*)([^"']*)/g;
 
 /** Counts the bytes as they come out, since a zip's own word for its size can be false. */
 function unpack(bytes: Buffer): Map<string, Uint8Array[]> {
