@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, pickLanguage } from '../i18n';
@@ -52,7 +53,12 @@ export function useDates() {
     range: (from: string, to: string) =>
       from === to
         ? fullDate(to)
-        : t('common.dateRange', { from: fullDate(from), to: fullDate(to) }),
+        : t('common.dateRange', {
+            from: isSameYear(parseISO(from), parseISO(to))
+              ? shortDate(from)
+              : fullDate(from),
+            to: fullDate(to),
+          }),
     time: written('p'),
     dateTime: written('d MMM yyyy, p'),
     ago(instant: string | number): string {

@@ -1,5 +1,5 @@
 export * from './measures';
-export { tint, type Palette, type Tone } from './palette';
+export { CHART_COLORS, tint, type Tone } from './palette';
 export * from './theme';
 export * from './tones';
 export * from './typography';

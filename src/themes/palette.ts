@@ -56,5 +56,11 @@ export type Tone =
   | 'violet'
   | 'onPrimary';
 
+/** Charts are bright in both themes, since the light theme's text colours are hard to tell apart. */
+export const CHART_COLORS: Record<Tone, string> = {
+  ...DARK_PALETTE,
+  red: FILLS.danger,
+};
+
 /** A tone's colour at 12%, as the ground for text in that tone. */
 export const tint = (color: string): string => `${color}1F`;

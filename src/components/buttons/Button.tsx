@@ -38,8 +38,8 @@ export function Button({
   disabled,
   compact,
   grow,
-  spokenLabel = label,
   shortcut,
+  spokenLabel = shortcut ? undefined : label,
 }: ButtonProps) {
   const { colors } = useTheme();
   const tone = TONES[kind];

@@ -28,11 +28,11 @@ export function SummaryCard({ figures }: SummaryCardProps) {
             {...(onPress ? { onPress: () => onPress() } : { role: 'group' })}
             style={styles.figure}
           >
-            <Text variant="title" tone={tone} centred>
-              {value}
-            </Text>
             <Text variant="caption" tone="muted" centred>
               {label}
+            </Text>
+            <Text variant="title" tone={tone} centred>
+              {value}
             </Text>
           </Cell>
         );
@@ -49,6 +49,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   figure: {
+    // The label is read first, and drawn below.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flexGrow: 1,
     minWidth: SIZE.touch,
     maxWidth: '100%',

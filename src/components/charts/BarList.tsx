@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../hooks';
-import { tint } from '../../themes';
+import { CHART_COLORS, tint } from '../../themes';
 import { CountButton } from './CountButton';
 import type { Slice } from './slice';
 
@@ -27,7 +27,7 @@ export function BarList({ slices }: BarListProps) {
               <Rect
                 {...BAR}
                 width={`${(100 * slice.count) / largest}%`}
-                fill={colors[slice.tone]}
+                fill={CHART_COLORS[slice.tone]}
               />
             </Svg>
           }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 import { useNumbers, useTheme } from '../../hooks';
-import { RADIUS, SPACE, tint } from '../../themes';
+import { CHART_COLORS, RADIUS, SPACE, tint } from '../../themes';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { CountButton } from './CountButton';
@@ -48,7 +48,7 @@ export function Donut({ slices, caption }: DonutProps) {
                   <Circle
                     key={label}
                     {...RING}
-                    stroke={colors[tone]}
+                    stroke={CHART_COLORS[tone]}
                     strokeDasharray={[lengthOf(count), AROUND]}
                     strokeDashoffset={-lengthOf(sumOf(slices.slice(0, index)))}
                   />
@@ -70,7 +70,10 @@ export function Donut({ slices, caption }: DonutProps) {
             slice={slice}
             before={
               <View
-                style={[styles.dot, { backgroundColor: colors[slice.tone] }]}
+                style={[
+                  styles.dot,
+                  { backgroundColor: CHART_COLORS[slice.tone] },
+                ]}
               />
             }
           />

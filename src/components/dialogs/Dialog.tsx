@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,9 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+// Below this height, the icon would push a form's buttons out of sight.
+const SHORT_SCREEN = 760;
+
 /** Open for as long as it is rendered. */
 export function Dialog({
   icon,
@@ -50,6 +53,7 @@ export function Dialog({
   const reducedMotion = useReducedMotion();
   const discardQuestion = useDiscardQuestion();
   const [asking, setAsking] = useState(false);
+  const cramped = useWindowDimensions().height < SHORT_SCREEN && children;
   const close = unsaved ? () => setAsking(true) : onClose;
 
   return (
@@ -71,6 +75,8 @@ export function Dialog({
         ]}
       >
         <View
+          // Takes the first focus, so that a stray Enter destroys nothing.
+          tabIndex={danger && !children ? -1 : undefined}
           style={[
             styles.dialog,
             {
@@ -80,9 +86,11 @@ export function Dialog({
             },
           ]}
         >
-          <Column align="center">
-            <IconDisc icon={icon} tone={tone} />
-          </Column>
+          {!cramped && (
+            <Column align="center">
+              <IconDisc icon={icon} tone={tone} />
+            </Column>
+          )}
           <Column gap="xs">
             <Text role="heading" aria-level={2} variant="heading" centred>
               {title}

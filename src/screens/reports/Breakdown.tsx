@@ -41,23 +41,33 @@ export function Breakdown({ figures, onOpen }: BreakdownProps) {
 
   return (
     <>
-      <SummaryCard
-        figures={[
-          {
-            label: t('reports.cases'),
-            value: numbers.count(total),
-            onPress: () => onOpen({}),
-          },
-          { label: t('reports.onTime'), value: rates.onTime },
-          { label: t('reports.turnaround'), value: rates.turnaround },
-          {
-            label: t('reports.mismatch'),
-            value: rates.mismatch,
-            tone: locationMismatch.flagged > 0 ? 'amber' : 'green',
-            onPress: () => onOpen({ flag: 'location_mismatch' }),
-          },
-        ]}
-      />
+      <Row wrap gap="lg" align="stretch">
+        <Column basis={WIDTH.dialog}>
+          <SummaryCard
+            figures={[
+              {
+                label: t('reports.cases'),
+                value: numbers.count(total),
+                onPress: () => onOpen({}),
+              },
+              { label: t('reports.onTime'), value: rates.onTime },
+            ]}
+          />
+        </Column>
+        <Column basis={WIDTH.dialog}>
+          <SummaryCard
+            figures={[
+              { label: t('reports.turnaround'), value: rates.turnaround },
+              {
+                label: t('reports.mismatch'),
+                value: rates.mismatch,
+                tone: locationMismatch.flagged > 0 ? 'amber' : 'green',
+                onPress: () => onOpen({ flag: 'location_mismatch' }),
+              },
+            ]}
+          />
+        </Column>
+      </Row>
       <Row wrap gap="lg" align="flex-start">
         <Column basis={WIDTH.dialog}>
           <Card title={t('reports.byStatus')}>

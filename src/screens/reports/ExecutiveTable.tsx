@@ -69,16 +69,16 @@ function useColumns(): Column[] {
         width: 112,
       }),
     ),
-    ...(['approved', 'rejected'] as const).map(status =>
-      figure(terms(`status.${status}`), ({ byStatus }) =>
-        count(byStatus[status]),
-      ),
-    ),
     ...OUTCOMES.map(outcome =>
       figure(
         terms(`outcome.${outcome}`),
         ({ byOutcome }) => count(byOutcome[outcome]),
-        { width: 100 },
+        { width: 96 },
+      ),
+    ),
+    ...(['approved', 'rejected'] as const).map(status =>
+      figure(terms(`status.${status}`), ({ byStatus }) =>
+        count(byStatus[status]),
       ),
     ),
   ];
@@ -103,7 +103,14 @@ export function ExecutiveTable({ executives, onOpen }: ExecutiveTableProps) {
     .sort((one, other) => direction * (measure(one) - measure(other)));
 
   return (
-    <Section title={t('reports.byExecutive')}>
+    <Section
+      title={t('reports.byExecutive')}
+      aside={
+        <Text variant="caption" tone="muted">
+          {t('reports.openExecutive')}
+        </Text>
+      }
+    >
       {executives.length > ROWS_AT_A_TIME && (
         <SearchField
           label={t('reports.findExecutive')}

@@ -1,9 +1,10 @@
 import { EXPORT_LIMITS } from '@doorproof/domain';
-import writeExcelFile, { type Cell, type Row } from 'write-excel-file/node';
+import type { Cell, Row } from 'write-excel-file/node';
 import type { Context } from '../../container';
 import type { CaseQuery } from '../cases/case-scope';
 import { EXPORT_COLUMNS, type ExportColumn } from './export-columns';
 import { exportBatches, type ExportRow } from './export-rows';
+import { writeSheet } from './write-sheet';
 
 const DATE_FORMATS = { date: 'dd mmm yyyy', time: 'dd mmm yyyy hh:mm' };
 
@@ -17,7 +18,7 @@ function cellOf({ cell, kind }: ExportColumn, row: ExportRow): Cell {
     return { value: new Date(`${value}Z`), format: DATE_FORMATS[kind] };
   }
   // The Text format keeps 000451 and =1+1 as typed, even after the cell is edited.
-  return /^\p{L}/u.test(value) ? value : { value, type: String, format: '@' };
+  return /^\P{L}/u.test(value) ? { value, format: '@' } : value;
 }
 
 export async function caseSheet(
@@ -39,12 +40,12 @@ export async function caseSheet(
       ...rows.map(row => EXPORT_COLUMNS.map(column => cellOf(column, row))),
     );
   }
-  return writeExcelFile(sheet, {
+  return writeSheet(sheet, {
     sheet: 'Cases',
     stickyRowsCount: 1,
     stickyColumnsCount: 1,
     columns: EXPORT_COLUMNS.map(({ kind }) => ({
       width: kind === 'prose' ? 50 : 20,
     })),
-  }).toBuffer();
+  });
 }
