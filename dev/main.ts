@@ -17,6 +17,7 @@ import { prepareDevDatabase } from './dev-database';
 import { livePages } from './live-pages';
 import { LOGINS, TEST_PASSWORD } from './logins';
 import { createMailbox } from './mailbox';
+import { sampleSheet, saveSheet } from './sample-sheet';
 import { seedAgency } from './seed/agency';
 import { loadRegion } from './seed/region';
 import { generateTown } from './town';
@@ -54,13 +55,18 @@ async function start({ reset }: { reset: boolean }): Promise<void> {
     publicUrl: `http://127.0.0.1:${port}`,
   } satisfies Container;
 
+  const town = generateTown();
   const app = express();
   const server = createServer(app);
   app.use(await livePages(server, container.mapFolder));
   app.get('/dev/mailbox', (_, response) => void response.json(mailbox.letters));
+  app.get('/dev/sample-sheet.xlsx', async (_, response) => {
+    const file = join(database.folder, 'sample-sheet.xlsx');
+    await saveSheet(sampleSheet(town, { untidy: true }), file);
+    response.download(file, { dotfiles: 'allow' });
+  });
   app.use(createApp(container));
 
-  const town = generateTown();
   await upgradeDatabase(container);
   await loadRegion(container, town, database.folder);
   if (!database.seeded) {

@@ -12,7 +12,7 @@ const PLACES = [
   ["Executive's phone", '/phone/?name=executive'],
   ["Supervisor's phone", '/phone/?name=supervisor'],
   ['Desk', '/desk/'],
-  ['Sample sheet', '/dev/sample-sheet.csv'],
+  ['Sample sheet', '/dev/sample-sheet.xlsx'],
 ] as const;
 
 /** The phone at phone size, and beside it the panel that steers its stand-ins. */
