@@ -16,6 +16,8 @@ const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf)$/;
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 async function bundlePages(outDir: string) {
+  // Vite puts this before its mode, and any other value bundles React's development build.
+  process.env.NODE_ENV = 'production';
   const desk: InlineConfig = {
     root: inProject('desk'),
     base: '/desk/',

@@ -17,9 +17,9 @@ import {
   Screen,
 } from '../../components';
 import { ActionRow, AssigneeField } from '../../components/case-file';
+import { ClientInput } from '../../components/clients';
 import { AddressField } from '../../components/maps';
 import { useDates, useTerms, useWide } from '../../hooks';
-import { ClientField } from './ClientField';
 import { useCaseForm, type CaseFormOptions } from './useCaseForm';
 
 interface CaseFormProps extends CaseFormOptions {
@@ -124,7 +124,18 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             label={t('caseForm.dueDate')}
             min={dates.today}
           />
-          <ClientField control={control} />
+          <Controller
+            control={control}
+            name="client"
+            render={({ field: { ref, value, onChange }, fieldState }) => (
+              <ClientInput
+                ref={ref}
+                value={value ?? ''}
+                onChange={onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
           <FormText
             {...text}
             optional
