@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useConfirm } from './useConfirm';
+import { useConfirm, type Question } from './useConfirm';
 import { useDiscardQuestion } from './useDiscardQuestion';
 import { usePlatform } from './usePlatform';
 
@@ -8,10 +8,13 @@ import { usePlatform } from './usePlatform';
  * Asks before the screen is left with unsaved text. After a save, call the
  * returned function and then leave.
  */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  question?: Question,
+): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const question = useDiscardQuestion();
+  const discardQuestion = useDiscardQuestion();
   const { desk } = usePlatform();
   const saved = useRef(false);
 
@@ -22,7 +25,9 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     if (saved.current) {
       leave();
     } else {
-      void confirm(question).then(agreed => agreed && leave());
+      void confirm(question ?? discardQuestion).then(
+        agreed => agreed && leave(),
+      );
     }
   });
 
