@@ -45,8 +45,8 @@ export function createBasemap(map: LeafletMap) {
         paintRules: paintRules(palette),
         labelRules: labelRules(palette),
         attribution: '© OpenStreetMap contributors',
-        // A third pixel a point is not seen, and more than doubles a cheap phone's work.
-        devicePixelRatio: Math.min(Math.ceil(window.devicePixelRatio), 2),
+        // Two keeps tiles sharp between zooms, and three would double a cheap phone's work.
+        devicePixelRatio: 2,
       });
       group.addLayer(layer as Layer);
     },

@@ -23,7 +23,7 @@ export function createCamera(map: LeafletMap) {
   let held: { focus: Focus; setup: PageSetup } | null = null;
 
   function fit() {
-    if (!held) return;
+    if (!held || map.getSize().y === 0) return;
     const bounds = boundsOf(held.focus, held.setup);
     if (!bounds.isValid()) return;
     const { top } = MARGIN;
@@ -41,7 +41,12 @@ export function createCamera(map: LeafletMap) {
   const release = () => {
     held = null;
   };
-  map.on('resize', fit);
+  // A frame often gets its first size without the window's resize event, on which Leaflet relies.
+  new ResizeObserver(() => {
+    if (map.getContainer().clientHeight === 0) return;
+    map.invalidateSize();
+    fit();
+  }).observe(map.getContainer());
   for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
     window.addEventListener(gesture, release, { capture: true, passive: true });
   }

@@ -13,6 +13,8 @@ type Leaf = { pin: PagePin; offset: PointTuple };
 type Tally = { counts: Record<string, number> };
 
 const LAST_CLUSTERED_ZOOM = 17;
+const CROWD = 40;
+const PIN_WIDTH = 30;
 const GOLDEN_ANGLE = 2.4;
 
 /** Cases at one door are spread along a spiral, so that each can be pressed. */
@@ -31,7 +33,8 @@ function spreadOut(pins: PagePin[]): Leaf[] {
 const indexOf = (pins: PagePin[]) =>
   new Supercluster<Leaf, Tally>({
     extent: 256,
-    radius: TARGET,
+    // A few pins join only when they would overlap. A crowd needs room for its counts.
+    radius: pins.length < CROWD ? PIN_WIDTH : 2 * PIN_WIDTH,
     maxZoom: LAST_CLUSTERED_ZOOM,
     map: ({ pin }) => ({ counts: { [pin.color]: 1 } }),
     reduce(tally, { counts }) {

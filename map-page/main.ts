@@ -24,9 +24,10 @@ const map = createMap('map', {
   zoom: 1,
   minZoom: 1,
   maxZoom: 19,
-  zoomSnap: 0.5,
+  zoomSnap: 0.25,
   zoomControl: false,
   boxZoom: false,
+  trackResize: false,
 });
 map.attributionControl.setPrefix(false);
 control.scale({ imperial: false, maxWidth: 80 }).addTo(map);

@@ -27,7 +27,7 @@ const ROADS: [RoadLayer, widths: number[], namedFrom: number][] = [
 /** Earlier labels win the space. */
 const PLACES = [
   { layer: 'city', zooms: [0, 12], weight: 700, size: 15 },
-  { layer: 'suburb', zooms: [13, 17], weight: 600, size: 12 },
+  { layer: 'suburb', zooms: [13, 17], weight: 500, size: 12 },
   { layer: 'neighbourhood', zooms: [15, 18], weight: 500, size: 11 },
 ] as const;
 

@@ -40,7 +40,7 @@ export function CoordinatesField({ point, onChange }: CoordinatesFieldProps) {
       icon={Crosshair}
       label={t('map.pin.coordinates')}
       hint={t('map.pin.coordinatesHint')}
-      placeholder={t('map.pin.coordinatesExample')}
+      placeholder={t('map.pin.coordinatesPlaceholder')}
       error={typed?.left ? t('map.pin.unreadable') : undefined}
       value={typed?.text ?? written}
       maxLength={LONGEST_LINK}

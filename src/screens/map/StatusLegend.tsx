@@ -1,9 +1,9 @@
 import { OPEN_STATUSES, type Case, type CaseStatus } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { StatusChip, Text, Touchable } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Row, Text, Touchable } from '../../components';
 import { useTerms, useTheme } from '../../hooks';
-import { SIZE, SPACE, STATUS_TONES } from '../../themes';
+import { SPACE, STATUS_TONES, WIDTH } from '../../themes';
 
 interface StatusLegendProps {
   cases: Case[];
@@ -24,12 +24,7 @@ export function StatusLegend({ cases, only, onChange }: StatusLegendProps) {
   })).filter(({ number }) => number > 0);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.entries}
-    >
+    <Row wrap gap="xs" align="stretch" style={styles.strip}>
       {tallies.map(({ status, number, chosen }) => (
         <Touchable
           key={status}
@@ -45,24 +40,29 @@ export function StatusLegend({ cases, only, onChange }: StatusLegendProps) {
             { borderColor: colors[chosen ? STATUS_TONES[status] : 'page'] },
           ]}
         >
-          <Text variant="strong" tone={STATUS_TONES[status]}>
+          <Text variant="heading" tone={STATUS_TONES[status]}>
             {number}
           </Text>
-          <StatusChip status={status} />
+          <Text variant="caption" tone={chosen ? 'text' : 'muted'}>
+            {terms(`status.${status}`)}
+          </Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  entries: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  strip: {
+    width: '100%',
+    maxWidth: WIDTH.readable,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.xs,
+  },
   entry: {
-    minHeight: SIZE.touch,
-    flexDirection: 'row',
+    flexGrow: 1,
     alignItems: 'center',
-    gap: SPACE.xs,
+    paddingBottom: SPACE.xs,
     borderBottomWidth: 2,
   },
 });
