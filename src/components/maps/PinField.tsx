@@ -28,13 +28,15 @@ interface PinFieldProps {
   pin: PlacedPin | null;
   onPinChange: (pin: PlacedPin) => void;
   error?: string;
+  /** The screen already says that the pin is approximate. */
+  warned?: boolean;
 }
 
 /** How much ground is shown around a new pin. */
 const VIEW_RADIUS_M = { exact: 120, approximate: 600 };
 
 /** A map on which the pin is tapped into place, dragged, or pasted as coordinates. */
-export function PinField({ pin, onPinChange, error }: PinFieldProps) {
+export function PinField({ pin, onPinChange, error, warned }: PinFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const placeByHand = (point: Point) =>
@@ -67,7 +69,7 @@ export function PinField({ pin, onPinChange, error }: PinFieldProps) {
         </Text>
         {pin && <PrecisionChip precision={pin.precision} />}
       </Row>
-      {approximate && (
+      {approximate && !warned && (
         <Banner
           tone="amber"
           title={t('map.pin.approximateTitle')}
