@@ -24,5 +24,3 @@ export function createReadFirstStorage() {
     removeItem: async (key: string) => slots.get(key)?.home.removeItem(key),
   };
 }
-
-export type ReadFirstStorage = ReturnType<typeof createReadFirstStorage>;

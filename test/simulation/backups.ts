@@ -1,5 +1,3 @@
-import type { Pool } from 'pg';
-
 const OF_ORG = 'org_id = $1';
 const among = (column: string, table: string, where: string) =>
   `${column} in (select id from ${table} where ${where})`;
@@ -23,7 +21,7 @@ const TABLES = {
 };
 
 /** A whole database takes too long to dump for each schedule, so this takes one organisation's rows. */
-export async function dumpOrganisation(pool: Pool, orgId: string) {
+export async function dumpOrganisation(pool, orgId: string) {
   const columns = Object.entries(TABLES).map(
     ([table, where]) =>
       `(select json_agg(t)::text from ${table} t where ${where}) as ${table}`,
@@ -32,7 +30,7 @@ export async function dumpOrganisation(pool: Pool, orgId: string) {
   return rows[0];
 }
 
-export async function loadOrganisation(pool: Pool, dump) {
+export async function loadOrganisation(pool, dump) {
   await pool.query('delete from sync_epoch');
   const { rows } = await pool.query(
     `select attrelid::regclass::text as name, string_agg(quote_ident(attname), ',') as columns
@@ -53,7 +51,7 @@ export async function loadOrganisation(pool: Pool, dump) {
 }
 
 /** New rows must sort after the loaded ones, which keep their positions. */
-export const makeRoomForLoads = (pool: Pool) =>
+export const makeRoomForLoads = pool =>
   pool.query(
     `select setval(oid, 1000000000) from pg_class
      where relkind = 'S' and relnamespace = 'public'::regnamespace`,

@@ -1,9 +1,6 @@
-import { hash } from '@node-rs/argon2';
 import { startTestServer } from '../../server/test/support';
 import { createFakeClock } from '../fakes';
 import { makeRoomForLoads } from './backups';
-
-export const PASSWORD = 'a simulated password';
 
 /** The real server, and a second one with an empty database for backups to be restored into. */
 export async function startServers() {
@@ -31,8 +28,6 @@ export async function startServers() {
     current,
     live,
     spare,
-    // At its real cost, checking passwords would take most of a schedule's time.
-    passwordHash: await hash(PASSWORD, { memoryCost: 8, timeCost: 1 }),
     stop: () => Promise.all([live.stop(), spare.stop()]),
   };
 }

@@ -4,7 +4,11 @@ import { createFakeClock, createFakePhone } from '../fakes';
 import { appOn } from '../phone/support/running-app';
 import { createNetwork } from './network';
 import { CASES, EXECUTIVES, PHONES } from './schedules';
-import { PASSWORD } from './servers';
+
+const PASSWORD = 'a simulated password';
+// At Argon2's lowest cost, or checking passwords would take much of a schedule's time.
+const PASSWORD_HASH =
+  '$argon2id$v=19$m=8,t=1,p=1$L6Z7RTvcwWyP5CrCeGZ1Jw$Wds8K3fQhMTeAZk8WcFe+ufsZZFCIZCc4zmihKlAAfs';
 
 const STARTS_AT = Date.parse('2031-02-10T04:00:00Z');
 
@@ -24,9 +28,8 @@ export async function createWorld(servers) {
   const clock = createFakeClock(STARTS_AT);
   Object.assign(servers.current, { clock, media: new Map() });
   const agency = await servers.live.addAgency();
-  const { passwordHash } = servers;
   const executives = await inTurn(EXECUTIVES, async () => ({
-    ...(await agency.addUser('executive', { passwordHash })),
+    ...(await agency.addUser('executive', { passwordHash: PASSWORD_HASH })),
     password: PASSWORD,
   }));
 

@@ -141,5 +141,3 @@ export function createOutboxService(context: FieldContext) {
     },
   };
 }
-
-export type OutboxService = ReturnType<typeof createOutboxService>;
