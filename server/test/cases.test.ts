@@ -396,7 +396,15 @@ describe('search', () => {
       },
       {},
     ]);
-    for (const q of ['SHARMA raj', '%', '_', 'ln-774', '9876543210']) {
+    for (const q of [
+      'SHARMA raj',
+      '00%',
+      '_x',
+      'ku',
+      'k',
+      'ln-774',
+      '9876543210',
+    ]) {
       expect(await search(agency.supervisor, { q }), q).toEqual([wanted.id]);
     }
   });

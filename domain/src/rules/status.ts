@@ -42,3 +42,7 @@ export const LISTED_STATUSES: readonly CaseStatus[] = [
 
 export const isOpen = (status: CaseStatus): boolean =>
   OPEN_STATUSES.includes(status);
+
+/** Open, and not merely waiting for its files to arrive. */
+export const awaitsVisit = (status: CaseStatus): boolean =>
+  isOpen(status) && status !== 'pending_sync';

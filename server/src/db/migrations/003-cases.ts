@@ -36,13 +36,17 @@ create table cases (
   submitted_at timestamptz,
   chain_head bytea not null,
   search_text text generated always as (lower(
-    customer_name || ' ' || reference || ' ' || coalesce(client_reference, '') || ' ' ||
-    translate(customer_phone, ' ().-', '')
+    ' ' || customer_name || ' ' || reference || ' ' || coalesce(client_reference, '') || ' ' ||
+    translate(customer_phone, ' ().-', '') || ' '
   )) stored,
   constraint cases_reference_key unique (org_id, reference)
 ) with (fillfactor = 90);
 
--- A list reads one run of an index for each status, so every order has the status before it.
+-- The planner must tell a common name, found by reading the newest cases, from a rare one.
+alter table cases alter search_text set statistics 1000;
+
+create index cases_by_age on cases (org_id, created_at, id);
+-- Any other list reads one run of an index for each status, so its order has the status first.
 create index cases_by_creation on cases (org_id, status, created_at, id);
 create index cases_by_status_change on cases (org_id, status, status_changed_at, id);
 create index cases_by_due_date on cases (org_id, status, due_date, id);

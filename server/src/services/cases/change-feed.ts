@@ -6,6 +6,7 @@ import {
   type ApiReply,
   type Case,
 } from '@doorproof/domain';
+import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../container';
 import type { Db } from '../../db/database';
@@ -89,16 +90,14 @@ interface Span {
 const changesIn = (db: Db, { after, upTo }: Slots<Span>) =>
   asCases(db.selectFrom('cases'))
     .innerJoin('caseHolders', 'caseHolders.caseId', 'cases.id')
-    .select('changeNumber')
+    .select(['changeNumber', 'userId as holderId'])
     .where('changeNumber', '>', after)
     .where('changeNumber', '<=', upTo)
     .orderBy('changeNumber')
     .limit(sql.lit(PAGE_SIZE + 1));
 
 const organisationChanges = prepared((db, span: Slots<Span>) =>
-  changesIn(db, span)
-    .where('caseHolders.orgId', '=', span.ownerId)
-    .whereRef('caseHolders.userId', 'is not distinct from', 'cases.assigneeId'),
+  changesIn(db, span).where('caseHolders.orgId', '=', span.ownerId),
 );
 
 const executiveChanges = prepared((db, span: Slots<Span>) =>
@@ -136,11 +135,14 @@ export async function pullCases(
 
   const page = rows.slice(0, PAGE_SIZE);
   const more = rows.length > PAGE_SIZE;
-  const isListed = ({ assigneeId, status }: Case) =>
-    seesAll || (assigneeId === caller.id && LISTED_STATUSES.includes(status));
+  const [listed, gone] = partition(
+    page,
+    ({ holderId, assigneeId, status }) =>
+      holderId === assigneeId && (seesAll || LISTED_STATUSES.includes(status)),
+  );
   return {
-    cases: page.filter(isListed).map(row => caseFor(caller, row)),
-    removedIds: page.filter(row => !isListed(row)).map(row => row.id),
+    cases: listed.map(row => caseFor(caller, row)),
+    removedIds: seesAll ? [] : gone.map(row => row.id),
     cursor: `${position.epoch}.${more ? page.at(-1)?.changeNumber : span.upTo}`,
     more,
   };

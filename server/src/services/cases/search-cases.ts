@@ -6,6 +6,7 @@ import {
   type ApiReply,
   type ParsedRequest,
 } from '@doorproof/domain';
+import { uniq } from 'es-toolkit';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import * as z from 'zod';
 import type { Caller, Context } from '../../container';
@@ -35,9 +36,23 @@ const SORT_VALUES = {
 
 const where = expressionBuilder<Tables, 'cases'>();
 
+const midnight = ({ timeZone }: Caller, date: string, daysLater: number) =>
+  sql<string>`(${date}::date + ${sql.lit(daysLater)})::timestamp at time zone ${timeZone}`;
+
+const textLike = (pattern: string) =>
+  where('searchText', 'like', sql<string>`lower(${pattern})`);
+
+/** The index knows runs of three characters, so a shorter word needs a space to make one up. */
 function containing(word: string): Expression<SqlBool> {
-  const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-  return where('searchText', 'like', sql<string>`lower(${pattern})`);
+  const literal = word.replace(/[\\%_]/g, '\\$&');
+  switch (word.length) {
+    case 1:
+      return textLike(`% ${literal}%`);
+    case 2:
+      return textLike(`% ${literal}%`).or(textLike(`%${literal} %`));
+    default:
+      return textLike(`%${literal}%`);
+  }
 }
 
 function* conditionsOf(
@@ -46,9 +61,6 @@ function* conditionsOf(
 ): Iterable<Expression<SqlBool>> {
   const { q, assigneeId, client, outcome, flag, from, to, dueFrom, dueTo } =
     filters;
-  const midnight = (date: string, daysLater: number) =>
-    sql<string>`(${date}::date + ${sql.lit(daysLater)})::timestamp at time zone ${caller.timeZone}`;
-
   yield where.and({ assigneeId, client, outcome });
   if (q) {
     yield* q.split(/\s+/, MOST_WORDS).map(containing);
@@ -60,10 +72,10 @@ function* conditionsOf(
     yield sql<boolean>`flag_codes <> '{}' and flag_codes && ${codes}`;
   }
   if (from) {
-    yield where('statusChangedAt', '>=', midnight(from, 0));
+    yield where('statusChangedAt', '>=', midnight(caller, from, 0));
   }
   if (to) {
-    yield where('statusChangedAt', '<', midnight(to, 1));
+    yield where('statusChangedAt', '<', midnight(caller, to, 1));
   }
   if (dueFrom) {
     yield where('dueDate', '>=', dueFrom);
@@ -95,21 +107,32 @@ function beyondCursor({ cursor, sort, order }: Search): Expression<SqlBool> {
   );
 }
 
+/** Splits a search into queries that an index can each answer in order. PostgreSQL merges them. */
+function runsOf(db: Db, caller: Caller, search: Search) {
+  const { q, to, sort, order, limit, status } = search;
+  const matches = casesMatching(db, caller, search)
+    .select(['id', sql.ref(sort).as('sortValue')])
+    .where(beyondCursor(search))
+    // This follows from `to`, and lets a list of an old month begin at that month.
+    .where(
+      to ? where('createdAt', '<', midnight(caller, to, 1)) : where.lit(true),
+    )
+    .orderBy(sort, order)
+    .orderBy('id', order)
+    .limit(limit + 1);
+  const statuses = uniq(status ?? CASE_STATUSES);
+  const isOneRun = q || (!status && sort === 'createdAt');
+  return isOneRun
+    ? [matches.where('status', 'in', statuses)]
+    : statuses.map(one => matches.where('status', '=', one));
+}
+
 export async function searchCases(
   { db, caller }: Context,
   search: Search,
 ): Promise<ApiReply<'searchCases'>> {
-  const { sort, order, limit, status = CASE_STATUSES } = search;
-  const matches = casesMatching(db, caller, search)
-    .select(['id', sql.ref(sort).as('sortValue')])
-    .where(beyondCursor(search))
-    .orderBy(sort, order)
-    .orderBy('id', order)
-    .limit(limit + 1);
-  // Each status is one run of an index, already in order, and PostgreSQL merges the runs.
-  const runs = [...new Set(status)].map(one =>
-    matches.where('status', '=', one),
-  );
+  const { sort, order, limit } = search;
+  const runs = runsOf(db, caller, search);
   const ids = sql<string>`any(array(
     select id from (${sql.join(runs, sql` union all `)}) as runs
     order by sort_value ${sql.raw(order)}, id ${sql.raw(order)} limit ${limit + 1}))`;

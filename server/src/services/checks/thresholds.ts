@@ -5,8 +5,8 @@ export const THRESHOLDS = {
   photoLikeness: 0.97,
   photoAwayM: 200,
   photoOutsideMs: 30 * MINUTE_MS,
-  travelKmH: 120,
-  spotM: 40,
+  travelKmH: 100,
+  spotM: 60,
   addressesApartM: 1000,
   shortestVisitMs: 90 * SECOND_MS,
 };
