@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
@@ -10,7 +11,6 @@ import { SheetStep } from './sheet/SheetStep';
 import { useAllocationChoices } from './useAllocation';
 import { useIntake } from './useIntake';
 import type { OpenedSheet, SheetFile } from './useSheetFile';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 
 interface SheetStepsProps {
   opened: OpenedSheet;
@@ -36,7 +36,7 @@ export function SheetSteps({ opened, sheetFile }: SheetStepsProps) {
     confirmLabel: t('intake.leave.confirm'),
     cancelLabel: t('intake.leave.stay'),
   };
-  useLeaveGuard(waiting > 0);
+  useLeaveGuard(waiting > 0, question);
 
   async function close() {
     if (waiting === 0 || (await confirm(question))) sheetFile.close();

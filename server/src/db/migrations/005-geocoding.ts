@@ -17,6 +17,7 @@ create table places (
   label text not null,
   name text not null,
   door_number text,
+  locality text,
   town text,
   postcode text,
   spot point,

@@ -20,6 +20,7 @@ export interface GeocodingTables {
       label: string;
       name: string;
       doorNumber: string | null;
+      locality: string | null;
       town: string | null;
       postcode: string | null;
       /** In Mercator degrees, and only for a place that a point may be described by. */

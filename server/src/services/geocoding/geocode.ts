@@ -25,14 +25,14 @@ function findingsFor(evidence: Evidence, most: number): Finding[] {
 }
 
 function matchOf(
-  { label, lat, lon, precision, town }: Finding,
-  { locality, city }: Surroundings = {},
+  { label, lat, lon, precision, locality, town }: Finding,
+  around: Surroundings = {},
 ): PlaceMatch {
   return {
     label: joinParts([
       label,
-      !isApproximate(precision) && locality?.label,
-      precision !== 'city' && (town ?? city?.label),
+      !isApproximate(precision) && (locality ?? around.locality?.label),
+      precision !== 'city' && (town ?? around.city?.label),
     ]),
     lat: round(lat, 6),
     lon: round(lon, 6),

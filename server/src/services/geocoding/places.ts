@@ -1,4 +1,5 @@
 import type { PinPrecision, Point } from '@doorproof/domain';
+import { clamp } from 'es-toolkit';
 import { joined, wordsOfStandardName, type Word } from './text/parse-address';
 
 export type PlaceKind = Exclude<PinPrecision, 'visited' | 'manual'>;
@@ -21,6 +22,9 @@ export const HEARSAY = 0.125;
 
 export const isHearsay = (place: Place): boolean => place.prominence <= HEARSAY;
 
+/** The prominence of a door that has a street, where it is filed under its locality instead. */
+export const DOOR_BY_LOCALITY = 0.5;
+
 const CELLS_PER_DEGREE = 5;
 
 /** Squares of about 20 km, which narrow the search for a name that many places share. */
@@ -40,26 +44,33 @@ export function rowOf(doorNumber: string): string {
 }
 
 /** What a place is found by: each telling word, and the whole name run together. */
-export function keysOf({ name, doorNumber }: Place): string[] {
+export function keysOf({
+  kind,
+  name,
+  doorNumber,
+  prominence,
+}: Place): string[] {
   const words = wordsOfStandardName(name);
-  const keys = [
-    ...words.filter(isTelling).map(word => word.text),
+  const keys = new Set(words.filter(isTelling).map(word => word.text)).add(
     joined(words),
-  ];
-  return [
-    ...new Set(
-      doorNumber ? ['', ...keys].map(key => doorKey(key, doorNumber)) : keys,
-    ),
-  ];
+  );
+  if (!doorNumber) return [...keys];
+  // An address may leave out the street, so a building is also found by its number alone.
+  if (kind === 'building' && prominence !== DOOR_BY_LOCALITY) keys.add('');
+  return [...keys].map(key => doorKey(key, doorNumber));
 }
 
 export const METRES_PER_DEGREE = 111_195;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** A flat map stops short of the poles. */
+const mapAngleOf = (lat: number) => clamp(lat, -85, 85) * RADIANS_PER_DEGREE;
 
 export const metresPerDegreeOfLongitude = (lat: number): number =>
-  METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+  METRES_PER_DEGREE * Math.cos(mapAngleOf(lat));
 
 /** A PostgreSQL point in Mercator degrees, where nearest means nearest on the ground. */
 export function mercatorPoint({ lat, lon }: Point): string {
-  const y = (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;
+  const y = Math.asinh(Math.tan(mapAngleOf(lat))) / RADIANS_PER_DEGREE;
   return `(${lon.toFixed(6)},${y.toFixed(6)})`;
 }

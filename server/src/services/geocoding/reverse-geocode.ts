@@ -17,7 +17,7 @@ export async function reverseGeocode(
     door?.label,
     !door?.name && street?.label,
     landmark && `near ${landmark.label}`,
-    locality?.label,
+    building?.locality ?? locality?.label,
     building?.town ?? city?.label,
   ]);
   if (!address) return null;

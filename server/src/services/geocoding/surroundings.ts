@@ -19,6 +19,7 @@ const CITY_RADII = 2.5;
 interface Neighbour {
   label: string;
   name: string;
+  locality: string | null;
   town: string | null;
   postcode: string | null;
   distanceM: number;
@@ -36,7 +37,7 @@ interface NearbyPlace extends Omit<Neighbour, 'distanceM' | 'remoteness'> {
 }
 
 const nearest = (kind: Kind, count: number) => sql`(
-  select kind, label, name, town, postcode, radius_m,
+  select kind, label, name, locality, town, postcode, radius_m,
     coalesce(asked.spot <-> course, asked.spot <-> places.spot) as degrees
   from places where kind = ${sql.lit(kind)} and places.spot is not null
   order by places.spot <-> asked.spot limit ${sql.lit(count)})`;

@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   VISIT_TYPES,
   type ProblemCode,
   type User,
@@ -12,12 +13,15 @@ export type Read<Value> =
 
 export type Executive = Pick<User, 'id' | 'name' | 'email'>;
 
+// Longer than any field may be, so that cutting a cell here hides nothing.
+const LONGEST_CELL = 2 * LIMITS.text.note;
 const NOTHING = /^(n\/?a|n\.a\.?|nil|null|none|nan|[-–—.]+)$/i;
 const SPREADSHEET_ERROR =
   /^(#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|error!)|#{3,})$/i;
 // "????" is left by saving in a Windows code page, and the rest by opening UTF-8 as one.
 const LOST_LETTERS = /\?{3}|\uFFFD|à[¤¥]|Ã[\u0080-¿]|â€/;
-const EXPONENT = /^\d([.,]\d+e\+?|e\+)\d+$/i;
+// Such as 9.87654E+09. A small exponent, as a latitude may have, loses nothing.
+const EXPONENT = /^\d([.,]\d+e\+?|e\+)0*([3-9]|[1-9]\d)$/i;
 
 const VISIT_WORDS: Record<VisitType, RegExp> = {
   residence: /^(both|rv|r|res|resi|residence|residential|home|house|rcpv)$/,
@@ -29,7 +33,8 @@ const IDLE_WORDS = /^(and|cum|verification|visit|check|address|cpv|fi)$/;
 /** The text alone, without odd spaces or the marks that make a spreadsheet keep leading zeros. */
 export function tidy(cell: string): string {
   const text = cell
-    .normalize()
+    .slice(0, LONGEST_CELL)
+    .normalize('NFKC')
     .replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '')
     .replace(/\s+/g, space => (/[\r\n]/.test(space) ? '\n' : ' '))
     .trim()
@@ -106,7 +111,12 @@ export function assigneeReader(
 export function joinAddress(parts: string[]): string {
   return parts
     .flatMap(part => part.split('\n'))
-    .map(part => withoutNumberFormat(part).replace(/^, ?| ?,$/g, ''))
+    .slice(0, LIMITS.text.address)
+    .map(part =>
+      withoutNumberFormat(part)
+        .replace(/^(\d{3})[. ](\d{3})$/, '$1$2')
+        .replace(/^, ?| ?,$/g, ''),
+    )
     .reduce((address, part) => {
       const isPin = /^\d{6}$/.test(part);
       const isSaid = isPin

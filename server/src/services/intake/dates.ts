@@ -1,5 +1,4 @@
-import type { SheetSettings } from '@doorproof/domain';
-import { DAY_MS } from '@doorproof/domain';
+import { DAY_MS, type SheetSettings } from '@doorproof/domain';
 import { isExists } from 'date-fns';
 
 export type DateOrder = NonNullable<SheetSettings['dateOrder']>;

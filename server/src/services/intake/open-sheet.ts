@@ -31,7 +31,12 @@ async function readTabs(bytes: Buffer): Promise<Tab[]> {
   return [{ name: '', grid: readCsv(bytes) }];
 }
 
-/** Leaves out empty rows, and the headings where a printout repeats them. */
+const isTotal = (cells: string[]) =>
+  /^(grand|sub)?total(cases|count|records)?$/i.test(
+    cells.join('').replace(/\P{L}/gu, ''),
+  );
+
+/** Leaves out empty rows, totals, and the headings where a printout repeats them. */
 function linesBelow(headingLine: number, grid: string[][]): SheetLine[] {
   const [headings, ...lines] = grid
     .map((cells, index) => ({
@@ -40,7 +45,8 @@ function linesBelow(headingLine: number, grid: string[][]): SheetLine[] {
     }))
     .slice(headingLine - 1);
   return lines.filter(
-    ({ cells }) => cells.length > 0 && !isEqual(cells, headings?.cells),
+    ({ cells }) =>
+      cells.length > 0 && !isTotal(cells) && !isEqual(cells, headings?.cells),
   );
 }
 

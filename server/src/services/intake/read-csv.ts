@@ -55,7 +55,8 @@ export function readCsv(bytes: Buffer): string[][] {
     return grid;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw error.quoting
+    // An open quote takes in the rest of the file, or as much as a record may hold.
+    throw /NOT_CLOSED|MAX_RECORD_SIZE/.test(error.code)
       ? badSheet('sheet_open_quote', { line: Number(error.records) + 1 })
       : badSheet('sheet_unreadable');
   }

@@ -22,8 +22,6 @@ export type Geometry =
   | { type: 'MultiPolygon'; coordinates: Line[][] };
 
 export interface OsmFeature {
-  /** As osmium writes it: n1, w2 or r3. */
-  id: string;
   tags: Tags;
   geometry: Geometry;
 }
@@ -99,10 +97,10 @@ export async function* readExtract(
     for (const element of block) {
       if (element.type === 'node') index.addNode(element);
       if (element.type === 'way') index.addWay(element);
-      const { type, id, tags } = element;
+      const { tags } = element;
       if (!tags || !wanted(tags)) continue;
       const geometry = geometryOf(element, index);
-      if (geometry) yield { id: `${type.charAt(0)}${id}`, tags, geometry };
+      if (geometry) yield { tags, geometry };
     }
   }
   if (!index.hasWays) {

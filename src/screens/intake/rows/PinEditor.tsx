@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Text } from '../../../components';
+import { Button, Column, Row, Text } from '../../../components';
 import { PinField, type PlacedPin } from '../../../components/maps';
 import { pinKeyOf, type Entry } from '../entries';
 
@@ -17,21 +17,24 @@ export function PinEditor({ entry, onSettle }: PinEditorProps) {
   const pin = moved?.key === key ? moved.pin : entry.pin;
   return (
     <>
-      <Column gap="xs">
-        <Text variant="label">{entry.row.case.address}</Text>
-        {entry.foundAs !== undefined && (
-          <Text variant="small" tone="muted">
-            {t('intake.rows.foundAs', { place: entry.foundAs })}
-          </Text>
-        )}
-      </Column>
-      <Button
-        compact
-        label={t('intake.rows.usePin')}
-        disabled={!pin || (entry.standing === 'ready' && pin === entry.pin)}
-        onPress={() => pin && onSettle(pin)}
-      />
+      <Row wrap gap="md">
+        <Column basis={180} gap="xs">
+          <Text variant="label">{entry.row.case.address}</Text>
+          {entry.foundAs !== undefined && (
+            <Text variant="small" tone="muted">
+              {t('intake.rows.foundAs', { place: entry.foundAs })}
+            </Text>
+          )}
+        </Column>
+        <Button
+          compact
+          label={t('intake.rows.usePin')}
+          disabled={!pin || (entry.standing === 'ready' && pin === entry.pin)}
+          onPress={() => pin && onSettle(pin)}
+        />
+      </Row>
       <PinField
+        warned
         pin={pin}
         onPinChange={placed => setMoved({ key, pin: placed })}
       />

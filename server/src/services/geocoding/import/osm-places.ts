@@ -1,9 +1,10 @@
 import { LIMITS, type Point } from '@doorproof/domain';
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
-import { HEARSAY, rowOf, type Place } from '../places';
+import { HEARSAY, type Place } from '../places';
 import { parseAddress, standardName, wordsOf } from '../text/parse-address';
 import { LOCALITY_ENDINGS } from '../text/vocabulary';
+import { doorsOf, ONLY_NUMBERS } from './osm-doors';
 import { extentOf, piecesOf } from './shapes';
 import type { NewPlace } from './store-region';
 
@@ -31,8 +32,6 @@ const DISTRICT = nature('city', 2000, 4);
 const ESTATE = nature('locality', 200, 1);
 const LANDMARK = nature('landmark', 150, 1);
 const STREET = nature('street', 150, 0.5);
-const BUILDING = nature('building', 30, 1);
-const ROW_OF_DOORS = nature('street', 200, 1);
 
 const STREET_PIECE_M = 250;
 const WIDEST_LOCALITY_M = 2500;
@@ -55,7 +54,6 @@ const MENTIONS: Record<string, Nature> = {
   'addr:postcode': nature('postcode', 700, HEARSAY),
 };
 
-const ONLY_NUMBERS = /^([a-z]?\d{1,4}[a-z]?([ ,/-]+|$))+$/i;
 const NAME_TAG = /^((alt|old|short|official|loc)_)?name(:[a-z]{2}|_\d)?$/;
 
 export const isPlace = (tags: Tags): boolean =>
@@ -120,25 +118,6 @@ function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
   );
 }
 
-function buildings(tags: Tags, centre: Point): NewPlace[] {
-  const isNamedByNumber = tags.building && ONLY_NUMBERS.test(tags.name ?? '');
-  const written = tags['addr:housenumber'] ?? (isNamedByNumber && tags.name);
-  if (!written) return [];
-  const street = tags['addr:street'] ?? tags['addr:place'] ?? '';
-  const label = street ? `${written}, ${street}` : written;
-  const shared = { ...centre, name: standardName(street) };
-  const post = { town: tags['addr:city'], postcode: tags['addr:postcode'] };
-  return parseAddress(`# ${written}`).doorNumbers.flatMap(doorNumber => [
-    { ...BUILDING, ...shared, label, doorNumber, ...post, course: [centre] },
-    {
-      ...ROW_OF_DOORS,
-      ...shared,
-      label: `Near ${label}`,
-      doorNumber: rowOf(doorNumber),
-    },
-  ]);
-}
-
 function mentions(tags: Tags, centre: Point): NewPlace[] {
   return Object.entries(MENTIONS).flatMap(([tag, mention]) =>
     (tags[tag]?.split(',') ?? []).map(label => ({
@@ -151,15 +130,19 @@ function mentions(tags: Tags, centre: Point): NewPlace[] {
   );
 }
 
+function isFindable({ kind, name, doorNumber }: Place): boolean {
+  if (name.length > LIMITS.text.name) return false;
+  return (
+    doorNumber !== null ||
+    (name !== '' && (kind === 'postcode' || !ONLY_NUMBERS.test(name)))
+  );
+}
+
 export function placesOf(feature: OsmFeature): NewPlace[] {
   const { centre, reachM } = extentOf(feature.geometry);
   return [
     ...namedPlaces(feature, centre, reachM),
-    ...buildings(feature.tags, centre),
+    ...doorsOf(feature.tags, centre),
     ...mentions(feature.tags, centre),
-  ].filter(
-    ({ name, doorNumber }) =>
-      name.length <= LIMITS.text.name &&
-      (doorNumber ?? (name && !ONLY_NUMBERS.test(name))),
-  );
+  ].filter(isFindable);
 }

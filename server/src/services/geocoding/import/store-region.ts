@@ -15,6 +15,8 @@ import {
 import { isCorrectable, variantsOf } from '../text/spelling';
 
 export interface NewPlace extends Place {
+  /** These three are a building's own, where the map gives them. */
+  locality?: string;
   town?: string;
   postcode?: string;
   /** Its point, or a street's points. Without it, no point is described by this place. */
@@ -50,9 +52,16 @@ function repeatKey({ kind, name, doorNumber, lat, lon, ...place }: Place) {
 const rankOf = ({ kind, prominence }: Place) =>
   prominence + (kind === 'city' ? 100 : 0);
 
-function columnsOf({ course = [], town, postcode, ...place }: NewPlace) {
+function columnsOf({
+  course = [],
+  locality,
+  town,
+  postcode,
+  ...place
+}: NewPlace) {
   return {
     ...place,
+    locality: locality ?? null,
     town: town ?? null,
     postcode: postcode ?? null,
     spot: course.length > 0 ? mercatorPoint(place) : null,

@@ -135,7 +135,7 @@ function clueOf(place: KnownPlace, { phrase, words, quality }: Fit): Clue {
   return { place, phrase, words, quality, namesSpot };
 }
 
-/** Shops and bus stops are named after their town or locality, and that name alone means none of them. */
+/** Shops, stops and streets are named after their town or locality, and that name alone means none of them. */
 export function cluesFrom(places: KnownPlace[], match: NameMatcher): Clue[] {
   const clues = places.flatMap(place =>
     match(place.name).map(fit => clueOf(place, fit)),
@@ -144,7 +144,7 @@ export function cluesFrom(places: KnownPlace[], match: NameMatcher): Clue[] {
     place.kind === 'locality' && !isHearsay(place);
   const towns = townWordsIn(clues);
   const localities = wordsNaming(clues, isLocality);
-  for (const clue of clues.filter(({ place }) => place.kind === 'landmark')) {
+  for (const clue of clues) {
     clue.namesSpot &&= clue.words.some(word => !localities.has(word));
   }
   return clues.filter(

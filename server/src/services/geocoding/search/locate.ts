@@ -1,6 +1,6 @@
 import { haversineM, LIMITS, type Point } from '@doorproof/domain';
 import { capitalize, maxBy, sumBy, uniqBy } from 'es-toolkit';
-import type { PlaceKind } from '../places';
+import { DOOR_BY_LOCALITY, type PlaceKind } from '../places';
 
 import { bestFit, GOOD_FIT, type Clue } from './clues';
 import type { Evidence } from './gather';
@@ -16,7 +16,8 @@ import {
 export interface Finding extends Point {
   label: string;
   precision: PlaceKind;
-  /** The one that the address names, if the spot lies in it. */
+  /** Those that the address names, if the spot lies in them. */
+  locality?: string;
   town?: string;
 }
 
@@ -31,6 +32,7 @@ const MOST_CANDIDATES = 250;
 // Scores are logs of odds, so these are added.
 const DOOR_ON_ITS_STREET = 5;
 const DOOR_IN_THE_AREA = 1;
+const NAMED_SPOT = 1;
 const ROW_SHARE = 0.6;
 const WORTH_OFFERING = 5;
 // A precise result needs this share of the odds close to it.
@@ -56,6 +58,7 @@ function doorCandidates(
       place.kind !== 'city' && place.kind !== 'postcode' && quality >= GOOD_FIT,
   );
   return doors.flatMap(place => {
+    if (namesStreet && place.prominence === DOOR_BY_LOCALITY) return [];
     const isRow = place.kind !== 'building';
     const rank = isRow
       ? 1
@@ -86,7 +89,8 @@ function candidatesFor(evidence: Evidence, score: Scorer): Candidate[] {
     .slice(0, MOST_CANDIDATES)
     .map(clue => ({
       place: clue.place,
-      score: score(clue.place),
+      score:
+        score(clue.place) + (clue.namesSpot ? clue.quality * NAMED_SPOT : 0),
       named: clue.namesSpot,
     }))
     .concat(doorCandidates(evidence, score))
@@ -169,6 +173,7 @@ export function locate(evidence: Evidence, most: number): Finding[] {
     taken.push(candidate);
     findings.push({
       ...finding,
+      locality: bestAround(finding, evidence.clues, 'locality')?.label,
       town: bestAround(finding, evidence.clues, 'city')?.label,
     });
   }

@@ -1,0 +1,307 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { haversineM } from '@doorproof/domain';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { generateTown, sampleAddresses, writeTown } from '../../dev/town';
+import { importPlaces } from '../src/services/geocoding/import/import-places';
+import { importPostcodes } from '../src/services/geocoding/import/import-postcodes';
+import { placesOf } from '../src/services/geocoding/import/osm-places';
+import { storeRegion } from '../src/services/geocoding/import/store-region';
+import { joinRings, stretchesOf } from '../src/services/osm/rings';
+import { northOf, startTestServer } from './support';
+
+const town = generateTown();
+const house = town.houses.find(({ locality }) => locality === 'Sector 2');
+const onStreet = town.houses.find(
+  ({ street, locality }) =>
+    street === 'Godavari Gali' && locality === 'Kila Ward',
+);
+
+let server, agency, folder, files, beforeAnyRegion;
+
+const lookUp = async (q, user = agency.executive) =>
+  (await user.call('geocode', { query: { q } })).results;
+const best = async (q, user?) => (await lookUp(q, user))[0];
+const addressAt = async ({ lat, lon }) =>
+  (await agency.executive.call('reverseGeocode', { query: { lat, lon } }))
+    .address;
+
+async function saved(name, content) {
+  await writeFile(join(folder, name), content);
+  return join(folder, name);
+}
+
+async function* mapped(...points) {
+  for (const [lat, lon, tags] of points) {
+    yield* placesOf({
+      tags,
+      geometry: { type: 'Point', coordinates: [lon, lat] },
+    });
+  }
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+  agency = await server.addAgency();
+  beforeAnyRegion = await agency.executive.call('geocode', {
+    query: { q: 'Sector 2' },
+  });
+  folder = await mkdtemp(join(tmpdir(), 'doorproof-'));
+  files = await writeTown(town, folder);
+  await importPlaces(server.db, files.extract);
+  await importPostcodes(server.db, files.postcodes);
+});
+
+afterAll(async () => {
+  await server.stop();
+  await rm(folder, { recursive: true });
+});
+
+describe('looking up an address', () => {
+  it('says so when no region is loaded', () => {
+    expect(beforeAnyRegion).toEqual({ results: [], regionLoaded: false });
+  });
+
+  it.each([
+    ['in full', `House No. ${house.number}, Sector 2, Nandigarh 489006`],
+    ['abbreviated', `H.No.${house.number} Sec-2 nandigarh`],
+    ['backwards', `Nandigarh, Sector II, #${house.number}`],
+    ['misspelt', `${house.number}, Secter 2, Nandigrah`],
+    ['with a wrong PIN', `${house.number}, Sector 2, Nandigarh - 489 001`],
+    [
+      'with a floor and a relative',
+      `C/o Ram Lal, ${house.number}, 2nd Floor, Sector 2`,
+    ],
+    ['in Devanagari', `मकान नं. ${house.number}, सेक्टर २, नन्दीगढ़`],
+  ])('finds a house that is written %s', async (_, written) => {
+    const match = await best(written);
+    expect(match.precision).toBe('building');
+    expect(haversineM(match, house)).toBeLessThan(10);
+  });
+
+  it('finds a house by its street, however that is spelt', async () => {
+    const match = await best(`${onStreet.number} Godawari Gali Kila Ward`);
+    expect(match.label).toBe(
+      `${onStreet.number}, Godavari Gali, Kila Ward, Nandigarh`,
+    );
+  });
+
+  it('finds nearly all of a batch to the door, in their order', async () => {
+    const samples = sampleAddresses(town, 100);
+    const { matches } = await agency.supervisor.call('geocodeBatch', {
+      body: { addresses: samples.map(({ address }) => address) },
+    });
+    const found = samples.filter(
+      (door, at) => haversineM(matches[at], door) < 50,
+    );
+    expect(found.length).toBeGreaterThanOrEqual(95);
+  });
+
+  it.each([
+    ['Opp. Agarwal Public School, Sadar Bazar', 'landmark'],
+    ['Godavari Gali, Kila Ward', 'street'],
+    ['Gandhinagar, Nandigarh', 'locality'],
+    ['गांधी नगर', 'locality'],
+    ['Unheard-of Towers, Nandigarh 489004', 'postcode'],
+    [`House ${house.number}, Nandigarh`, 'city'],
+    ['Sector 92, Nandigarh', 'city'],
+  ])('calls "%s" no better than a %s', async (written, precision) => {
+    expect(await best(written)).toMatchObject({ precision });
+  });
+
+  it('completes a word that is still being typed', async () => {
+    expect((await best('Govindp')).label).toBe('Govindpura, Nandigarh');
+  });
+
+  it('reads a plus code beside its town', async () => {
+    expect(await best('J6C6+22, Nandigarh')).toMatchObject({
+      lat: expect.closeTo(23.62, 3),
+      lon: expect.closeTo(78.21, 3),
+    });
+  });
+
+  it.each(['Zzyzx Qwerty', "%_\\'; --", '# , #', '12'])(
+    'finds nothing for %s',
+    async written => {
+      expect(await lookUp(written)).toEqual([]);
+    },
+  );
+});
+
+describe('naming a point', () => {
+  it('gives the door, street, locality, town and PIN', async () => {
+    expect(await addressAt(onStreet)).toMatch(
+      new RegExp(
+        `^${onStreet.number}, Godavari Gali, .*Kila Ward, Nandigarh 489001$`,
+      ),
+    );
+  });
+
+  it.each([
+    { lat: 0, lon: 0 },
+    { lat: 90, lon: 180 },
+  ])('gives null at $lat, $lon', async point => {
+    expect(await addressAt(point)).toBeNull();
+  });
+});
+
+describe('importing a region', () => {
+  it('keeps regions side by side, and tells namesakes apart by their town', async () => {
+    const door = {
+      'addr:housenumber': '12a',
+      'addr:street': 'Fürstenstraße',
+      'addr:postcode': '9490',
+    };
+    await storeRegion(
+      server.db,
+      'alps',
+      mapped(
+        [47.14, 9.52, { place: 'town', name: 'Bergdorf' }],
+        [47.15, 9.52, { place: 'suburb', name: 'Sector 2' }],
+        [47.141, 9.521, door],
+      ),
+    );
+    expect((await best('Sector 2, Bergdorf')).lat).toBeCloseTo(47.15);
+    expect((await best('Sector 2, Nandigarh')).lat).toBeCloseTo(house.lat, 1);
+    expect(await best('Fuerstenstr. 12 A, 9490 Bergdorf')).toMatchObject({
+      lat: 47.141,
+      precision: 'building',
+    });
+  });
+
+  it('serves the old places until the new are whole', async () => {
+    await storeRegion(
+      server.db,
+      'isle',
+      mapped([10, 10, { place: 'town', name: 'Oldhaven' }]),
+    );
+    let meanwhile;
+    async function* update() {
+      yield* mapped([10, 10, { place: 'town', name: 'Freshport' }]);
+      meanwhile = await lookUp('Oldhaven');
+    }
+    await storeRegion(server.db, 'isle', update());
+    expect(meanwhile).toHaveLength(1);
+    expect(await lookUp('Oldhaven')).toEqual([]);
+    expect(await lookUp('Freshport')).toHaveLength(1);
+  });
+
+  it('refuses a cut-off extract and keeps the region as it was', async () => {
+    const cut = await saved(
+      'town-latest.osm.pbf',
+      (await readFile(files.extract)).subarray(0, 50_000),
+    );
+    await expect(importPlaces(server.db, cut)).rejects.toThrow('cut off');
+    expect(await best('Gandhi Nagar')).toBeDefined();
+  });
+
+  it('refuses each kind of file in place of the other', async () => {
+    await expect(importPlaces(server.db, files.postcodes)).rejects.toThrow(
+      'not an OpenStreetMap extract',
+    );
+    await expect(importPostcodes(server.db, files.extract)).rejects.toThrow(
+      'not the All India Pincode Directory',
+    );
+  });
+
+  it("finds a PIN's centre despite missing, swapped and wild positions, unless the file is cut off", async () => {
+    const packed = gzipSync(`officename,pincode,district,latitude,longitude
+      Alpur B.O,515004,ANANTAPUR,14.70,77.58
+      Betpur B.O,515004,ANANTAPUR,77.59,14.71
+      Gampur B.O,515004,ANANTAPUR,NA,NA
+      Delpur S.O,515004,ANANTAPUR,28.60,88.20`);
+    const load = async bytes =>
+      importPostcodes(server.db, await saved('pins.csv.gz', bytes), {
+        region: 'south',
+      });
+    await expect(load(packed.subarray(0, -20))).rejects.toThrow('cut off');
+    await load(packed);
+    expect(await best('515004')).toEqual({
+      label: '515004, Anantapur',
+      lat: 14.71,
+      lon: 77.59,
+      precision: 'postcode',
+    });
+  });
+
+  it('joins an outline from ways that run either way, and drops one with an absent node', () => {
+    const [a, b, c, d] = [
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 1],
+    ];
+    expect(
+      joinRings([
+        [a, b, c],
+        [a, d, c],
+      ]),
+    ).toEqual([[a, b, c, d, a]]);
+    expect(joinRings(stretchesOf([a, b, undefined, d, a]))).toEqual([]);
+  });
+});
+
+describe('learning doors', () => {
+  const door = northOf(house, 120);
+
+  async function visit(address, record = {}, decision = 'approve') {
+    const visited = await agency.addCase({
+      address,
+      addrLat: house.lat,
+      addrLon: house.lon,
+    });
+    await agency.submitVisit(visited, { at: door, ...record });
+    await agency.review(visited, decision);
+  }
+
+  beforeAll(() => visit('H.No. 9104, Sec 2-C, opp. Gurudwara, Nandigarh'));
+
+  it.each([
+    '#9104 Sector 2C',
+    'Nandigarh 489006, Sector-2, House 9104',
+    'मकान नं 9104, सेक्टर 2, नंदीगढ़',
+  ])('finds an approved door again as "%s"', async written => {
+    expect(await best(written)).toMatchObject({
+      lat: door.lat,
+      lon: door.lon,
+      precision: 'visited',
+    });
+  });
+
+  it.each([
+    '9105, Sector 2C',
+    '9104, Sector 3',
+    '9104, Sector 2D',
+    '9104, Nandigarh',
+    'Flat 3, 9104, Sector 2C',
+  ])('does not take "%s" for that door', async written => {
+    expect((await best(written)).precision).not.toBe('visited');
+  });
+
+  it("never shows one organisation's door to another", async () => {
+    const other = await server.addAgency();
+    expect((await best('#9104 Sector 2C', other.supervisor)).precision).toBe(
+      'locality',
+    );
+  });
+
+  it.each([
+    ['mocked', '9201, Sector 2', { gpsMocked: true }],
+    ['inaccurate', '9202, Sector 2', { gpsAccuracyM: 80, failedCaptures: 3 }],
+    [
+      'negative',
+      '9203, Sector 2',
+      { outcome: 'negative', reasonCode: 'shifted' },
+    ],
+    ['rejected', '9204, Sector 2', {}, 'reject'],
+    ['to a whole locality', 'Gandhi Nagar, Nandigarh', {}],
+  ])(
+    'learns nothing from a visit that was %s',
+    async (_, address, record, ...decision) => {
+      await visit(address, record, ...decision);
+      expect((await best(address)).precision).toBe('locality');
+    },
+  );
+});

@@ -1,0 +1,118 @@
+import { Refusal } from '@doorproof/domain';
+import { screen } from '@testing-library/react-native';
+import { readLine } from '../../server/src/services/intake/read-line';
+import {
+  choose,
+  createStage,
+  pickFrom,
+  tap,
+  type,
+} from '../acceptance/support';
+
+import { createFakeDesk } from '../supervising/fake-desk';
+
+const headings = ['Name', 'Reach on', 'Type', 'Address', 'Due'];
+const GUESSED = ['customerName', 'unused', 'visitType', 'address', 'dueDate'];
+const LINES = [
+  ['Asha Verma', '5512345678', 'RV', '14 Neem Lane', '03/04/2031'],
+  ['Ravi Nair', '5.51235E+09', 'OV', 'Mill Road', '03/04/2031'],
+  ['Usha Gill', '5512345670', 'RV', 'Ward 160099', '03/04/2031'],
+  ['Imran Khan', '5512345671', 'RV', 'Nowhere', '03/04/2031'],
+].map((cells, at) => ({ line: at + 2, cells }));
+
+function read({ lines = LINES, mapping = GUESSED, ...settings }) {
+  const columnsOf = (...fields) =>
+    [...mapping.keys()].filter(at => fields.includes(mapping[at]));
+  const rows = lines.flatMap(line =>
+    readLine(line, { ...settings, headings, columnsOf }),
+  );
+  return {
+    rows,
+    headings,
+    mapping,
+    dateOrder: settings.dateOrder,
+    usualClient: null,
+  };
+}
+
+async function openImport() {
+  const stage = createStage();
+  const { api } = stage;
+  api.override('previewSheet', () => ({ ...read({}), tab: '', tabs: [''] }));
+  api.override('previewLines', ({ body }) => read(body));
+  api.override('rememberMapping', () => undefined);
+  api.override('listWorkloads', () => ({
+    executives: [{ ...stage.executive, open: 0, centre: null }],
+  }));
+  api.override('geocodeBatch', ({ body }) => ({
+    matches: body.addresses.map(
+      q =>
+        api.call(stage.supervisor, 'geocode', { query: { q } }).results[0] ??
+        null,
+    ),
+    regionLoaded: true,
+  }));
+  const { opening } = createFakeDesk();
+  opening.platform.desk.chooseFile = async () => ({
+    name: 'bank.csv',
+    sizeBytes: 1,
+    read: async () => new Uint8Array(1),
+  });
+  await stage.signIn(stage.supervisor, opening);
+  await tap('Import sheet');
+  return stage;
+}
+
+it('takes a sheet to the executives, and keeps back the row that is not ready', async () => {
+  const stage = await openImport();
+  await tap('Choose a file');
+  expect(
+    screen.getByText('Choose the column that holds the phone number.'),
+  ).toBeOnTheScreen();
+  await pickFrom('Reach on (column B)', 'Phone');
+  await choose('The day');
+  await screen.findByRole('button', {
+    name: 'Check the cases',
+    disabled: false,
+  });
+  await tap('Check the cases');
+
+  await type('Reach on (column B)', '5512345679');
+  await tap('Save line');
+  await choose('Doubtful pins (1)');
+  await tap('Accept it as approximate');
+  await tap('Allocate 3 cases');
+
+  stage.api.refuseNext('createCases', new Refusal('bad_request'));
+  await tap('Send 3 cases');
+  expect(
+    screen.getByText(new Refusal('bad_request').message),
+  ).toBeOnTheScreen();
+  await tap('Send 3 cases');
+
+  expect(
+    screen.getByText('1 case of this sheet still waits for you.'),
+  ).toBeOnTheScreen();
+  const query = { sort: 'customerName', order: 'asc' };
+  expect(
+    stage.api.call(stage.supervisor, 'searchCases', { query }).cases,
+  ).toMatchObject([
+    {
+      customerName: 'Asha Verma',
+      dueDate: '2031-04-03',
+      pinPrecision: 'building',
+    },
+    { customerName: 'Ravi Nair', customerPhone: '5512345679' },
+    { customerName: 'Usha Gill', pinPrecision: 'postcode' },
+  ]);
+});
+
+it('says why a file was refused', async () => {
+  const stage = await openImport();
+  stage.api.refuseNext(
+    'previewSheet',
+    Refusal.invalid({ field: 'file', code: 'sheet_not_utf8' }),
+  );
+  await tap('Choose a file');
+  expect(screen.getByText(/not UTF-8/)).toBeOnTheScreen();
+});
