@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Modal,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +37,9 @@ interface DialogProps {
 
 // Below this height, the icon would push a form's buttons out of sight.
 const SHORT_SCREEN = 760;
+
+// In a browser the keys go to what lies beneath until the fade has ended.
+const ENTRANCE = Platform.OS === 'web' ? 'none' : 'fade';
 
 /** Open for as long as it is rendered. */
 export function Dialog({
@@ -62,7 +71,7 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={reducedMotion ? 'none' : 'fade'}
+      animationType={reducedMotion ? 'none' : ENTRANCE}
       onRequestClose={close}
     >
       <KeyboardAwareScrollView

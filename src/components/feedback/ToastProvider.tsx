@@ -10,13 +10,14 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  ThemeContext,
   ToastContext,
   useAnnouncement,
   usePlatform,
   useTheme,
   type ToastKind,
 } from '../../hooks';
-import { RADIUS, SIZE, SPACE, WIDTH } from '../../themes';
+import { RADIUS, SIZE, SPACE, THEMES, WIDTH } from '../../themes';
 import { Icon } from '../icons';
 import { Text } from '../text';
 
@@ -26,7 +27,8 @@ const KINDS = {
 } as const;
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const { colors } = useTheme();
+  // The other theme's colours, so that it stands out from the cards beneath.
+  const inverse = useTheme().dark ? THEMES.light : THEMES.dark;
   const { clock } = usePlatform();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<
@@ -54,13 +56,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
         {toast && (
           <Animated.View
             entering={FadeIn.duration(150)}
-            style={[
-              styles.toast,
-              { backgroundColor: colors.card, borderColor: colors[toast.tone] },
-            ]}
+            style={[styles.toast, { backgroundColor: inverse.colors.card }]}
           >
-            <Icon icon={toast.icon} tone={toast.tone} />
-            <Text variant="label">{toast.message}</Text>
+            <ThemeContext value={inverse}>
+              <Icon icon={toast.icon} tone={toast.tone} />
+              <Text variant="label">{toast.message}</Text>
+            </ThemeContext>
           </Animated.View>
         )}
       </View>
@@ -86,6 +87,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.lg,
     borderRadius: RADIUS.md,
-    borderWidth: 1,
   },
 });

@@ -2,12 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useId, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 import {
   Dropdown as AnchoredList,
   type IDropdownRef,
 } from 'react-native-element-dropdown';
-import { useTheme } from '../../hooks';
+import { usePlatform, useTheme } from '../../hooks';
 import { RADIUS, SPACE } from '../../themes';
 import { Touchable } from '../buttons';
 import { Icon } from '../icons';
@@ -42,13 +47,16 @@ export function Dropdown<const Value>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const hasKeys = usePlatform().desk !== undefined;
   const listId = useId();
   const anchor = useRef<View>(null);
   const list = useRef<IDropdownRef>(null);
+  const searchField = useRef<TextInput>(null);
   const [expanded, setExpanded] = useState(false);
   const [upwards, setUpwards] = useState(false);
   const [search, setSearch] = useState('');
 
+  const searchable = options.length >= SEARCHABLE_FROM;
   const chosen = options.find(option => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
   const listed = options
@@ -58,6 +66,7 @@ export function Dropdown<const Value>({
     .map(option => ({
       label: option.label,
       chosen: option === chosen,
+      takesFocus: hasKeys && !searchable && option === (chosen ?? options[0]),
       choose() {
         list.current?.close();
         onChange(option.value);
@@ -71,8 +80,12 @@ export function Dropdown<const Value>({
   }
 
   const renderSearch = () => (
-    <View style={styles.search}>
+    <View
+      style={styles.search}
+      onLayout={() => hasKeys && searchField.current?.focus()}
+    >
       <SearchField
+        ref={searchField}
         label={t('common.search')}
         hint={listed.length === 0 ? t('common.noMatch') : undefined}
         value={search}
@@ -98,7 +111,7 @@ export function Dropdown<const Value>({
             onChange={(option: (typeof listed)[number]) => option.choose()}
             onFocus={() => setExpanded(true)}
             onBlur={() => setExpanded(false)}
-            search={options.length >= SEARCHABLE_FROM}
+            search={searchable}
             renderInputSearch={renderSearch}
             renderRightIcon={() => null}
             selectedTextProps={{ style: styles.hidden }}

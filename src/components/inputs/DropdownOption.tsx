@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, type CellRendererProps } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type CellRendererProps, type View } from 'react-native';
 import { SIZE, SPACE } from '../../themes';
 import { Touchable } from '../buttons';
 import { Icon } from '../icons';
@@ -8,6 +9,7 @@ import { Text } from '../text';
 interface ListedOption {
   label: string;
   chosen: boolean;
+  takesFocus: boolean;
   choose: () => void;
 }
 
@@ -15,12 +17,19 @@ export function DropdownOption({
   item,
   onLayout,
 }: CellRendererProps<ListedOption>) {
+  const row = useRef<View>(null);
   return (
     <Touchable
+      ref={row}
       role="menuitem"
       aria-label={item.label}
       aria-current={item.chosen}
-      onLayout={onLayout}
+      onLayout={event => {
+        onLayout?.(event);
+        if (item.takesFocus) {
+          row.current?.focus();
+        }
+      }}
       onPress={item.choose}
       style={styles.option}
     >
