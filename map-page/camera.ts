@@ -3,8 +3,8 @@ import type { Focus, PageSetup } from '../src/components/maps/map-messages';
 import { toLatLng } from './icons';
 
 const CLOSEST_FIT = 17;
-/** Room for a pin above its point, and for a caption below. */
-const MARGIN = { top: 48, bottom: 36, side: 44 };
+/** Room for a pin above its point, for a caption below, and for the app's buttons. */
+const MARGIN = { top: 48, bottom: 36, side: 36, buttons: 76 };
 
 function boundsOf(focus: Focus, { pack }: PageSetup) {
   const bounds = latLngBounds([]);
@@ -27,12 +27,13 @@ export function createCamera(map: LeafletMap) {
     const bounds = boundsOf(held.focus, held.setup);
     if (!bounds.isValid()) return;
     const { top } = MARGIN;
+    const right = held.setup.still ? MARGIN.side : MARGIN.buttons;
     const bottom = held.setup.bottomInset + MARGIN.bottom;
     // In a short frame the margins give way, or they would leave no room for the map.
     const squeeze = Math.min(1, (0.8 * map.getSize().y) / (top + bottom));
     map.fitBounds(bounds, {
       paddingTopLeft: [MARGIN.side * squeeze, top * squeeze],
-      paddingBottomRight: [MARGIN.side * squeeze, bottom * squeeze],
+      paddingBottomRight: [right * squeeze, bottom * squeeze],
       maxZoom: CLOSEST_FIT,
       animate: false,
     });

@@ -11,7 +11,7 @@ export interface MapFeature {
   layer: TileLayer;
   name: string | undefined;
   bounds: Bounds;
-  /** GeoJSON as text, which takes a third of the memory of its nested arrays. */
+  /** GeoJSON as text, which takes far less memory than its nested arrays. */
   geometry: string;
 }
 

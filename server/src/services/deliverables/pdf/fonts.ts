@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
+import { create as parseFont } from 'fontkit';
 
-type Font = ReturnType<typeof openSync>;
+type Font = ReturnType<typeof parseFont>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- PDFKit takes a parsed font, which its types omit.
@@ -51,7 +52,7 @@ function fontOf(script: string, bold: boolean): Font {
   const weight = bold ? '700Bold' : '400Regular';
   const family = script ? `noto-sans-${script.toLowerCase()}` : 'noto-sans';
   const file = `@expo-google-fonts/${family}/${weight}/NotoSans${script}_${weight}.ttf`;
-  const font = parsed.get(file) ?? openSync(resolve(file));
+  const font = parsed.get(file) ?? parseFont(readFileSync(resolve(file)));
   parsed.set(file, font);
   return font;
 }
