@@ -1,3 +1,4 @@
+import { ROUTES } from '@doorproof/domain';
 import {
   getPathFromState,
   type LinkingOptions,
@@ -7,6 +8,14 @@ import {
 } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 import type { StackRoutes, TabRoutes } from '../types/routes';
+
+// An address can be typed by hand, so a filter that the server would refuse is left out.
+const VALID_FILTERS = Object.fromEntries(
+  Object.entries(ROUTES.searchCases.query.shape).map(([name, schema]) => [
+    name,
+    (text: string) => (schema.safeParse(text).success ? text : undefined),
+  ]),
+);
 
 /** A browser keeps these in its history, so they hold ids and filters, and never a customer's details. */
 export const deskAddresses = (
@@ -20,9 +29,9 @@ export const deskAddresses = (
       Tabs: {
         screens: {
           Today: 'today',
-          Cases: 'cases',
+          Cases: { path: 'cases', parse: VALID_FILTERS },
           Map: 'map',
-          Review: 'review',
+          Review: { path: 'review', parse: VALID_FILTERS },
           Reports: 'reports',
           Profile: 'profile',
         },

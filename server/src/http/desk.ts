@@ -34,6 +34,12 @@ const mapPolicy = contentSecurityPolicy({
   },
 });
 
+// A sandboxed page has no origin to be keyed by, and Chromium warns when it asks for that.
+const withoutOriginKey: RequestHandler = (_request, response, next) => {
+  response.removeHeader('Origin-Agent-Cluster');
+  next();
+};
+
 const FOREVER = 'public, max-age=31536000, immutable';
 const UNTIL_CHANGED = 'no-cache';
 
@@ -65,7 +71,7 @@ export function deskRouter(folder: string): Router {
 
   return Router()
     .get('/map', deskPolicy, page)
-    .use('/map', mapPolicy, mapFiles, emptyTile)
+    .use('/map', mapPolicy, withoutOriginKey, mapFiles, emptyTile)
     .use('/assets', assets, endWith(404))
     .use(deskPolicy, files(root, UNTIL_CHANGED))
     .get('/*bookmark', page);

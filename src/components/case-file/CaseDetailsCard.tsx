@@ -16,6 +16,7 @@ export function CaseDetailsCard({ item }: CaseDetailsCardProps) {
 
   return (
     <Card title={t('review.case.details')}>
+      <DetailRow label={t('desk.column.customer')} value={item.customerName} />
       <DetailRow
         label={t('caseForm.customerPhone')}
         value={item.customerPhone}

@@ -26,22 +26,10 @@ export function useCaseColumns() {
         <TwoLines first={item.customerName} second={item.address} />
       ),
     },
-    reference: {
-      title: t('caseForm.reference'),
-      sortKey: 'reference',
-      width: 116,
-      grow: 1,
-      optional: true,
-      cell: item => (
-        <TwoLines
-          first={item.reference}
-          second={terms(`visitType.${item.visitType}`)}
-        />
-      ),
-    },
     status: {
       title: t('desk.column.status'),
       width: 144,
+      optional: true,
       cell: item => <StatusChip status={item.status} />,
     },
     due: {
@@ -59,6 +47,19 @@ export function useCaseColumns() {
             </Text>
           )}
         </>
+      ),
+    },
+    reference: {
+      title: t('caseForm.reference'),
+      sortKey: 'reference',
+      width: 116,
+      grow: 1,
+      optional: true,
+      cell: item => (
+        <TwoLines
+          first={item.reference}
+          second={terms(`visitType.${item.visitType}`)}
+        />
       ),
     },
     executive: {

@@ -7,12 +7,14 @@ import { ChangeCasesDialog, type CaseChange } from '../../components/case-file';
 
 interface BulkBarProps {
   selected: readonly Case[];
+  /** Every listed case is selected, but more match than are listed. */
+  moreMatch: boolean;
   onClear: () => void;
 }
 
 const CHANGES = ['reassign', 'moveDueDate', 'cancel'] as const;
 
-export function BulkBar({ selected, onClear }: BulkBarProps) {
+export function BulkBar({ selected, moreMatch, onClear }: BulkBarProps) {
   const { t } = useTranslation();
   const [change, setChange] = useState<CaseChange>();
   const caseIds = selected
@@ -27,6 +29,11 @@ export function BulkBar({ selected, onClear }: BulkBarProps) {
         <Text variant="strong">
           {t('desk.bulk.selected', { count: selected.length })}
         </Text>
+        {moreMatch && (
+          <Text variant="caption" tone="muted">
+            {t('desk.bulk.more')}
+          </Text>
+        )}
         {closed > 0 && (
           <Text variant="caption" tone="amber">
             {t('desk.bulk.closed', { count: closed })}

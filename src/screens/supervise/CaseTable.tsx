@@ -51,7 +51,13 @@ export function CaseTable({
         />
       </Column>
       {selected.length > 0 && (
-        <BulkBar selected={selected} onClear={() => setKeys(NONE)} />
+        <BulkBar
+          selected={selected}
+          moreMatch={
+            search.query.hasNextPage && selected.length === search.cases.length
+          }
+          onClear={() => setKeys(NONE)}
+        />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import {
   Card,
   Chip,
   Column,
+  DetailRow,
   LinkButton,
   ProgressBar,
   Row,
@@ -15,7 +16,7 @@ import {
   Text,
 } from '../../components';
 import { Table, type TableColumn } from '../../components/tables';
-import { useDates, usePlatform } from '../../hooks';
+import { useDates, usePlatform, useWide } from '../../hooks';
 import { SPACE, type Tone } from '../../themes';
 
 type Executive = ApiReply<'getToday'>['executives'][number];
@@ -33,27 +34,44 @@ const mostPressedFirst = (a: Executive, b: Executive) =>
 
 export function TeamLoad({ executives, onOpen }: TeamLoadProps) {
   const { t } = useTranslation();
+  const wide = useWide();
   const [shown, setShown] = useState(PAGE);
+  const rows = [...executives].sort(mostPressedFirst).slice(0, shown);
   const columns = useColumns(
     Math.max(1, ...executives.map(({ open }) => open)),
   );
 
   return (
     <Section title={t('desk.team.title')}>
-      {executives.length === 0 ? (
+      {rows.length === 0 && (
         <Card quiet>
           <Text variant="small" tone="muted">
             {t('caseForm.noExecutives')}
           </Text>
         </Card>
-      ) : (
+      )}
+      {wide && rows.length > 0 ? (
         <Table
           label={t('desk.team.title')}
           columns={columns}
-          rows={[...executives].sort(mostPressedFirst).slice(0, shown)}
+          rows={rows}
           keyOf={({ id }) => id}
           onOpen={onOpen}
         />
+      ) : (
+        rows.map(executive => (
+          <Card
+            key={executive.id}
+            title={executive.name}
+            onPress={() => onOpen(executive)}
+          >
+            {columns.slice(1).map(({ title, cell }) => (
+              <DetailRow key={title} label={title}>
+                {cell(executive)}
+              </DetailRow>
+            ))}
+          </Card>
+        ))
       )}
       {executives.length > shown && (
         <LinkButton
@@ -87,7 +105,7 @@ function useColumns(heaviestLoad: number): TableColumn<Executive>[] {
       width: 130,
       grow: 2,
       cell: ({ open }) => (
-        <Row>
+        <Row style={styles.load}>
           <Text variant="label" style={styles.figure}>
             {open}
           </Text>
@@ -161,4 +179,7 @@ function LastSync({ lastSyncAt, open }: Executive) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: SPACE.xxl } });
+const styles = StyleSheet.create({
+  figure: { minWidth: SPACE.xxl, flexShrink: 0 },
+  load: { minWidth: 100 },
+});

@@ -60,12 +60,7 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
                     dueTo: today.date,
                     sort: 'dueDate',
                   }}
-                  columns={[
-                    customer,
-                    executive,
-                    due,
-                    { ...status, optional: true },
-                  ]}
+                  columns={[customer, executive, due, status]}
                   onOpen={listDue}
                 />
               </Column>
