@@ -15,6 +15,16 @@ function checked(schema: z.ZodType, input: unknown): unknown {
   return result.value;
 }
 
+/** A schema checks every item before it checks a list's length, which for millions takes minutes. */
+function refuseEndlessLists(body: object): void {
+  const max = LIMITS.importRows;
+  for (const [field, value] of Object.entries(body)) {
+    if (Array.isArray(value) && value.length > max) {
+      throw Refusal.invalid({ field, code: 'too_many', values: { max } });
+    }
+  }
+}
+
 const withoutBlanks = (values: object) =>
   Object.fromEntries(
     Object.entries(values).filter(([, value]) => value !== ''),
@@ -25,14 +35,14 @@ const parsers = new Map<number, ReturnType<typeof json>>();
 function readJson(http: Request, response: Response, limit: number) {
   const parse = parsers.get(limit) ?? json({ limit, type: () => true });
   parsers.set(limit, parse);
-  return new Promise<unknown>((resolve, reject) => {
+  return new Promise<object>((resolve, reject) => {
     parse(http, response, (error?: { status?: number }) => {
       if (error?.status === 413) {
         reject(Refusal.tooLarge(limit));
       } else if (error || Array.isArray(http.body)) {
         reject(new Refusal('bad_request'));
       } else {
-        resolve(http.body ?? {});
+        resolve((http.body ?? {}) as object);
       }
     });
   });
@@ -64,6 +74,7 @@ export async function readRequest(
   }
   if (route.body) {
     const body = await readJson(http, response, limit);
+    refuseEndlessLists(body);
     return { ...request, body: checked(route.body, body) };
   }
   return request;

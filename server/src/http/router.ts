@@ -2,11 +2,13 @@ import {
   mayCall,
   Refusal,
   ROUTES,
+  VERIFICATION_ROUTES,
   type ParsedRequestOf,
   type ReplyOf,
   type Route,
   type RouteName,
 } from '@doorproof/domain';
+import compression from 'compression';
 import { Router, type Request, type RequestHandler } from 'express';
 import type { Caller, Container, Context } from '../container';
 import type { Upload } from './multipart';
@@ -30,6 +32,8 @@ export type Handlers<Table extends Record<string, Route>> = {
 
 type UntypedHandler = (context: Container, request: object) => Promise<unknown>;
 type Authenticate = (token: string) => Promise<Caller>;
+
+const compressLists = compression({ threshold: 4096 });
 
 /** Serves the domain's routes, in the table's order. */
 export function apiRouter(
@@ -70,7 +74,13 @@ export function apiRouter(
   for (const [name, route] of Object.entries<Route>(ROUTES)) {
     // `Handlers` has already matched each handler with its route's schemas.
     const handle = handlers[name as RouteName] as UntypedHandler;
-    router[route.method](route.path, serve(name, route, handle));
+    // Sending a visit is the hot path, and its replies are small.
+    const mayBeLong = route.reply && !(name in VERIFICATION_ROUTES);
+    router[route.method](
+      route.path,
+      mayBeLong ? [compressLists] : [],
+      serve(name, route, handle),
+    );
   }
   return router;
 }

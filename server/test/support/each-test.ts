@@ -9,7 +9,7 @@ export async function serveEachTest(
   afterAll(() => server.stop());
   const test = base.extend({
     // Vitest reads a fixture's needs from this pattern, and this one has none.
-    agency: async ({}, use) => use(await server.addAgency()),
+    agency: async ({}, handOver) => handOver(await server.addAgency()),
   });
   return { server, test };
 }

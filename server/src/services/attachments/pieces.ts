@@ -1,7 +1,6 @@
 import { MB, type VerificationState } from '@doorproof/domain';
 import { sql } from 'kysely';
 import type { Container } from '../../container';
-import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { discardObjects, writeObject } from '../media/encrypted-objects';
 

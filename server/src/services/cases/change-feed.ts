@@ -13,7 +13,9 @@ import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { asCases, caseFor } from './case-scope';
 
-const PAGE_SIZE = 500;
+// About 50 KB, which a 50 kbit/s link brings well inside a request's time, even uncompressed.
+const EXECUTIVE_PAGE = 60;
+const SUPERVISOR_PAGE = 500;
 
 const stampHolders = prepared(
   (
@@ -87,25 +89,33 @@ interface Span {
   upTo: number;
 }
 
-const changesIn = (db: Db, { after, upTo }: Slots<Span>) =>
+const changesIn = (db: Db, { after, upTo }: Slots<Span>, pageSize: number) =>
   asCases(db.selectFrom('cases'))
     .innerJoin('caseHolders', 'caseHolders.caseId', 'cases.id')
     .select(['changeNumber', 'userId as holderId'])
     .where('changeNumber', '>', after)
     .where('changeNumber', '<=', upTo)
     .orderBy('changeNumber')
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(sql.lit(pageSize + 1));
 
 const organisationChanges = prepared((db, span: Slots<Span>) =>
-  changesIn(db, span).where('caseHolders.orgId', '=', span.ownerId),
+  changesIn(db, span, SUPERVISOR_PAGE).where(
+    'caseHolders.orgId',
+    '=',
+    span.ownerId,
+  ),
 );
 
 const executiveChanges = prepared((db, span: Slots<Span>) =>
-  changesIn(db, span).where('caseHolders.userId', '=', span.ownerId),
+  changesIn(db, span, EXECUTIVE_PAGE).where(
+    'caseHolders.userId',
+    '=',
+    span.ownerId,
+  ),
 );
 
 const executiveList = prepared((db, span: Slots<Span>) =>
-  changesIn(db, span)
+  changesIn(db, span, EXECUTIVE_PAGE)
     .where('caseHolders.userId', '=', span.ownerId)
     .where('cases.assigneeId', '=', span.ownerId)
     .where(
@@ -133,8 +143,9 @@ export async function pullCases(
         ownerId: caller.id,
       });
 
-  const page = rows.slice(0, PAGE_SIZE);
-  const more = rows.length > PAGE_SIZE;
+  const pageSize = seesAll ? SUPERVISOR_PAGE : EXECUTIVE_PAGE;
+  const page = rows.slice(0, pageSize);
+  const more = rows.length > pageSize;
   const [listed, gone] = partition(
     page,
     ({ holderId, assigneeId, status }) =>

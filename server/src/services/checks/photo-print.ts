@@ -2,10 +2,16 @@ import { createHash } from 'node:crypto';
 import { openPicture } from '../media/pictures';
 
 const WIDTH = 32;
-const FULL_HEIGHT = 24;
+const FULL_HEIGHT = 25;
 // The bottom quarter is left out, because that is where the stamp goes.
 const HEIGHT = 18;
 const EDGES = 2 * (WIDTH - 1) * (HEIGHT - 1);
+
+// A JPEG decoder that shrinks also trims up to a pixel, which would shift a copy by a whole cell.
+// So it stops at four pixels a cell, and the last step is ours.
+const CELL_PX = 4;
+const CELL_WEIGHTS = [1, 3, 5, 7, 7, 5, 3, 1].map(weight => weight / 32);
+const WIDTH_PX = (WIDTH + 1) * CELL_PX;
 
 const BUCKET_BITS = 32;
 const DOUBTFUL_BITS = 7;
@@ -20,6 +26,18 @@ const DIRECTIONS = Int8Array.from(
     .digest(),
   byte => (byte & 1 ? 1 : -1),
 );
+
+function cellAt(pixels: Uint8Array, index: number): number {
+  const corner =
+    (Math.floor(index / WIDTH) * WIDTH_PX + (index % WIDTH)) * CELL_PX;
+  let sum = 0;
+  CELL_WEIGHTS.forEach((down, y) =>
+    CELL_WEIGHTS.forEach((across, x) => {
+      sum += down * across * pixels[corner + y * WIDTH_PX + x]!;
+    }),
+  );
+  return Math.round(sum);
+}
 
 /** Counts the cells that stand out from their neighbours, as none does in the dark or on a bare wall. */
 function countDetails(cells: Uint8Array): number {
@@ -39,14 +57,25 @@ function countDetails(cells: Uint8Array): number {
 
 /** A tiny grey copy of a photo. Null when it can't be decoded, or shows too little to be told from others. */
 export async function miniatureOf(photo: Buffer): Promise<Buffer | null> {
-  const cells = await openPicture(photo)
-    .resize(WIDTH, FULL_HEIGHT, { fit: 'fill', kernel: 'linear' })
-    .extract({ left: 0, top: 0, width: WIDTH, height: HEIGHT })
+  const pixels = await openPicture(photo)
+    .resize(WIDTH_PX, FULL_HEIGHT * CELL_PX, { fit: 'fill', kernel: 'linear' })
+    .extract({
+      left: 0,
+      top: 0,
+      width: WIDTH_PX,
+      height: (HEIGHT + 1) * CELL_PX,
+    })
     .greyscale()
     .raw()
     .toBuffer()
     .catch(() => null);
-  return cells && countDetails(cells) >= FEWEST_DETAILS ? cells : null;
+  if (!pixels) {
+    return null;
+  }
+  const cells = new Uint8Array(WIDTH * HEIGHT).map((_, index) =>
+    cellAt(pixels, index),
+  );
+  return countDetails(cells) >= FEWEST_DETAILS ? Buffer.from(cells) : null;
 }
 
 /** The steps in brightness from cell to cell. Unlike the cells, they differ widely between any two streets. */
