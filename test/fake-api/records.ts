@@ -70,6 +70,7 @@ export interface Call {
   caller: Account;
   token?: Token;
   deviceTime?: string;
+  lostEveryCase?: boolean;
   file?: Uint8Array;
 }
 

@@ -31,8 +31,8 @@ function caseOnceHeld({ records, caller }: Call, caseId: string) {
   return orNotFound(found?.holderIds.has(caller.id) && found);
 }
 
-const holds = ({ caller }: Call, found: CaseRecord) =>
-  found.assigneeId === caller.id && isOpen(found.status);
+const holds = ({ caller, lostEveryCase }: Call, found: CaseRecord) =>
+  !lostEveryCase && found.assigneeId === caller.id && isOpen(found.status);
 
 function startIfNeeded(call: Call, held: CaseRecord, verificationId?: string) {
   if (allows(held.status, 'start')) {
