@@ -27,7 +27,7 @@ interface CheckedFormOptions<Input, Output, Saved> {
   ) => Promise<
     { data: Saved; error?: undefined } | { data?: undefined; error: Failure }
   >;
-  onSaved?: (saved: Saved, values: Output) => void;
+  onSaved?: (saved: NonNullable<Saved>, values: Output) => void;
 }
 
 const resolverFor =
@@ -101,7 +101,7 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
     if (result.error) {
       showFailure(result.error);
     } else {
-      onSaved?.(result.data, values);
+      onSaved?.(result.data!, values);
     }
   });
 

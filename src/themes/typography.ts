@@ -1,5 +1,5 @@
 // Each weight is a family of its own. Adding fontWeight makes Android fall back to Roboto.
-export const FONT = {
+const FONT = {
   regular: 'NotoSans-Regular',
   medium: 'NotoSans-Medium',
   bold: 'NotoSans-Bold',

@@ -1,4 +1,4 @@
-import { isOpen, type Case, type CaseStatus } from '@doorproof/domain';
+import { awaitsVisit, type Case, type CaseStatus } from '@doorproof/domain';
 import Building from 'lucide-react-native/icons/building-2';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
@@ -41,8 +41,7 @@ export function CaseCard({
 }: CaseCardProps) {
   const terms = useTerms();
   const dates = useDates();
-  const awaitsVisit = isOpen(status) && status !== 'pending_sync';
-  const overdue = awaitsVisit && item.dueDate < dates.today;
+  const overdue = awaitsVisit(status) && item.dueDate < dates.today;
 
   return (
     <Card
@@ -81,7 +80,7 @@ export function CaseCard({
         <Row wrap style={styles.chips}>
           <StatusChip status={status} />
           {children}
-          {awaitsVisit && (
+          {awaitsVisit(status) && (
             <Text variant="caption" tone={overdue ? 'red' : 'muted'}>
               {dates.due(item.dueDate)}
             </Text>

@@ -2,17 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useId, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type TextInput,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Dropdown as AnchoredList,
   type IDropdownRef,
 } from 'react-native-element-dropdown';
-import { usePlatform, useTheme } from '../../hooks';
+import { useTheme } from '../../hooks';
 import { RADIUS, SPACE } from '../../themes';
 import { Touchable } from '../buttons';
 import { Icon } from '../icons';
@@ -22,6 +17,7 @@ import { DropdownOption } from './DropdownOption';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
 import { SearchField } from './SearchField';
+import { useFirstFocus } from './useFirstFocus';
 
 export interface DropdownProps<Value> extends ChoiceProps<Value> {
   ref?: Ref<View>;
@@ -47,11 +43,10 @@ export function Dropdown<const Value>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const hasKeys = usePlatform().desk !== undefined;
+  const focus = useFirstFocus();
   const listId = useId();
   const anchor = useRef<View>(null);
   const list = useRef<IDropdownRef>(null);
-  const searchField = useRef<TextInput>(null);
   const [expanded, setExpanded] = useState(false);
   const [upwards, setUpwards] = useState(false);
   const [search, setSearch] = useState('');
@@ -66,7 +61,7 @@ export function Dropdown<const Value>({
     .map(option => ({
       label: option.label,
       chosen: option === chosen,
-      takesFocus: hasKeys && !searchable && option === (chosen ?? options[0]),
+      ref: option === (chosen ?? options[0]) ? focus.option : undefined,
       choose() {
         list.current?.close();
         onChange(option.value);
@@ -75,17 +70,15 @@ export function Dropdown<const Value>({
 
   function open() {
     setSearch('');
+    focus.expect();
     anchor.current?.measureInWindow((_x, y) => setUpwards(y > height / 2));
     list.current?.open();
   }
 
   const renderSearch = () => (
-    <View
-      style={styles.search}
-      onLayout={() => hasKeys && searchField.current?.focus()}
-    >
+    <View style={styles.search}>
       <SearchField
-        ref={searchField}
+        ref={focus.search}
         label={t('common.search')}
         hint={listed.length === 0 ? t('common.noMatch') : undefined}
         value={search}
@@ -98,7 +91,11 @@ export function Dropdown<const Value>({
   return (
     <FieldFrame {...field}>
       <View ref={anchor} collapsable={false}>
-        <View {...UNFOCUSABLE} style={StyleSheet.absoluteFill}>
+        <View
+          {...UNFOCUSABLE}
+          onFocus={focus.redirect}
+          style={StyleSheet.absoluteFill}
+        >
           <AnchoredList
             ref={list}
             mode="auto"

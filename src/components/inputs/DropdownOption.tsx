@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useRef } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, type CellRendererProps, type View } from 'react-native';
 import { SIZE, SPACE } from '../../themes';
 import { Touchable } from '../buttons';
@@ -9,7 +9,7 @@ import { Text } from '../text';
 interface ListedOption {
   label: string;
   chosen: boolean;
-  takesFocus: boolean;
+  ref?: Ref<View>;
   choose: () => void;
 }
 
@@ -17,19 +17,13 @@ export function DropdownOption({
   item,
   onLayout,
 }: CellRendererProps<ListedOption>) {
-  const row = useRef<View>(null);
   return (
     <Touchable
-      ref={row}
+      ref={item.ref}
       role="menuitem"
       aria-label={item.label}
       aria-current={item.chosen}
-      onLayout={event => {
-        onLayout?.(event);
-        if (item.takesFocus) {
-          row.current?.focus();
-        }
-      }}
+      onLayout={onLayout}
       onPress={item.choose}
       style={styles.option}
     >

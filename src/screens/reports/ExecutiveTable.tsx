@@ -2,7 +2,7 @@ import { OUTCOMES, type Report } from '@doorproof/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton, SearchField, Section, Text } from '../../components';
-import { Table, type TableColumn } from '../../components/tables';
+import { Table, type Sorting, type TableColumn } from '../../components/tables';
 import { useNumbers, useTerms } from '../../hooks';
 import { useRates } from './useRates';
 
@@ -89,10 +89,10 @@ export function ExecutiveTable({ executives, onOpen }: ExecutiveTableProps) {
   const columns = useColumns();
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  const [sorting, setSorting] = useState<{
-    sort: Measure;
-    order: 'asc' | 'desc';
-  }>({ sort: 'cases', order: 'desc' });
+  const [sorting, setSorting] = useState<Sorting<Measure>>({
+    sort: 'cases',
+    order: 'desc',
+  });
 
   const measure = MEASURES[sorting.sort];
   const direction = sorting.order === 'asc' ? 1 : -1;
