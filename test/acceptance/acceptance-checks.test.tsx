@@ -173,11 +173,14 @@ it('8. Refer back', async () => {
   await type('Note', 'Say which floor she lives on.');
   await tap('Refer back case');
 
+  await stage.wait(SECOND_MS);
   await stage.launch();
   expect(heading('Referred back')).toBeOnTheScreen();
   await openCase();
   expectText('Say which floor she lives on.');
   await tap('Restart verification');
+  await openTab('Location');
+  expectText(/^Kept from your earlier attempt/);
   await openTab('Outcome');
   await type('Remarks', 'Met her at home, on the second floor.');
   await tap('Next');

@@ -3,6 +3,7 @@ export * from './CaptureMap';
 export * from './Delivery';
 export * from './held-file';
 export * from './LocationBlocked';
+export * from './ReferralNote';
 export * from './useAttempt';
 export * from './useOutboxItem';
 export * from './VisitSummary';

@@ -1,12 +1,12 @@
 import { pinOf, type Case } from '@doorproof/domain';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, EmptyState, Screen, Section } from '../../components';
 import {
   CaptureMap,
   Delivery,
+  ReferralNote,
   useOutboxItem,
   VisitSummary,
 } from '../../components/visits';
@@ -55,7 +55,7 @@ export function CaseDetailScreen({ route }: StackProps<'CaseDetail'>) {
       <View style={[styles.map, { height: height / 3 }]}>
         <CaptureMap still address={pinOf(item)} capture={finished?.record} />
       </View>
-      {outgoing && <Delivery item={outgoing} />}
+      {outgoing && !canStart && <Delivery item={outgoing} />}
       {listed ? <CaseNotes item={listed} /> : !outgoing && <Banner {...gone} />}
       <CustomerCard item={item}>
         {listed && <CaseStanding item={listed} />}
@@ -76,14 +76,7 @@ function CaseNotes({ item }: { item: Case }) {
   }
   return (
     <>
-      {item.reviewNote !== null && (
-        <Banner
-          tone="violet"
-          icon={Undo}
-          title={t('cases.detail.referredBack')}
-          message={item.reviewNote}
-        />
-      )}
+      <ReferralNote note={item.reviewNote} />
       {item.instructions !== null && (
         <Banner
           title={t('cases.detail.instructions')}

@@ -1,4 +1,4 @@
-import type { Case } from '@doorproof/domain';
+import { awaitsVisit, type Case } from '@doorproof/domain';
 import { FlagChip, OutcomeChip, Row, StatusChip, Text } from '../../components';
 import { useDates } from '../../hooks';
 
@@ -13,14 +13,15 @@ export function CaseStanding({ item }: CaseStandingProps) {
   return (
     <Row wrap>
       <StatusChip status={status} />
-      {status === 'submitted' ? (
+      {status === 'submitted' && (
         <>
           {outcome && <OutcomeChip outcome={outcome} />}
           {flagCodes.map(code => (
             <FlagChip key={code} code={code} />
           ))}
         </>
-      ) : (
+      )}
+      {awaitsVisit(status) && (
         <Text variant="caption" tone={dueDate < dates.today ? 'red' : 'muted'}>
           {dates.due(dueDate)}
         </Text>

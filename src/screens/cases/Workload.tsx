@@ -1,4 +1,4 @@
-import { isOpen, type Case } from '@doorproof/domain';
+import { awaitsVisit, type Case } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard } from '../../components';
 import { useDates } from '../../hooks';
@@ -10,9 +10,7 @@ interface WorkloadProps {
 export function Workload({ cases }: WorkloadProps) {
   const { t } = useTranslation();
   const { today } = useDates();
-  const toVisit = cases.filter(
-    ({ status }) => isOpen(status) && status !== 'pending_sync',
-  );
+  const toVisit = cases.filter(({ status }) => awaitsVisit(status));
   const dueToday = toVisit.filter(({ dueDate }) => dueDate === today).length;
   const overdue = toVisit.filter(({ dueDate }) => dueDate < today).length;
   return (

@@ -13,6 +13,9 @@ const isContactAnswered = ({ record, case: site }: Visit) =>
     site,
   ).every(({ step }) => step !== 'contact');
 
+const hasDocuments = ({ record }: Visit) =>
+  record.attachments.some(({ kind }) => kind === 'document');
+
 /** Where the executive is in the wizard, and how each step stands. */
 export function useSteps(draft: Visit) {
   const navigation = useNavigation();
@@ -37,7 +40,7 @@ export function useSteps(draft: Visit) {
     const untouched =
       step === 'review' ||
       (step === 'contact' && !isContactAnswered(draft)) ||
-      (step === 'documents' && !isPassed(step));
+      (step === 'documents' && !isPassed(step) && !hasDocuments(draft));
     return untouched ? null : 'done';
   }
 

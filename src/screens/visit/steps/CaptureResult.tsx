@@ -18,7 +18,7 @@ import {
   Row,
   Text,
 } from '../../../components';
-import { useAnnouncement, useOnline, useTerms } from '../../../hooks';
+import { useAnnouncement, useDates, useOnline, useTerms } from '../../../hooks';
 import { useField } from '../../../redux';
 import { usePlaceNameQuery } from '../../../redux/queries/place-name-query';
 import type { StepProps } from './step-props';
@@ -26,8 +26,9 @@ import type { StepProps } from './step-props';
 export function CaptureResult({ draft }: Pick<StepProps, 'draft'>) {
   const { t } = useTranslation();
   const terms = useTerms();
+  const dates = useDates();
   const { capture } = useField();
-  const { gpsLat, gpsLon, gpsAccuracyM } = draft.record;
+  const { gpsLat, gpsLon, gpsAccuracyM, capturedAt, startedAt } = draft.record;
   const { distanceM, locationMismatch } = assessVisit(draft.record, draft.case);
   const point = pointOf(gpsLat, gpsLon);
   const accurate = isAccurate(gpsAccuracyM);
@@ -66,6 +67,13 @@ export function CaptureResult({ draft }: Pick<StepProps, 'draft'>) {
         {!accurate && <FlagChip code="low_accuracy" />}
         {locationMismatch && <FlagChip code="location_mismatch" />}
       </Row>
+      {capturedAt !== null && capturedAt < startedAt && (
+        <Text variant="small">
+          {t('visit.location.carriedOver', {
+            time: dates.dateTime(capturedAt),
+          })}
+        </Text>
+      )}
       {!accurate && (
         <Text variant="small">{t('visit.location.mayProceed')}</Text>
       )}

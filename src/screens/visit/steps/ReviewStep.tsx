@@ -4,6 +4,7 @@ import { Banner, Card, MenuRow, Section } from '../../../components';
 import {
   isAnswerField,
   LocationBlocked,
+  ReferralNote,
   VisitSummary,
 } from '../../../components/visits';
 import { useTerms } from '../../../hooks';
@@ -47,6 +48,7 @@ export function ReviewStep({ draft, steps: { problems, goTo } }: StepProps) {
       ) : (
         !denied && <Banner tone="green" message={t('visit.review.ready')} />
       )}
+      <ReferralNote note={draft.case.reviewNote} />
       <VisitSummary visit={draft} />
     </>
   );
