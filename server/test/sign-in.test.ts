@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@doorproof/domain';
+import { hash } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import {
   afterAll,
@@ -9,6 +10,7 @@ import {
   test,
   vi,
 } from 'vitest';
+import { isRightPassword } from '../src/services/accounts/password-hashes';
 import { clientFor, startTestServer } from './support';
 
 let server, agency;
@@ -242,6 +244,23 @@ describe('tokens', () => {
     expect((await refresh(latest)).status).toBe(401);
   });
 
+  test('a refresh token that is newer than a restored database still works', async () => {
+    const user = await agency.addUser();
+    const first = await signIn(user);
+    const backedUp = await server.db
+      .selectFrom('signIns')
+      .selectAll()
+      .where('userId', '=', user.id)
+      .executeTakeFirst();
+    const latest = (await refresh((await refresh(first)).body)).body;
+    await server.db
+      .updateTable('signIns')
+      .set(backedUp)
+      .where('id', '=', backedUp.id)
+      .execute();
+    expect((await refresh(latest)).status).toBe(200);
+  });
+
   test('signing out ends that sign-in only, and may be repeated', async () => {
     const user = await agency.addUser();
     const [phone, desk] = [await signIn(user), await signIn(user)];
@@ -341,6 +360,20 @@ describe('guessing', () => {
     expect(
       await burst(200, index => login(staff[index], {}, '203.0.113.9')),
     ).toEqual({ 200: 200 });
+  });
+
+  test('in a flood is turned away once 400 passwords are waiting', async () => {
+    const cheapHash = await hash('the password', {
+      memoryCost: 8,
+      timeCost: 1,
+    });
+    const results = await Promise.allSettled(
+      Array.from({ length: 403 }, () => isRightPassword('a guess', cheapHash)),
+    );
+    expect(results.slice(-2)).toMatchObject([
+      { value: false },
+      { reason: { status: 503 } },
+    ]);
   });
 
   test("limits keep a stranger from flooding someone's inbox with codes", async () => {

@@ -56,10 +56,13 @@ test.each([
     await execa`pg_dump --format=custom --file=${dump} --dbname=${site.settings.DATABASE_URL}`;
     await execa`cp -R ${site.settings.MEDIA_DIR} ${backup}`;
 
+    const createdSince = await agency.addCase();
     const { app, clock } = await phoneOf(agency.executive, server);
-    await eventually(() => app.statusOf(visitedSince));
-    await app.submit(visitedSince);
-    await isSubmitted(visitedSince);
+    for (const visited of [visitedSince, createdSince]) {
+      await eventually(() => app.statusOf(visited));
+      await app.submit(visited);
+      await isSubmitted(visited);
+    }
     await eventually(() => app.outbox.length === 0);
     await server.end('SIGKILL');
 
@@ -78,6 +81,12 @@ test.each([
     await isSubmitted(visitedSince);
     await expectIntact(site, agency.admin, [before, app.visitOf(visitedSince)]);
     expect(await server.anonymous.call('evidenceKey')).toEqual(sealKey);
+    // The backup knows nothing of the newest case, so the phone goes on holding that visit.
+    await eventually(() => app.visitOf(createdSince).fault);
+    expect(app.visitOf(createdSince)).toMatchObject({
+      stage: 'queued',
+      fault: { status: 404 },
+    });
   },
 );
 

@@ -68,10 +68,10 @@ export async function allowancesFor(
     .where('fingerprint', 'in', candidates)
     .execute();
   const [familiarNetwork, familiarDevice] = candidates.map(candidate =>
-    rows.find(row => row.fingerprint === candidate),
+    rows.some(row => row.fingerprint === candidate),
   );
   if (familiarDevice) {
-    return [[byOrigin, familiarDevice.fingerprint]];
+    return [[byOrigin, email, 'own devices']];
   }
   const fromHere: Allowance[] = [
     [byOrigin, email, network],

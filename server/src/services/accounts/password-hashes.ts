@@ -1,3 +1,4 @@
+import { Refusal } from '@doorproof/domain';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
@@ -5,7 +6,16 @@ import pLimit from 'p-limit';
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 // Hashing shares Node's four threads with file writes, which a rush of sign-ins must not hold up.
-const inTurn = pLimit(2);
+const queue = pLimit(2);
+// Nor may those who wait for it take every place that the server has for requests.
+const LONGEST_QUEUE = 400;
+
+async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (queue.pendingCount >= LONGEST_QUEUE) {
+    throw new Refusal('unavailable', { retryAfterS: 10 });
+  }
+  return queue(work);
+}
 
 // Keyboards differ in how they compose the same accented or Devanagari letter.
 const composed = (password: string) => password.normalize('NFKC');

@@ -59,6 +59,16 @@ export async function spend(
   }
 }
 
+async function refund(
+  container: Container,
+  allowances: Allowance[],
+): Promise<void> {
+  for (const allowance of allowances) {
+    const { limiter, key } = counterOf(container, allowance);
+    await limiter.reward(key);
+  }
+}
+
 /** Only wrong guesses count. Each is paid for first, so that a burst can't outrun the count. */
 export async function limitGuess(
   container: Container,
@@ -66,14 +76,14 @@ export async function limitGuess(
   isRight: () => Promise<boolean>,
 ): Promise<boolean> {
   await spend(container, allowances);
-  if (!(await isRight())) {
-    return false;
+  const wasRight = await isRight().catch(async (error: unknown) => {
+    await refund(container, allowances);
+    throw error;
+  });
+  if (wasRight) {
+    await refund(container, allowances);
   }
-  for (const allowance of allowances) {
-    const { limiter, key } = counterOf(container, allowance);
-    await limiter.reward(key);
-  }
-  return true;
+  return wasRight;
 }
 
 export async function refill(
