@@ -8,7 +8,7 @@ import { BODY, GUTTER, INK, TEXT } from '../pdf/print-style';
 import { writeChecks } from './checks';
 import { writeExhibits } from './exhibits';
 import { localTime } from './local-time';
-import { writeLocation } from './location';
+import { writeLocation } from './whereabouts';
 import {
   titleOf,
   writeAnswers,
