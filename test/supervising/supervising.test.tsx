@@ -238,7 +238,7 @@ describe('Review', () => {
     report({ checksPending: true });
     await atPhone();
     await review();
-    expect(screen.getByText('Checks pending')).toBeVisible();
+    expect(screen.getByText(/still being compared/)).toBeVisible();
     expect(screen.queryByText('The checks raised no flag.')).toBeNull();
 
     const { id: caseId, reference } = other.item;
