@@ -22,12 +22,8 @@ import { useTerms } from './useTerms';
 interface CheckedFormOptions<Input, Output, Saved> {
   schema: z.ZodType<Output, Input>;
   defaults: NoInfer<DefaultValues<Input>>;
-  save: (
-    values: Output,
-  ) => Promise<
-    { data: Saved; error?: undefined } | { data?: undefined; error: Failure }
-  >;
-  onSaved?: (saved: NonNullable<Saved>, values: Output) => void;
+  save: (values: Output) => Promise<{ data?: Saved; error?: Failure }>;
+  onSaved?: (saved: Saved, values: Output) => void;
 }
 
 const resolverFor =
@@ -101,7 +97,7 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
     if (result.error) {
       showFailure(result.error);
     } else {
-      onSaved?.(result.data!, values);
+      onSaved?.(result.data as Saved, values);
     }
   });
 
