@@ -224,6 +224,7 @@ describe('importing a region', () => {
       lon: 77.59,
       precision: 'postcode',
     });
+    expect((await best('Betpur, Nandigarh')).label).toBe('Nandigarh');
   });
 
   it('joins an outline from ways that run either way, and drops one with an absent node', () => {

@@ -50,6 +50,8 @@ export function RowsStep({ intake, onBack, onNext }: StepProps) {
   const current = isOpen
     ? (listed.find(({ key }) => key === view.key) ?? listed[0])
     : undefined;
+  // The map would be drawn afresh for each batch of addresses, so it waits for the last.
+  const showsMap = wide && !groups.has('locating');
   const doubtful = groups.get('doubtful');
   const ready = groups.get('ready')?.length ?? 0;
 
@@ -108,7 +110,7 @@ export function RowsStep({ intake, onBack, onNext }: StepProps) {
             />
           </Column>
         )}
-        {(wide || current) && (
+        {(showsMap || current) && (
           <Column style={styles.pane}>
             {current ? (
               <EntryPane

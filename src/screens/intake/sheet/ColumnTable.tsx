@@ -10,6 +10,11 @@ interface ColumnTableProps {
   reading: Reading;
 }
 
+interface SheetColumn {
+  index: number;
+  example?: string;
+}
+
 const USES = ['unused', ...SHEET_FIELDS] as const;
 
 /** Each column of the sheet, with an example, and what it is taken to hold. */
@@ -31,6 +36,31 @@ export function ColumnTable({ reading }: ColumnTableProps) {
     }))
     .filter(({ heading, example }) => heading || example);
 
+  const describe = ({ index, example }: SheetColumn) => (
+    <>
+      <Text variant="label">{nameOf(index)}</Text>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {example ?? t('intake.columns.empty')}
+      </Text>
+    </>
+  );
+
+  const chooser = ({ index }: SheetColumn) => (
+    <View style={styles.stretched}>
+      <Dropdown
+        labelHidden
+        label={nameOf(index)}
+        options={options}
+        value={mapping[index]}
+        onChange={use =>
+          reading.change({
+            mapping: mapping.map((now, at) => (at === index ? use : now)),
+          })
+        }
+      />
+    </View>
+  );
+
   return (
     <Table
       label={t('intake.columns.title')}
@@ -41,36 +71,9 @@ export function ColumnTable({ reading }: ColumnTableProps) {
           title: t('intake.columns.column'),
           width: 160,
           grow: 1,
-          cell: ({ index, example }) => (
-            <>
-              <Text variant="label">{nameOf(index)}</Text>
-              <Text variant="small" tone="muted" numberOfLines={1}>
-                {example ?? t('intake.columns.empty')}
-              </Text>
-            </>
-          ),
+          cell: describe,
         },
-        {
-          title: t('intake.columns.holds'),
-          width: 250,
-          cell: ({ index }) => (
-            <View style={styles.stretched}>
-              <Dropdown
-                labelHidden
-                label={nameOf(index)}
-                options={options}
-                value={mapping[index]}
-                onChange={use =>
-                  reading.change({
-                    mapping: mapping.map((now, at) =>
-                      at === index ? use : now,
-                    ),
-                  })
-                }
-              />
-            </View>
-          ),
-        },
+        { title: t('intake.columns.holds'), width: 250, cell: chooser },
       ]}
     />
   );

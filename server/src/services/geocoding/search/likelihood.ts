@@ -1,6 +1,10 @@
 import type { Point } from '@doorproof/domain';
 import { sumBy } from 'es-toolkit';
-import { METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '../places';
+import {
+  isHearsay,
+  METRES_PER_DEGREE,
+  metresPerDegreeOfLongitude,
+} from '../places';
 import { weightOf, type Phrase, type Word } from '../text/parse-address';
 import type { Clue } from './clues';
 
@@ -8,6 +12,7 @@ import type { Clue } from './clues';
 const ANYWHERE_M = 30_000;
 // The prominence of all the places of a name that the map does not have.
 const UNMAPPED = 0.5;
+const DISTRICT_ODDS = 100;
 const NEAR_M = 150;
 // A place whose name only shares a word with the address stands for its neighbourhood.
 const VAGUE_M = 300;
@@ -32,20 +37,37 @@ export const reachOf = ({ place, phrase, namesSpot }: Clue): number =>
 export const beliefIn = ({ place, quality }: Clue): number =>
   quality * place.prominence;
 
+const hillAt = (
+  { lat, lon }: Point,
+  radiusM: number,
+  height: number,
+): Hill => ({
+  lat,
+  lon,
+  height,
+  radiiPerLat: METRES_PER_DEGREE / radiusM,
+  radiiPerLon: metresPerDegreeOfLongitude(lat) / radiusM,
+});
+
 function hillsOf(clues: Clue[]): Hill[] {
   const total = UNMAPPED + sumBy(clues, beliefIn);
   return clues.map(clue => {
-    const { lat, lon } = clue.place;
-    const radiusM = reachOf(clue);
-    return {
-      lat,
-      lon,
-      radiiPerLat: METRES_PER_DEGREE / radiusM,
-      radiiPerLon: metresPerDegreeOfLongitude(lat) / radiusM,
-      height: (beliefIn(clue) / total) * (ANYWHERE_M / radiusM) ** 2,
-    };
+    const sharpness = (ANYWHERE_M / reachOf(clue)) ** 2;
+    return hillAt(
+      clue.place,
+      reachOf(clue),
+      (beliefIn(clue) / total) * sharpness,
+    );
   });
 }
+
+/** The country around a named town, which outweighs a village of the right name in another state. */
+const districtsOf = (clues: Clue[]): Hill[] =>
+  clues
+    .filter(({ place }) => place.kind === 'city' && !isHearsay(place))
+    .map(({ place, quality }) =>
+      hillAt(place, ANYWHERE_M, quality * DISTRICT_ODDS),
+    );
 
 function heightAt(point: Point, hills: Hill[]): number {
   let height = 0;
@@ -84,6 +106,7 @@ export function scorerFor(clues: Clue[]): Scorer {
     share: word.share,
     hills: hillsOf(word.clues),
   }));
+  words.push({ share: 1, hills: districtsOf(clues) });
   return point =>
     sumBy(
       words,
