@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { freePort } from '../../dev/built-server';
 import { eventually } from './support/eventually';
-import { freePort, install } from './support/installation';
+import { install } from './support/installation';
 import { startObjectStore } from './support/object-store';
 import { foundAgency } from './support/staff';
 import { expectIntact, keepSending, largeVisit } from './support/uploads';

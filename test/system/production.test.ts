@@ -7,9 +7,10 @@ import { join } from 'node:path';
 import { execa } from 'execa';
 import pg from 'pg';
 import { expect, test } from 'vitest';
+import { freePort } from '../../dev/built-server';
 import { buildVisit, caseDetails } from '../../server/test/support';
 import { eventually } from './support/eventually';
-import { freePort, install, scratchFolder } from './support/installation';
+import { install, scratchFolder } from './support/installation';
 import { CREATE_ORG, foundAgency } from './support/staff';
 import { keepSending } from './support/uploads';
 

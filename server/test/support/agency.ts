@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { clientFor } from '../../../dev/route-client';
 import type { Container } from '../../src/container';
 import { issueAccessToken } from '../../src/services/accounts/authenticate';
 import { hashPassword } from '../../src/services/accounts/password-hashes';
 import { buildVisit, caseDetails, sendFiles } from './builders';
-import { clientFor } from './client';
 
 const password = 'a long test password';
 const passwordHash = await hashPassword(password);

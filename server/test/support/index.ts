@@ -1,4 +1,4 @@
+export { clientFor } from '../../../dev/route-client';
 export * from './builders';
-export * from './client';
 export * from './database';
 export * from './test-server';

@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { clientFor } from '../../../dev/route-client';
 import { createApp } from '../../src/app';
 import type { Container } from '../../src/container';
 import { openDatabase } from '../../src/db/database';
@@ -12,7 +13,6 @@ import { upgradeDatabase } from '../../src/db/upgrade';
 import { runDueJobs } from '../../src/jobs/worker';
 import { folderStore } from '../../src/services/media/folder-store';
 import { addAgency } from './agency';
-import { clientFor } from './client';
 import { createTestDatabase } from './database';
 
 /** Runs with real time, from wherever a test has moved it. */

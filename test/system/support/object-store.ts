@@ -3,8 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { execa } from 'execa';
+import { freePort } from '../../../dev/built-server';
 import { eventually } from './eventually';
-import { endWithTest, freePort, scratchFolder } from './installation';
+import { endWithTest, scratchFolder } from './installation';
 
 async function portFlags() {
   const flags = [];

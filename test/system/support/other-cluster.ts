@@ -1,8 +1,9 @@
 import { chown } from 'node:fs/promises';
 import { join } from 'node:path';
 import { execa } from 'execa';
+import { freePort } from '../../../dev/built-server';
 import { eventually } from './eventually';
-import { endWithTest, freePort, scratchFolder } from './installation';
+import { endWithTest, scratchFolder } from './installation';
 
 // Debian keeps initdb and postgres off the PATH.
 const { stdout: programs } = await execa`pg_config --bindir`;
