@@ -9,6 +9,10 @@ export interface Story {
   /** How the visit differed from a plain, positive one. */
   visit?: Partial<Submission>;
   metresAway?: number;
+  /** The customer at whose door the executive really stood. */
+  madeAt?: string;
+  /** The supervisor moved the pin, or cancelled the case, while the phone had no signal. */
+  unheardOf?: boolean;
   /** Visits with the same number show the same doorway. */
   doorway?: number;
   /** The note with which the first attempt was sent back. */
@@ -47,6 +51,7 @@ export const STORIES: Story[] = [
   {
     customerName: 'Deepa Menon',
     status: 'submitted',
+    unheardOf: true,
     visit: {
       ...NOBODY_MET,
       outcome: 'negative',
@@ -65,6 +70,7 @@ export const STORIES: Story[] = [
     customerName: 'Rohit Bansal',
     status: 'submitted',
     doorway: 7,
+    madeAt: 'Kavita Deshmukh',
     visit: { gpsMocked: true },
   },
   {
@@ -120,7 +126,7 @@ export const STORIES: Story[] = [
     'Vivek Chauhan',
     'Fatima Qureshi',
     'Sandeep Gill',
-    'Revathi Subramanian',
+    'Revathi Lakshmi Narasimha Subramanian Venkataraghavan Iyer',
     'Kiran Joshi',
     'Alok Verma',
     'Maria Fernandes',
@@ -131,5 +137,6 @@ export const STORIES: Story[] = [
     'Omkar Naik',
     'Seema Rathore',
   ),
-  ...plain('cancelled', 'Gautam Sen', 'Ritu Kapoor'),
+  { customerName: 'Gautam Sen', status: 'cancelled', unheardOf: true },
+  ...plain('cancelled', 'Ritu Kapoor'),
 ];

@@ -1,10 +1,11 @@
+import { rejects } from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import {
   MINUTE_MS,
-  pinOf,
   submissionSchema,
   type Case,
+  type Point,
   type Submission,
 } from '@doorproof/domain';
 import type { Context } from '../../server/src/container';
@@ -30,17 +31,22 @@ const PLAIN_ANSWERS = {
   },
 };
 
+interface Occasion {
+  number: number;
+  startedAt: number;
+  door: Point;
+}
+
 /** Gathers a visit's evidence, and gives the function that sends it as a new attempt. */
 export async function makeVisit(
   visited: Case,
   story: Story,
-  number: number,
-  startedAt: number,
+  { number, startedAt, door }: Occasion,
 ) {
   const after = (minutes: number) =>
     new Date(startedAt + minutes * MINUTE_MS).toISOString();
   const fix = {
-    ...northOf(pinOf(visited), story.metresAway ?? 4 + number),
+    ...northOf(door, story.metresAway ?? 4 + number),
     accuracyM: story.visit?.gpsAccuracyM ?? 6 + (number % 9),
     fixedAt: Date.parse(after(5)),
     mocked: false,
@@ -75,11 +81,15 @@ export async function makeVisit(
       submittedAt: executive.clock.now().toISOString(),
       submittedOffline: story.status === 'pending_sync',
       deviceId: 'sample-phone',
+      caseSeen: visited,
       attachments: sent,
       ...story.visit,
       ...changes,
     });
-    await receiveVerification(executive, record);
+    const receiving = receiveVerification(executive, record);
+    await (story.status === 'cancelled'
+      ? rejects(receiving, { code: 'case_not_assigned' })
+      : receiving);
     for (const { id, bytes } of record.submittedOffline ? [] : sent) {
       await receiveAttachment(
         executive,
