@@ -32,36 +32,31 @@ const step = (weight: number, does: string, details = {}) => ({
   ),
 });
 
+const visit = {
+  phone,
+  pick,
+  document: fc.boolean(),
+  ending: fc.constantFrom('submit', 'submit', 'submit', 'leave', 'discard'),
+};
+
 const steps = fc.oneof(
   step(11, 'network', {
     phone,
     fates: fc.array(fate, { minLength: 1, maxLength: 10 }),
   }),
-  step(8, 'visit', {
-    phone,
-    pick,
-    document: fc.boolean(),
-    ending: fc.constantFrom('submit', 'submit', 'submit', 'leave', 'discard'),
-  }),
-  step(3, 'wait', {
+  step(6, 'visit', visit),
+  step(5, 'visitAgain', visit),
+  step(2, 'wait', {
     ms: fc.constantFrom(31 * SECOND_MS, 2 * MINUTE_MS, 20 * MINUTE_MS),
   }),
-  step(4, 'reconnect', { phone, lasting: fc.boolean() }),
+  step(2, 'reconnect', { phone, lasting: fc.boolean() }),
   step(1, 'loseSignal', { phone }),
   step(2, 'lateArrivals'),
   step(1, 'cancel', { pick }),
   step(2, 'reassign', { pick, executive }),
-  step(4, 'review', {
+  step(1, 'review', {
     pick,
-    heard: fc.boolean(),
-    decision: fc.constantFrom(
-      'refer_back',
-      'refer_back',
-      'refer_back',
-      'refer_back',
-      'approve',
-      'reject',
-    ),
+    decision: fc.constantFrom('refer_back', 'approve', 'reject'),
   }),
   step(1, 'handOver', { phone, executive }),
   step(1, 'expireTokens'),
@@ -75,8 +70,8 @@ const steps = fc.oneof(
     nth: fc.integer({ min: 1, max: 16 }),
     how: fc.constantFrom('fail', 'killBefore', 'killAfter'),
   }),
-  step(1, 'backUp'),
-  step(1, 'restore'),
+  step(2, 'backUp'),
+  step(2, 'restore'),
 );
 
-export const schedules = fc.array(steps, { maxLength: 60, size: 'max' });
+export const schedules = fc.array(steps, { maxLength: 40, size: 'max' });

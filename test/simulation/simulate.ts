@@ -1,5 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
-import { LIMITS } from '@doorproof/domain';
+import { LIMITS, MINUTE_MS } from '@doorproof/domain';
 import fc from 'fast-check';
 import { checkFolder, checkHistory, checkPhone, checkVisits } from './promises';
 import { schedules } from './schedules';
@@ -7,9 +7,12 @@ import { startServers } from './servers';
 import { lookAtPhones, takeStep } from './steps';
 import { createWorld } from './world';
 
-/** Nobody touches the phones while the longest backoff runs out. */
+/** Nobody touches the phones until each has synced by itself, whatever its backoff. */
 async function leaveAlone(world) {
-  await world.clock.sleep(LIMITS.retry.longestMs);
+  const backingOff = world.handsets.some(({ app }) =>
+    app.outbox.some(({ visit }) => visit.retry),
+  );
+  await world.clock.sleep(backingOff ? LIMITS.retry.longestMs : MINUTE_MS);
   for (const { link } of world.handsets) {
     await link.carryAll();
   }

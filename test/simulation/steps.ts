@@ -10,12 +10,27 @@ const NOTE = 'Decided by the simulation.';
 
 const among = (choices, pick: number) => choices[pick % choices.length];
 
-async function pickCase(world, pick: number, fits: (status) => boolean) {
-  const cases = await world.listCases();
-  return among(
-    cases.filter(({ status }) => fits(status)),
+async function pickCase(world, pick: number, fits: (found) => boolean) {
+  const cases = await world.server.db
+    .selectFrom('cases')
+    .select(['id', 'status', 'assigneeId'])
+    .where('id', 'in', world.caseIds)
+    .orderBy('reference')
+    .execute();
+  return among(cases.filter(fits), pick) ?? {};
+}
+
+const stillOpen = ({ status }) => isOpen(status);
+
+async function review(world, { pick, decision, by }) {
+  const { id } = await pickCase(
+    world,
     pick,
+    ({ status, assigneeId }) =>
+      status === 'submitted' && assigneeId === (by ?? assigneeId),
   );
+  const body = { decision, note: NOTE };
+  return id && world.asSupervisor('reviewCase', { params: { id }, body });
 }
 
 /** Nothing is awaited on the phone, because an app that is killed never answers. */
@@ -104,8 +119,17 @@ async function restart(_, { app }) {
   }
 }
 
+async function reconnect(_, { phone, link }, { lasting }) {
+  phone.online.set(false);
+  phone.online.set(true);
+  if (lasting) {
+    await link.carryAll();
+  }
+}
+
 const ON_A_PHONE = {
   visit,
+  reconnect,
   spoilWrite,
   restart,
 
@@ -123,12 +147,18 @@ const ON_A_PHONE = {
 
   loseSignal: (_, { phone }) => phone.online.set(false),
 
-  async reconnect(_, { phone, link }, { lasting }) {
-    phone.online.set(false);
-    phone.online.set(true);
-    if (lasting) {
-      await link.carryAll();
+  /** The phone sends what it has, hears that a visit was referred back, and makes it again. */
+  async visitAgain(world, handset, step) {
+    const by = handset.app.state.session.user?.id;
+    const catchUp = () => reconnect(world, handset, { lasting: true });
+    if (handset.app.outbox.length > 0) {
+      await catchUp();
     }
+    if (await review(world, { ...step, decision: 'refer_back', by })) {
+      await catchUp();
+    }
+    await revive(handset.app);
+    await visit(world, handset, step);
   },
 
   async handOver(world, { app }, { executive }) {
@@ -144,12 +174,13 @@ const ON_A_PHONE = {
 };
 
 const ELSEWHERE = {
+  review,
   wait: (world, { ms }) => world.clock.sleep(ms),
   expireTokens: world => world.clock.sleep(HOUR_MS),
   lateArrivals: world => world.network.deliverLate(),
 
   async cancel(world, { pick }) {
-    const { id, status } = (await pickCase(world, pick, isOpen)) ?? {};
+    const { id, status } = await pickCase(world, pick, stillOpen);
     const params = { id };
     if (status === 'assigned') {
       await world.asSupervisor('updateCase', {
@@ -165,27 +196,11 @@ const ELSEWHERE = {
   },
 
   async reassign(world, { pick, executive }) {
-    const { id, status } = (await pickCase(world, pick, isOpen)) ?? {};
+    const { id, status } = await pickCase(world, pick, stillOpen);
     const body = { assigneeId: world.executives[executive].id, note: NOTE };
     if (id) {
       const route = status === 'assigned' ? 'updateCase' : 'reassignCase';
       await world.asSupervisor(route, { params: { id }, body });
-    }
-  },
-
-  async review(world, { pick, decision, heard }) {
-    const { id, assigneeId } =
-      (await pickCase(world, pick, status => status === 'submitted')) ?? {};
-    if (id) {
-      await world.asSupervisor('reviewCase', {
-        params: { id },
-        body: { decision, note: NOTE },
-      });
-    }
-    for (const handset of id && heard ? world.handsets : []) {
-      if (handset.app.state.session.user?.id === assigneeId) {
-        await ON_A_PHONE.reconnect(world, handset, { lasting: true });
-      }
     }
   },
 

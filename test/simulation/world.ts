@@ -51,11 +51,6 @@ export async function createWorld(servers) {
 
     asSupervisor: (name, request) =>
       clientFor(world.server.url, agency.supervisor.token).call(name, request),
-
-    async listCases() {
-      const { cases } = await world.asSupervisor('searchCases', {});
-      return world.caseIds.map(id => cases.find(found => found.id === id));
-    },
   };
 
   const { cases } = await world.asSupervisor('createCases', {
