@@ -34,7 +34,7 @@ export function createStore(storage: KeyValueStore, services: QueryServices) {
 
   const reducer = {
     startup: startupSlice.reducer,
-    session: sessionSlice.reducer,
+    session: persisted(sessionSlice, ['endedBecause']),
     settings: persisted(settingsSlice),
     cases: persisted(casesSlice),
     syncStatus: persisted(syncStatusSlice, ['lastSyncAt']),

@@ -15,12 +15,12 @@ export function createReadFirstStorage() {
     },
     // A slice that was never read, such as the case list on the desk, is never written either.
     getItem: async (key: string) => slots.get(key)?.text ?? null,
-    // A slice is written whole, so a failure leaves an older copy that the next pull catches up.
-    setItem: async (key: string, text: string) =>
-      slots
-        .get(key)
-        ?.home.setItem(key, text)
-        .catch(() => {}),
+    async setItem(key: string, text: string) {
+      // redux-persist calls this from inside a reducer, where nothing may read the state.
+      await Promise.resolve();
+      // A slice is written whole, so a failure leaves an older copy that the next pull catches up.
+      await Promise.allSettled([slots.get(key)?.home.setItem(key, text)]);
+    },
     removeItem: async (key: string) => slots.get(key)?.home.removeItem(key),
   };
 }

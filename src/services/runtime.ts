@@ -5,7 +5,7 @@ import { createStore, type AppStore } from '../redux/create-store';
 import { serverApi } from '../redux/queries/server-api';
 import { createReadFirstStorage } from '../redux/read-first-storage';
 import { casesSlice } from '../redux/slices/cases-slice';
-import { rootedWarningSet } from '../redux/slices/session-slice';
+import { rootedWarningSet, sessionSlice } from '../redux/slices/session-slice';
 import { settingsSlice } from '../redux/slices/settings-slice';
 import { startupReached } from '../redux/slices/startup-slice';
 import { syncStatusSlice } from '../redux/slices/sync-status-slice';
@@ -46,7 +46,15 @@ function createRuntime(platform: Platform) {
 
   async function openField(kit: FieldKit): Promise<FieldServices> {
     const vault = await unlockVault(platform, kit);
-    await storage.read(casesSlice.name, vault.store);
+    await storage.read(casesSlice.name, {
+      ...vault.store,
+      // A cursor stored ahead of the visits that it sends again would let a kill forget them.
+      async setItem(key, list) {
+        if (await field?.drafts.saveAgain()) {
+          await vault.store.setItem(key, list);
+        }
+      },
+    });
     await storage.read(syncStatusSlice.name, vault.store);
     return openFieldServices({ platform, kit, store, api }, vault);
   }
@@ -54,6 +62,7 @@ function createRuntime(platform: Platform) {
   /** Every read that can fail comes first, so a failure leaves nothing started or written over. */
   async function start(): Promise<void> {
     await storage.read(settingsSlice.name, platform.preferences);
+    await storage.read(sessionSlice.name, platform.preferences);
     const signedIn = await credentials.read();
     field = platform.field && (await openField(platform.field));
 

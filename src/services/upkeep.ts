@@ -63,6 +63,7 @@ export function startUpkeep({
   const flush = () => void persistor.flush();
   onChange(state => state.settings, flush);
   onChange(state => state.cases, flush);
+  onChange(state => state.session.endedBecause, flush);
   onChange(state => state.syncStatus.lastSyncAt, flush);
 
   online.subscribe(isOnline => {

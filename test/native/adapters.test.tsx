@@ -95,6 +95,7 @@ describe('location', () => {
     expect(options).toMatchObject({
       enableHighAccuracy: true,
       distanceFilter: 0,
+      showLocationDialog: false,
     });
     expect(onFix).toHaveBeenCalledWith({
       lat: 30,
@@ -305,6 +306,16 @@ describe('the network and the device', () => {
     );
     NetInfo.addEventListener.mock.calls[0][0]({ isConnected: false });
     expect(platform.online.get()).toBe(false);
+  });
+
+  it('reports a new link, and not each change in its strength', () => {
+    const [[report]] = NetInfo.addEventListener.mock.calls;
+    const heard = [];
+    platform.online.subscribe(online => heard.push(online));
+    for (const type of ['wifi', 'wifi', 'cellular', 'none', 'wifi', 'wifi']) {
+      report({ type, isConnected: type !== 'none' });
+    }
+    expect(heard).toEqual([true, false, true]);
   });
 
   it('finishes a background turn that failed', async () => {

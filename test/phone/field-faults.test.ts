@@ -313,6 +313,17 @@ describe('location', () => {
     });
   });
 
+  test('nor is a fix from before the phone slept, though its uptime stood still', async () => {
+    const { app, cases, phone } = await signedInExecutive(2);
+    await app.submit(cases[0]);
+    phone.clockOffsetMs = 20 * MINUTE_MS;
+    phone.gps.accuracyM = null;
+
+    await app.fill(cases[1]);
+
+    expect(phone.camera.stamps.at(-1)).toContain('No GPS fix');
+  });
+
   test.each([
     ['switched_off', 'location_switch'],
     ['approximate', 'app'],

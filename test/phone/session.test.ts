@@ -130,6 +130,20 @@ describe('seven days offline', () => {
   );
 });
 
+test('why a sign-in ended is still said after a restart, until the next one', async () => {
+  const { app, phone, executive } = await signedInExecutive();
+  executive.active = false;
+  await phone.backgroundTurn();
+
+  await app.restart();
+  expect(app.state.session.endedBecause).toBe('deactivated');
+
+  executive.active = true;
+  await app.signIn(executive);
+  await app.restart();
+  expect(app.state.session.endedBecause).toBeNull();
+});
+
 test('a sign-in by code asks for a password, until one is set', async () => {
   const {
     app,

@@ -29,6 +29,8 @@ export const gps: Gps = {
         interval: 1000,
         fastestInterval: 1000,
         forceRequestLocation: true,
+        // Each return from Android's own prompt starts a new watch, so declining it would never end.
+        showLocationDialog: false,
       },
     );
     return () => Geolocation.clearWatch(watchId);

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { getAdapter } from 'axios';
 import type { Http, Signal } from '../platform';
 import { toBase64 } from './files';
@@ -21,12 +21,24 @@ export const httpTo = (baseUrl: string): Http => ({
 export function watchConnection(): Signal {
   // Left on, the library's probe would poll Google from an iPhone.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  let connected = true;
+  const listeners = new Set<(online: boolean) => void>();
+  let link: NetInfoState | undefined;
+  const get = () => link?.isConnected !== false;
+
+  // It also reports each change of strength, which is no reason to cut a backoff short.
   NetInfo.addEventListener(state => {
-    connected = state.isConnected !== false;
+    const wasOnline = get();
+    const isOtherLink = link !== undefined && link.type !== state.type;
+    link = state;
+    if (isOtherLink || get() !== wasOnline) {
+      listeners.forEach(listener => listener(get()));
+    }
   });
   return {
-    get: () => connected,
-    subscribe: listener => NetInfo.addEventListener(() => listener(connected)),
+    get,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
 }

@@ -2,6 +2,7 @@ import { LIMITS, MINUTE_MS } from '@doorproof/domain';
 import * as z from 'zod';
 import type { Platform } from '../../platform';
 import { parseJson } from '../parse-json';
+import { startStopwatch } from '../stopwatch';
 
 const KEY = 'offline-allowance';
 
@@ -10,19 +11,15 @@ const GRACE_MS = MINUTE_MS / 2;
 
 const tallySchema = z.object({ usedMs: z.number(), countedAt: z.number() });
 
-/**
- * Counts the time since the server last accepted the user's token. It adds up what passes, by
- * whichever of the two clocks moved more, so winding the device's clock back gains nothing.
- */
+/** Adds up the time since the server last accepted the user's token. */
 export function createOfflineAllowance({ clock, preferences }: Platform) {
   let usedMs = 0;
-  let countedAt = clock.now();
-  let countedElapsed = clock.elapsed();
+  let uncountedMs = startStopwatch(clock);
 
   async function record(used: number): Promise<void> {
+    const countedAt = clock.now();
     usedMs = used;
-    countedAt = clock.now();
-    countedElapsed = clock.elapsed();
+    uncountedMs = startStopwatch(clock, countedAt);
     // The tally before this one stays, and never grants more time than this one would.
     await preferences
       .setItem(KEY, JSON.stringify({ usedMs, countedAt }))
@@ -37,20 +34,17 @@ export function createOfflineAllowance({ clock, preferences }: Platform) {
       if (!tally) {
         return false;
       }
-      ({ usedMs, countedAt } = tally);
+      usedMs = tally.usedMs;
+      uncountedMs = startStopwatch(clock, tally.countedAt);
       // Set back while the app was closed, the clock says nothing of how long that was.
-      if (clock.now() < countedAt - LIMITS.clockOffsetMs) {
+      if (clock.now() < tally.countedAt - LIMITS.clockOffsetMs) {
         usedMs = Math.max(usedMs, LIMITS.offlineSessionMs - GRACE_MS);
       }
       return true;
     },
 
     isSpent(): boolean {
-      const passedMs = Math.max(
-        clock.now() - countedAt,
-        clock.elapsed() - countedElapsed,
-      );
-      void record(usedMs + passedMs);
+      void record(usedMs + uncountedMs());
       return usedMs > LIMITS.offlineSessionMs;
     },
 

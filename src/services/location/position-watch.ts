@@ -7,6 +7,7 @@ import {
   type LocationBlocker,
 } from '../../redux/slices/position-slice';
 import type { FieldContext } from '../field-context';
+import { startStopwatch } from '../stopwatch';
 
 const RECENT_MS = 2 * MINUTE_MS;
 
@@ -30,10 +31,10 @@ export function createPositionWatch({
   let permission: PermissionState | undefined;
   let stopWatch: Stop | undefined;
   let cancelRewatch: Stop | undefined;
-  let heardAt = -Infinity;
+  let ageMs = () => Infinity;
 
   const recentFix = (): Fix | null =>
-    clock.elapsed() - heardAt <= RECENT_MS ? selectFix(getState()) : null;
+    ageMs() <= RECENT_MS ? selectFix(getState()) : null;
 
   function stop(): void {
     stopWatch?.();
@@ -51,7 +52,7 @@ export function createPositionWatch({
       cancelRewatch?.();
       dispatch(positionChanged({ blocker: BLOCKERS[granted] }));
       if (isNew && fix.accuracyM > 0) {
-        heardAt = clock.elapsed();
+        ageMs = startStopwatch(clock);
         dispatch(positionChanged({ fix }));
         [...followers].forEach(follower => follower.onFix?.(fix));
       }

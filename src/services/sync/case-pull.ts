@@ -12,8 +12,9 @@ import {
 } from '../../redux/slices/cases-slice';
 import { isRefusal, type ApiFailure } from '../api/failure';
 import type { FieldContext } from '../field-context';
-import { owesServer, whileDraft, type Visit } from '../visits/visit';
-import { queued, requeued } from '../visits/visit-stages';
+import { owesServer, type Visit } from '../visits/visit';
+import { requeued } from '../visits/visit-stages';
+import { followCase } from './follow-case';
 
 /** Brings the case list up to date, and acts on what it says about the visits in hand. */
 export function createCasePull({
@@ -27,10 +28,10 @@ export function createCasePull({
     selectVisits(getState()).filter(visit => visit.ownerId === ownerId);
 
   /** Without a cursor, the phone can't know that the server still has what it was sent. */
-  async function sendAllAgain(ownerId: string): Promise<void> {
+  function sendAllAgain(ownerId: string): void {
     for (const { id, stage } of visitsOf(ownerId)) {
       if (stage === 'sent' || stage === 'refused') {
-        await ledger.commit(id, requeued);
+        ledger.note(id, requeued);
       }
     }
   }
@@ -48,8 +49,7 @@ export function createCasePull({
         return error;
       }
       if (!since) {
-        // Stored before the new cursor is, so that a kill between the two forgets nothing.
-        await sendAllAgain(ownerId);
+        sendAllAgain(ownerId);
       }
       dispatch(casesPulled({ ...data, ownerId, first: !since }));
       if (!data.more) {
@@ -59,17 +59,14 @@ export function createCasePull({
     }
   }
 
-  /** A draft whose case has gone is sent as it stands, for the supervisor to see. */
-  async function giveUpLostDrafts(ownerId: string): Promise<void> {
-    const giveUp = (draft: Visit) => {
+  async function followCases(ownerId: string): Promise<void> {
+    const follow = (visit: Visit) => {
       const { cases } = getState();
-      return cases.ownerId === ownerId && !cases.byId[draft.case.id]
-        ? queued(draft, { incomplete: true })
-        : draft;
+      return cases.ownerId === ownerId ? followCase(visit, cases.byId) : visit;
     };
     // On a full phone this waits for the next pull, and must not stop the clearing that makes room.
     await Promise.allSettled(
-      visitsOf(ownerId).map(({ id }) => ledger.commit(id, whileDraft(giveUp))),
+      visitsOf(ownerId).map(({ id }) => ledger.commit(id, follow)),
     );
   }
 
@@ -108,7 +105,7 @@ export function createCasePull({
   async function pullList(ownerId: string): Promise<ApiFailure | null> {
     const failure = await pullPages(ownerId);
     if (!failure) {
-      await giveUpLostDrafts(ownerId);
+      await followCases(ownerId);
       await fetchEarlierAnswers(ownerId);
     }
     return failure;
@@ -121,7 +118,7 @@ export function createCasePull({
   async function checkIn(ownerId: string): Promise<ApiFailure | null> {
     const { error } = await api.call('health', {});
     if (!error && !checkedIn.has(ownerId)) {
-      await sendAllAgain(ownerId);
+      sendAllAgain(ownerId);
       checkedIn.add(ownerId);
     }
     return error ?? null;

@@ -139,9 +139,12 @@ export function createVisitLedger(
       }
     });
 
-  /** Tries again each write that failed, and waits for those under way. */
-  async function flush(): Promise<void> {
-    await Promise.all(all().map(visit => save(visit.id)));
+  /** Waits for the writes under way, and tries again those that failed. False when one still does. */
+  async function flush(): Promise<boolean> {
+    await Promise.all(all().map(({ id }) => save(id)));
+    return all().every(
+      ({ id }) => selectSaveState(getState(), id) !== 'failed',
+    );
   }
 
   return { get, load, add, note, commit, removeWhere, release, flush };

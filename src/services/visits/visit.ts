@@ -49,6 +49,10 @@ export const isWhole = (file: VisitFile): boolean =>
 export const isRefused = (visit: Visit): boolean =>
   visit.stage === 'refused' || visit.record.incomplete;
 
+/** The server does not know its case, as after a restore to before the case was assigned. */
+export const isStranded = ({ fault }: Visit): boolean =>
+  fault?.kind === 'refused' && fault.status === 404;
+
 export const isUnsent = ({ stage, deliveredAt }: Visit): boolean =>
   stage === 'queued' || (stage === 'refused' && deliveredAt === null);
 
