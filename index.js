@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, by which i18next picks a plural form.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';

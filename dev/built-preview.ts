@@ -8,14 +8,16 @@ import { browserConfig } from '../scripts/vite-config';
 import type { Controls } from './preview/controls';
 import { generateTown, writeTown } from './town';
 
-/** Bundles the phone and the sample town's map, for tests and benchmarks to drive. */
+const PHONE_PAGE = 'dev/preview/screen.html';
+const DESK_PAGE = 'desk/index.html';
+
+/** Bundles the phone, the desk and the sample town's map, for tests and benchmarks to drive. */
 export async function buildPreview(
   folder: string,
   mode: 'development' | 'production',
 ): Promise<void> {
   await build(
     mergeConfig(browserConfig(mode), {
-      root: 'dev/preview',
       base: '/phone/',
       define: { 'process.env.NODE_ENV': JSON.stringify(mode) },
       oxc: { jsx: { development: mode === 'development' } },
@@ -24,7 +26,7 @@ export async function buildPreview(
         emptyOutDir: true,
         minify: mode === 'production',
         chunkSizeWarningLimit: Infinity,
-        rolldownOptions: { input: 'dev/preview/screen.html' },
+        rolldownOptions: { input: [PHONE_PAGE, DESK_PAGE] },
       },
     } satisfies InlineConfig),
   );
@@ -44,7 +46,8 @@ export async function servePreview(
   });
 }
 
-export const PREVIEW_PATH = '/phone/screen.html';
+export const PREVIEW_PATH = `/phone/${PHONE_PAGE}`;
+export const PREVIEW_DESK_PATH = `/phone/${DESK_PAGE}`;
 
 /** Does what the panel would, to a phone that is open without one. */
 export const steer = (page: Page, change: Partial<Controls>): Promise<void> =>

@@ -56,4 +56,7 @@ export const browserPlatform = (name: string): Platform => ({
   PdfView: PdfFrame,
   newId: () => crypto.randomUUID(),
   reportCrash: error => console.error(error),
+  declareLanguage(language) {
+    document.documentElement.lang = language;
+  },
 });

@@ -1,11 +1,4 @@
-import {
-  check,
-  describeProblem,
-  messagesByField,
-  TERMS,
-  type ProblemCode,
-  type Translate,
-} from '@doorproof/domain';
+import { check, messagesByField, type Translate } from '@doorproof/domain';
 import { toNestErrors } from '@hookform/resolvers';
 import {
   get,
@@ -16,7 +9,11 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { useFailureText, type Failure } from './useFailureText';
+import {
+  useFailureText,
+  useRefusedFields,
+  type Failure,
+} from './useFailureText';
 import { useTerms } from './useTerms';
 
 interface CheckedFormOptions<Input, Output, Saved> {
@@ -45,19 +42,6 @@ const resolverFor =
     };
   };
 
-const isKnown = (code: string): code is ProblemCode => code in TERMS.problem;
-
-function refusedFields(failure: Failure, terms: Translate) {
-  const problems = (failure.kind === 'refused' && failure.problems) || [];
-  return problems.map(({ field, code, values }) => ({
-    field,
-    message: describeProblem(
-      { code: isKnown(code) ? code : 'invalid', values },
-      terms,
-    ),
-  }));
-}
-
 /**
  * A form that a domain schema checks. When the save fails, the server's
  * problems land on their fields, and any other reason becomes `failure`.
@@ -70,6 +54,7 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
 }: CheckedFormOptions<Input, Output, Saved>) {
   const terms = useTerms();
   const failureText = useFailureText();
+  const refusedFields = useRefusedFields();
   const form = useForm({
     defaultValues: defaults,
     resolver: resolverFor(schema, terms),
@@ -77,10 +62,10 @@ export function useCheckedForm<Input extends FieldValues, Output, Saved>({
   const { errors, isDirty, isSubmitting } = form.formState;
 
   function showFailure(failure: Failure) {
-    const refused = refusedFields(failure, terms).filter(
-      ({ field }) => get(form.getValues(), field) !== undefined,
+    const refused = Object.entries(refusedFields(failure)).filter(
+      ([field]) => get(form.getValues(), field) !== undefined,
     );
-    refused.forEach(({ field, message }, index) =>
+    refused.forEach(([field, message], index) =>
       form.setError(
         field as Path<Input>,
         { message },

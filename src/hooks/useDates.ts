@@ -1,71 +1,94 @@
-import { MINUTE_MS } from '@doorproof/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@doorproof/domain';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES, pickLanguage } from '../i18n';
 import { selectOrganisation, useAppSelector } from '../redux';
 import { usePlatform } from './usePlatform';
 
 const DAYS_IN_WEEK = 7;
+const SPANS = [
+  { unit: 'days', ms: DAY_MS },
+  { unit: 'hours', ms: HOUR_MS },
+  { unit: 'minutes', ms: MINUTE_MS },
+] as const;
 
-// Canadian English writes YYYY-MM-DD. A formatter is slow to make, and every row of a list asks.
-const dayFormatIn = lruMemoize(
-  (timeZone: string | undefined) =>
-    new Intl.DateTimeFormat('en-CA', {
+const localDay = (when: Date | number) => lightFormat(when, 'yyyy-MM-dd');
+
+// A formatter is slow to make, and every row of a list asks.
+const dayReaderIn = lruMemoize((timeZone: string | undefined) => {
+  try {
+    const formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
-    }),
-);
+    });
+    return (instant: number) => {
+      const parts = formatter.formatToParts(instant);
+      return ['year', 'month', 'day']
+        .map(name => parts.find(({ type }) => type === name)?.value)
+        .join('-');
+    };
+  } catch {
+    // Hermes knows only the zone names that the phone's system does.
+    return localDay;
+  }
+});
+
+const writersIn = lruMemoize((locale: string) => {
+  function writer(parts: Intl.DateTimeFormatOptions) {
+    const formatter = new Intl.DateTimeFormat(locale, parts);
+    return (when: string | number) =>
+      formatter.format(typeof when === 'string' ? parseISO(when) : when);
+  }
+  const shortDate = { day: 'numeric', month: 'short' } as const;
+  const date = { ...shortDate, year: 'numeric' } as const;
+  return {
+    day: writer({ day: 'numeric' }),
+    month: writer({ month: 'short' }),
+    shortDate: writer(shortDate),
+    date: writer(date),
+    dateTime: writer({ ...date, hour: 'numeric', minute: '2-digit' }),
+  };
+});
 
 /** Words for calendar dates (YYYY-MM-DD) and ISO instants. Today is the organisation's. */
 export function useDates() {
   const { t, i18n } = useTranslation();
   const { clock } = usePlatform();
-  const locale = LANGUAGES[pickLanguage([i18n.language])].dates;
+  const write = writersIn(i18n.language);
   const timeZone = useAppSelector(state => selectOrganisation(state)?.timeZone);
-  const today = dayFormatIn(timeZone).format(clock.now());
+  const today = dayReaderIn(timeZone)(clock.now());
 
-  const written = (pattern: string) => (when: string | number) =>
-    format(typeof when === 'string' ? parseISO(when) : when, pattern, {
-      locale,
-    });
-  const shortDate = written('d MMM');
-  const fullDate = written('d MMM yyyy');
   const daysUntil = (date: string) =>
     differenceInCalendarDays(parseISO(date), parseISO(today));
 
   return {
+    ...write,
     today,
     daysUntil,
-    fromToday: (days: number) =>
-      format(addDays(parseISO(today), days), 'yyyy-MM-dd'),
-    day: written('d'),
-    month: written('MMM'),
-    shortDate,
-    date: fullDate,
+    fromToday: (days: number) => localDay(addDays(parseISO(today), days)),
     range: (from: string, to: string) =>
       from === to
-        ? fullDate(to)
+        ? write.date(to)
         : t('common.dateRange', {
             from: isSameYear(parseISO(from), parseISO(to))
-              ? shortDate(from)
-              : fullDate(from),
-            to: fullDate(to),
+              ? write.shortDate(from)
+              : write.date(from),
+            to: write.date(to),
           }),
-    time: written('p'),
-    dateTime: written('d MMM yyyy, p'),
     ago(instant: string | number): string {
-      const then = new Date(instant).getTime();
-      return clock.now() - then < MINUTE_MS
-        ? t('common.justNow')
-        : formatDistanceStrict(then, clock.now(), { addSuffix: true, locale });
+      const elapsedMs = clock.now() - new Date(instant).getTime();
+      const span = SPANS.find(({ ms }) => elapsedMs >= ms);
+      return span
+        ? t(`common.ago.${span.unit}`, {
+            count: Math.floor(elapsedMs / span.ms),
+          })
+        : t('common.ago.moment');
     },
     due(date: string): string {
       const days = daysUntil(date);
@@ -77,7 +100,7 @@ export function useDates() {
       }
       return days < DAYS_IN_WEEK
         ? t('common.due.inDays', { count: days })
-        : t('common.due.on', { date: shortDate(date) });
+        : t('common.due.on', { date: write.shortDate(date) });
     },
   };
 }

@@ -1,9 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-const formatsIn = lruMemoize((language: string) => {
-  const counts = new Intl.NumberFormat(`${language}-IN`);
-  const shares = new Intl.NumberFormat(language, {
+const formatsIn = lruMemoize((locale: string) => {
+  const counts = new Intl.NumberFormat(locale);
+  const shares = new Intl.NumberFormat(locale, {
     style: 'percent',
     maximumFractionDigits: 1,
   });

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 /** The words that the app shares with the server, in the user's language. */
 export function useTerms(): Translate {
-  const { t } = useTranslation('terms');
-  return useCallback((key, values) => t(key, key, { replace: values }), [t]);
+  const { t } = useTranslation();
+  return useCallback(
+    (key, values) => t(`terms.${key}`, key, { replace: values }),
+    [t],
+  );
 }

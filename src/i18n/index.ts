@@ -1,27 +1,33 @@
 import { createInstance } from 'i18next';
-import { LANGUAGES, type Language } from './languages';
+import * as LANGUAGES from './locales';
 
-export * from './languages';
+export { LANGUAGES };
+type Language = keyof typeof LANGUAGES;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    defaultNS: 'app';
-    resources: typeof LANGUAGES.en.texts;
+    resources: { translation: typeof LANGUAGES.en };
   }
 }
 
-/**
- * Hermes has no Intl.PluralRules. i18next then tells only "one" from "other",
- * which serves English and Hindi.
- */
+const isLanguage = (code: string | undefined): code is Language =>
+  code !== undefined && code in LANGUAGES;
+
+/** The first of these BCP 47 tags that the app speaks, or else English. */
+export const pickLanguage = (tags: readonly (string | null)[]): Language =>
+  tags.map(tag => tag?.split('-')[0]).find(isLanguage) ?? 'en';
+
 export function createTranslator(language: Language) {
   const translator = createInstance();
   void translator.init({
-    lng: language,
+    // The region puts the day before the month, and groups numbers in lakhs.
+    lng: `${language}-IN`,
     fallbackLng: 'en',
-    defaultNS: 'app',
     resources: Object.fromEntries(
-      Object.entries(LANGUAGES).map(([code, { texts }]) => [code, texts]),
+      Object.entries(LANGUAGES).map(([code, translation]) => [
+        code,
+        { translation },
+      ]),
     ),
     initAsync: false,
     // React never reads text as markup.

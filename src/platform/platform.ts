@@ -66,6 +66,8 @@ export interface Platform {
   reportCrash(error: unknown): void;
   /** Only a phone has a splash screen. */
   hideSplash?(): void;
+  /** Only a browser has a page, whose language tells screen readers how to speak it. */
+  declareLanguage?: (language: string) => void;
   /** What a visit needs. The desk has none. */
   field?: FieldKit;
   /** What a keyboard and a large screen add. A phone has none. */

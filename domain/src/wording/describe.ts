@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, SECOND_MS } from '../limits';
 import type { Answers } from '../model/answers';
 import type { Flag } from '../model/flag';
 import { isApproximate } from '../model/place';
+import { LABELS } from './labels';
 import { english, type Translate } from './translate';
 
 export function describeDistance(
@@ -29,12 +30,20 @@ export function describeDuration(ms: number, t: Translate = english): string {
   return t(`unit.${unit}`, { value: Math.round(length / size) });
 }
 
+const isUsualRelation = (
+  relation: string | null,
+): relation is keyof typeof LABELS.relation =>
+  relation !== null && Object.hasOwn(LABELS.relation, relation);
+
 /** One answer in the reader's words, or null when it was left blank. */
 export function describeAnswer(
   answers: Answers,
   field: keyof Answers,
   t: Translate = english,
 ): string | null {
+  if (field === 'relation' && isUsualRelation(answers.relation)) {
+    return t(`relation.${answers.relation}`);
+  }
   switch (field) {
     case 'ownership':
       return answers.ownership && t(`ownership.${answers.ownership}`);

@@ -44,6 +44,17 @@ export const LABELS = {
     reasonCode: 'Reason',
     remarks: 'Remarks',
   },
+  // The usual relations. Each is stored as its key, and any other as it was typed.
+  relation: {
+    Self: 'Self',
+    Spouse: 'Spouse',
+    Parent: 'Parent',
+    Child: 'Child',
+    Sibling: 'Sibling',
+    Colleague: 'Colleague',
+    Manager: 'Manager',
+    Employee: 'Employee',
+  },
   choice: { yes: 'Yes', no: 'No' },
   ownership: {
     owned: 'Owned',

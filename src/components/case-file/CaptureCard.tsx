@@ -51,7 +51,7 @@ export function CaptureCard({ visit, fixCarriedOver }: CaptureCardProps) {
         value={visit.geocodedAddress}
       />
       <DetailRow
-        label={t('review.capture.coordinates')}
+        label={t('field.coordinates')}
         value={fix && describePoint(fix)}
       />
       <DetailRow

@@ -16,28 +16,25 @@ export function CaseDetailsCard({ item }: CaseDetailsCardProps) {
 
   return (
     <Card title={t('review.case.details')}>
-      <DetailRow label={t('desk.column.customer')} value={item.customerName} />
+      <DetailRow label={t('field.customer')} value={item.customerName} />
+      <DetailRow label={t('field.customerPhone')} value={item.customerPhone} />
+      <DetailRow label={t('field.assigneeId')} value={item.assigneeName} />
       <DetailRow
-        label={t('caseForm.customerPhone')}
-        value={item.customerPhone}
-      />
-      <DetailRow label={t('desk.column.executive')} value={item.assigneeName} />
-      <DetailRow
-        label={t('caseForm.dueDate')}
+        label={t('field.dueDate')}
         value={overdue ? dates.due(item.dueDate) : dates.date(item.dueDate)}
         tone={overdue ? 'red' : 'text'}
       />
       <DetailRow
-        label={t('review.case.pin')}
+        label={t('field.pin')}
         value={terms(`precision.${item.pinPrecision}`)}
         tone={isApproximate(item.pinPrecision) ? 'amber' : 'text'}
       />
-      <DetailRow label={t('caseForm.client')} value={item.client} />
+      <DetailRow label={t('field.client')} value={item.client} />
       <DetailRow
-        label={t('caseForm.clientReference')}
+        label={t('field.clientReference')}
         value={item.clientReference}
       />
-      <DetailRow label={t('caseForm.instructions')} value={item.instructions} />
+      <DetailRow label={t('field.instructions')} value={item.instructions} />
     </Card>
   );
 }

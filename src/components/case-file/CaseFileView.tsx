@@ -38,7 +38,7 @@ export function CaseFileView({
   return (
     <Screen
       width="full"
-      title={file?.case.customerName ?? t('review.case.title')}
+      title={file?.case.customerName ?? t('common.case')}
       actions={headerActions}
       onRefresh={query.refetch}
       footer={

@@ -37,7 +37,7 @@ export function CasePane({
   return (
     <>
       <Divider upright />
-      <Column grow role="region" aria-label={t('review.case.title')}>
+      <Column grow role="region" aria-label={t('common.case')}>
         <CaseFileView
           key={caseId}
           caseId={caseId}
@@ -45,11 +45,11 @@ export function CasePane({
           headerActions={
             <>
               <Step
-                label={t('desk.pane.previous')}
+                label={t('common.previous')}
                 shortcut="P"
                 onPress={toPrevious}
               />
-              <Step label={t('desk.pane.next')} shortcut="N" onPress={toNext} />
+              <Step label={t('common.next')} shortcut="N" onPress={toNext} />
               {onClose && (
                 <IconButton
                   icon={X}

@@ -89,7 +89,7 @@ export function ChangeCasesDialog({
         <FormDate
           control={control}
           name="dueDate"
-          label={t('caseForm.dueDate')}
+          label={t('field.dueDate')}
           min={dates.today}
         />
       ) : (

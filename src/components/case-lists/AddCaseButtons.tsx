@@ -19,7 +19,7 @@ export function AddCaseButtons() {
           compact={wide}
           kind="outline"
           icon={FileSpreadsheet}
-          label={t('desk.cases.import')}
+          label={t('intake.title')}
           onPress={() => navigation.navigate('Import')}
         />
       )}

@@ -22,7 +22,7 @@ export function WorkloadCard({ today }: WorkloadCardProps) {
     <SummaryCard
       figures={[
         {
-          label: t('desk.load.overdue'),
+          label: t('cases.summary.overdue'),
           value: today.overdue,
           tone: today.overdue > 0 ? 'red' : 'green',
           onPress: listing({ due: 'overdue' }),

@@ -18,7 +18,7 @@ export function useCaseColumns() {
 
   return {
     customer: {
-      title: t('desk.column.customer'),
+      title: t('field.customer'),
       sortKey: 'customerName',
       width: 170,
       grow: 6,
@@ -43,14 +43,14 @@ export function useCaseColumns() {
           <Text variant="small">{dates.shortDate(item.dueDate)}</Text>
           {isOpen(item.status) && item.dueDate < dates.today && (
             <Text variant="caption" tone="red">
-              {t('desk.load.overdue')}
+              {t('cases.summary.overdue')}
             </Text>
           )}
         </>
       ),
     },
     reference: {
-      title: t('caseForm.reference'),
+      title: t('field.reference'),
       sortKey: 'reference',
       width: 116,
       grow: 1,
@@ -63,7 +63,7 @@ export function useCaseColumns() {
       ),
     },
     executive: {
-      title: t('desk.column.executive'),
+      title: t('field.assigneeId'),
       width: 130,
       grow: 1,
       optional: true,
@@ -92,7 +92,7 @@ export function useCaseColumns() {
       ),
     },
     client: {
-      title: t('caseForm.client'),
+      title: t('field.client'),
       width: 170,
       grow: 1,
       optional: true,

@@ -29,7 +29,7 @@ export function ClientInput({ likeliest, ...field }: ClientInputProps) {
       <TextField
         optional
         icon={Landmark}
-        label={t('caseForm.client')}
+        label={t('field.client')}
         autoCapitalize="words"
         autoComplete="off"
         {...field}

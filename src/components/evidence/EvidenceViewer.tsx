@@ -57,18 +57,18 @@ export function EvidenceViewer({
         <Row gap="lg" style={[styles.bar, styles.pager]}>
           <IconButton
             icon={ChevronLeft}
-            label={t('review.file.previous')}
+            label={t('common.previous')}
             onPress={previous}
           />
           <Text variant="label" tone="muted">
-            {t('review.file.position', {
+            {t('common.position', {
               number: index + 1,
               total: files.length,
             })}
           </Text>
           <IconButton
             icon={ChevronRight}
-            label={t('review.file.next')}
+            label={t('common.next')}
             onPress={next}
           />
         </Row>

@@ -57,13 +57,13 @@ export function ZoomablePicture({ uri, label }: ZoomablePictureProps) {
         <IconButton
           raised
           icon={ZoomIn}
-          label={t('review.file.zoomIn')}
+          label={t('common.zoomIn')}
           onPress={zoomIn}
         />
         <IconButton
           raised
           icon={ZoomOut}
-          label={t('review.file.zoomOut')}
+          label={t('common.zoomOut')}
           onPress={zoomOut}
         />
       </Column>

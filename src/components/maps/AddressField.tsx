@@ -67,7 +67,7 @@ export function AddressField({
       <TextField
         ref={ref}
         icon={MapPin}
-        label={t('map.address.label')}
+        label={t('field.address')}
         placeholder={t('map.address.placeholder')}
         value={address}
         error={addressError}

@@ -38,7 +38,7 @@ export function CoordinatesField({ point, onChange }: CoordinatesFieldProps) {
   return (
     <TextField
       icon={Crosshair}
-      label={t('map.pin.coordinates')}
+      label={t('field.coordinates')}
       hint={t('map.pin.coordinatesHint')}
       placeholder={t('map.pin.coordinatesPlaceholder')}
       error={typed?.left ? t('map.pin.unreadable') : undefined}

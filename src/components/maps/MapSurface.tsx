@@ -92,13 +92,13 @@ export function MapSurface({
             <IconButton
               raised
               icon={Plus}
-              label={t('map.zoomIn')}
+              label={t('common.zoomIn')}
               onPress={() => post({ type: 'zoom', by: 1 })}
             />
             <IconButton
               raised
               icon={Minus}
-              label={t('map.zoomOut')}
+              label={t('common.zoomOut')}
               onPress={() => post({ type: 'zoom', by: -1 })}
             />
             <IconButton

@@ -88,7 +88,7 @@ export function PinField({ pin, onPinChange, error, warned }: PinFieldProps) {
           overlay={{
             marks: spots.map(spot => ({
               ...spot,
-              label: t('map.pin.title'),
+              label: t('field.pin'),
               glyph: 'door',
               draggable: true,
             })),

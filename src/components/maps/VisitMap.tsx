@@ -35,7 +35,7 @@ export function VisitMap({ address, fix, other, ...framing }: VisitMapProps) {
       {
         ...door,
         glyph: 'door',
-        label: t('map.visit.address'),
+        label: t('field.address'),
         captioned: Boolean(fix),
       },
     ],

@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useFailureText, useTerms } from '../../hooks';
+import {
+  useConfirm,
+  useFailureText,
+  useRefusedFields,
+  useTerms,
+} from '../../hooks';
 import { useField, type OutboxItem } from '../../redux';
 import type { VisitFault } from '../../services';
+import { isRefusal } from '../../services/api/failure';
 import { Button } from '../buttons';
 import { Banner } from '../feedback';
 import { Row } from '../layout';
@@ -24,11 +30,21 @@ export function DeliveryFault({
   const terms = useTerms();
   const navigation = useNavigation();
   const failureText = useFailureText();
+  const refusedFields = useRefusedFields();
   const confirm = useConfirm();
   const { drafts, outbox } = useField();
   const { attempt } = useAttempt();
   const unreadable = fault.kind === 'unreadable_file';
-  const fields = (fault.kind === 'refused' && fault.fields) || {};
+  const fields = unreadable ? {} : refusedFields(fault);
+
+  function explain() {
+    if (unreadable) {
+      return t('sync.fault.unreadableFile');
+    }
+    return isRefusal(fault, 404)
+      ? t('sync.fault.unknownCase')
+      : failureText(fault);
+  }
 
   async function correct() {
     if (await attempt(drafts.correct(visit.id))) {
@@ -41,7 +57,7 @@ export function DeliveryFault({
       icon: Trash,
       title: t('sync.fault.discardTitle'),
       message: t('sync.fault.discardMessage'),
-      confirmLabel: t('visit.discard.confirm'),
+      confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('visit.discard.keep'),
       danger: true,
     });
@@ -52,13 +68,7 @@ export function DeliveryFault({
 
   return (
     <>
-      <Banner
-        tone="red"
-        title={t('sync.fault.title')}
-        message={
-          unreadable ? t('sync.fault.unreadableFile') : failureText(fault)
-        }
-      >
+      <Banner tone="red" title={t('sync.fault.title')} message={explain()}>
         {Object.entries(fields).map(([field, message]) => (
           <Text key={field} variant="small">
             {isAnswerField(field)

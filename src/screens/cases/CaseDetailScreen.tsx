@@ -42,7 +42,7 @@ export function CaseDetailScreen({ route }: StackProps<'CaseDetail'>) {
 
   if (!item) {
     return (
-      <Screen title={t('cases.detail.title')}>
+      <Screen title={t('common.case')}>
         <EmptyState tone="muted" {...gone} />
       </Screen>
     );
@@ -78,10 +78,7 @@ function CaseNotes({ item }: { item: Case }) {
     <>
       <ReferralNote note={item.reviewNote} />
       {item.instructions !== null && (
-        <Banner
-          title={t('cases.detail.instructions')}
-          message={item.instructions}
-        />
+        <Banner title={t('field.instructions')} message={item.instructions} />
       )}
     </>
   );

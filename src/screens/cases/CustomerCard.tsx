@@ -64,17 +64,14 @@ export function CustomerCard({ item, children }: CustomerCardProps) {
       </Row>
       <Divider />
       <DetailRow
-        label={t('cases.detail.visitType')}
+        label={t('field.visitType')}
         value={terms(`visitType.${item.visitType}`)}
       />
+      <DetailRow label={t('field.dueDate')} value={dates.date(item.dueDate)} />
+      <DetailRow label={t('field.customerPhone')} value={item.customerPhone} />
+      <DetailRow label={t('field.client')} value={item.client} />
       <DetailRow
-        label={t('cases.detail.due')}
-        value={dates.date(item.dueDate)}
-      />
-      <DetailRow label={t('cases.detail.phone')} value={item.customerPhone} />
-      <DetailRow label={t('cases.detail.client')} value={item.client} />
-      <DetailRow
-        label={t('cases.detail.clientReference')}
+        label={t('field.clientReference')}
         value={item.clientReference}
       />
     </Card>

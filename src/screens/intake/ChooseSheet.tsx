@@ -46,7 +46,7 @@ export function ChooseSheet({ sheetFile }: ChooseSheetProps) {
       >
         <FormFailure message={sheetFile.failure} />
         <Button
-          label={t('intake.choose.action')}
+          label={t('common.chooseFile')}
           busy={sheetFile.busy}
           onPress={sheetFile.choose}
         />

@@ -10,7 +10,7 @@ export function useEntryColumns(): TableColumn<Entry>[] {
   const terms = useTerms();
   return [
     {
-      title: t('intake.rows.customer'),
+      title: t('field.customer'),
       width: 170,
       grow: 1,
       cell: ({ row: { line, case: details } }) => (
@@ -30,7 +30,7 @@ export function useEntryColumns(): TableColumn<Entry>[] {
       ),
     },
     {
-      title: t('intake.field.address'),
+      title: t('field.address'),
       width: 180,
       grow: 3,
       optional: true,

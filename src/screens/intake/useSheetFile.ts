@@ -1,7 +1,7 @@
 import { MB, SHEET_LIMITS, type ReplyOf, type ROUTES } from '@doorproof/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureText, usePlatform } from '../../hooks';
+import { useFailureText, usePlatform, useRefusedFields } from '../../hooks';
 import type { ChosenFile } from '../../platform';
 import { useRuntime } from '../../redux';
 
@@ -18,6 +18,7 @@ export function useSheetFile() {
   const { desk } = usePlatform();
   const { api } = useRuntime();
   const failureText = useFailureText();
+  const refusedFields = useRefusedFields();
   const [opened, setOpened] = useState<OpenedSheet>();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -31,10 +32,9 @@ export function useSheetFile() {
       form: { tab },
       file: { name: file.name, bytes: await file.read() },
     });
-    if (error)
-      return (
-        (error.kind === 'refused' && error.fields?.file) || failureText(error)
-      );
+    if (error) {
+      return refusedFields(error).file ?? failureText(error);
+    }
     setOpened({ file, preview: data });
   }
 

@@ -49,7 +49,7 @@ export function OpenCasesMap({ cases, note, onOpen }: OpenCasesMapProps) {
             tone="amber"
             message={t('map.cases.blocked')}
             action={{
-              label: t('map.cases.openSettings'),
+              label: t('common.openSettings'),
               onPress: position.openSettings,
             }}
           />

@@ -28,9 +28,9 @@ export function SettingsCard() {
       <ChoiceChips
         label={t('profile.language')}
         options={[
-          ...Object.entries(LANGUAGES).map(([value, { name }]) => ({
+          ...Object.entries(LANGUAGES).map(([value, { language }]) => ({
             value,
-            label: name,
+            label: language.name,
           })),
           { value: null, label: t('profile.deviceLanguage') },
         ]}

@@ -48,7 +48,7 @@ function useColumns(): Column[] {
 
   return [
     {
-      title: t('reports.executive'),
+      title: t('field.assigneeId'),
       width: 110,
       grow: 1,
       cell: ({ name }) => name,
@@ -135,7 +135,7 @@ export function ExecutiveTable({ executives, onOpen }: ExecutiveTableProps) {
       {rows.length > shown && (
         <LinkButton
           centred
-          label={t('reports.showMore')}
+          label={t('common.showMore')}
           onPress={() => setShown(shown + ROWS_AT_A_TIME)}
         />
       )}

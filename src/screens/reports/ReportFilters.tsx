@@ -28,7 +28,7 @@ export function ReportFilters({
       <Row wrap gap="md">
         <Column basis={680}>
           <ChoiceChips
-            label={t('reports.period.label')}
+            label={t('common.period')}
             labelHidden
             oneLine
             options={PERIODS.map(value => ({
@@ -42,7 +42,7 @@ export function ReportFilters({
         {clients.length > 0 && (
           <Column basis={200}>
             <Dropdown
-              label={t('reports.client')}
+              label={t('field.client')}
               labelHidden
               icon={Landmark}
               options={[

@@ -116,7 +116,7 @@ function NoCases({ listing }: { listing: CaseListing }) {
   return listing.narrowed ? (
     <EmptyState
       icon={SearchX}
-      title={t('desk.cases.noMatch.title')}
+      title={t('cases.noMatch.title')}
       message={t('desk.cases.noMatch.message')}
       action={{ label: t('desk.cases.noMatch.action'), onPress: listing.clear }}
     />

@@ -72,7 +72,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             {...text}
             name="customerName"
             icon={User}
-            label={t('caseForm.customerName')}
+            label={t('field.customerName')}
             autoCapitalize="words"
             autoCorrect={false}
           />
@@ -80,13 +80,13 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             {...text}
             name="customerPhone"
             icon={Phone}
-            label={t('caseForm.customerPhone')}
+            label={t('field.customerPhone')}
             inputMode="tel"
           />
           <FormChoice
             control={control}
             name="visitType"
-            label={t('caseForm.visitType')}
+            label={t('field.visitType')}
             options={[
               {
                 value: 'residence',
@@ -121,7 +121,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
           <FormDate
             control={control}
             name="dueDate"
-            label={t('caseForm.dueDate')}
+            label={t('field.dueDate')}
             min={dates.today}
           />
           <Controller
@@ -141,7 +141,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             optional
             name="clientReference"
             icon={Hash}
-            label={t('caseForm.clientReference')}
+            label={t('field.clientReference')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
@@ -150,7 +150,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             optional
             name="reference"
             icon={Hash}
-            label={t('caseForm.reference')}
+            label={t('field.reference')}
             hint={options.editing ? undefined : t('caseForm.referenceHint')}
             autoCapitalize="characters"
             autoCorrect={false}
@@ -160,7 +160,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             optional
             multiline
             name="instructions"
-            label={t('caseForm.instructions')}
+            label={t('field.instructions')}
             hint={t('caseForm.instructionsHint')}
           />
         </Column>

@@ -50,12 +50,12 @@ export function useFacets(filters: CaseFilters): Facet[] {
   // Only a link from Reports sets the days, so here they can only be lifted.
   function period(from: string, to: string): Facet {
     const value = { from, to };
-    const days = t('desk.filter.days', {
+    const days = t('common.dateRange', {
       from: dates.shortDate(from),
       to: dates.shortDate(to),
     });
     return {
-      label: t('desk.filter.period'),
+      label: t('common.period'),
       options: [
         { label: any, value: { from: undefined, to: undefined } },
         { label: days, value },
@@ -73,12 +73,12 @@ export function useFacets(filters: CaseFilters): Facet[] {
       })),
     ]),
     facet('due', t('desk.column.due'), [
-      { value: 'overdue', label: t('desk.load.overdue') },
+      { value: 'overdue', label: t('cases.summary.overdue') },
       { value: 'today', label: t('common.due.today') },
       { value: 'tomorrow', label: t('common.due.tomorrow') },
     ]),
-    facet('assigneeId', t('desk.column.executive'), executives.options),
-    facet('client', t('caseForm.client'), clients.options),
+    facet('assigneeId', t('field.assigneeId'), executives.options),
+    facet('client', t('field.client'), clients.options),
     facet(
       'outcome',
       terms('answer.outcome'),

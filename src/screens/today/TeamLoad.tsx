@@ -76,7 +76,7 @@ export function TeamLoad({ executives, onOpen }: TeamLoadProps) {
       {executives.length > shown && (
         <LinkButton
           centred
-          label={t('desk.team.more')}
+          label={t('common.showMore')}
           onPress={() => setShown(shown + PAGE)}
         />
       )}
@@ -88,7 +88,7 @@ function useColumns(heaviestLoad: number): TableColumn<Executive>[] {
   const { t } = useTranslation();
   return [
     {
-      title: t('desk.column.executive'),
+      title: t('field.assigneeId'),
       width: 190,
       grow: 2,
       cell: ({ name }) => (
@@ -119,7 +119,7 @@ function useColumns(heaviestLoad: number): TableColumn<Executive>[] {
       ),
     },
     {
-      title: t('desk.load.overdue'),
+      title: t('cases.summary.overdue'),
       width: 80,
       grow: 1,
       cell: ({ overdue }) => <Count value={overdue} tone="red" />,

@@ -34,7 +34,7 @@ export function Wizard({ draft, onLeave }: WizardProps) {
       icon: Trash,
       title: t('visit.discard.title'),
       message: t('visit.discard.message'),
-      confirmLabel: t('visit.discard.confirm'),
+      confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('visit.discard.keep'),
       danger: true,
     });

@@ -45,14 +45,14 @@ export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
           <IconButton
             raised
             icon={ChevronLeft}
-            label={t('visit.previous')}
+            label={t('common.previous')}
             onPress={() => goTo(previous)}
           />
         )}
         {next ? (
           <Button
             grow
-            label={t('visit.next')}
+            label={t('common.next')}
             disabled={awaitsFix}
             onPress={() => goTo(next)}
           />

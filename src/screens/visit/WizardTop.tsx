@@ -24,7 +24,7 @@ export function WizardTop({ draft, steps }: StepProps) {
           {name}
         </Text>
         <Text variant="caption" tone="muted" style={styles.position}>
-          {t('visit.position', {
+          {t('common.position', {
             number: VISIT_STEPS.indexOf(steps.current) + 1,
             total: VISIT_STEPS.length,
           })}

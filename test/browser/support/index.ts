@@ -1,4 +1,9 @@
-import { PREVIEW_PATH, servePreview, steer } from '../../../dev/built-preview';
+import {
+  PREVIEW_DESK_PATH,
+  PREVIEW_PATH,
+  servePreview,
+  steer,
+} from '../../../dev/built-preview';
 import { PREVIEW_FOLDER } from './global-setup';
 
 export { launchChromium } from '../../../dev/chromium';
@@ -38,9 +43,15 @@ export async function openPhone(browser, serverUrl, options = {}) {
   return { ...phone, steer: change => steer(phone.page, change) };
 }
 
+const DESK = { viewport: { width: 1280, height: 800 } };
+
+/** The development build, in which React warns. Any server will do. */
+export const openDevDesk = (browser, serverUrl, options = {}) =>
+  open(browser, serverUrl + PREVIEW_DESK_PATH, { ...DESK, ...options });
+
 /** The server must be one that serves the desk. */
 export const openDesk = (browser, serverUrl, options = {}) =>
   open(browser, `${serverUrl}/desk/`, {
-    viewport: { width: 1280, height: 800 },
+    ...DESK,
     ...options,
   });

@@ -31,13 +31,13 @@ export function TeamTable({ team, choices, onOpen }: TeamTableProps) {
       }}
       columns={[
         {
-          title: t('intake.field.assigneeId'),
+          title: t('field.assigneeId'),
           width: 130,
           grow: 1,
           cell: nameCell,
         },
         {
-          title: t('intake.allocate.open'),
+          title: t('desk.load.open'),
           width: 72,
           numeric: true,
           optional: true,

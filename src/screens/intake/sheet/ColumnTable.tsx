@@ -24,7 +24,7 @@ export function ColumnTable({ reading }: ColumnTableProps) {
   const mapping = reading.settings.mapping ?? reading.mapping;
   const options = USES.map(value => ({
     value,
-    label: t(`intake.field.${value}`),
+    label: t(`field.${value}`),
   }));
   const columns = reading.headings
     .map((heading, index) => ({

@@ -26,7 +26,7 @@ export function SheetDefaults({ reading }: SheetDefaultsProps) {
         onChange={client => change({ client })}
       />
       <DateField
-        label={t('intake.field.dueDate')}
+        label={t('field.dueDate')}
         optional={mapping.includes('dueDate')}
         value={settings.dueDate ?? ''}
         onChange={dueDate => change({ dueDate: dueDate || undefined })}
@@ -44,7 +44,7 @@ export function SheetDefaults({ reading }: SheetDefaultsProps) {
       </Row>
       {!mapping.includes('visitType') && (
         <ChoiceChips
-          label={t('intake.field.visitType')}
+          label={t('field.visitType')}
           options={VISIT_TYPES.map(value => ({
             value,
             label: terms(`visitType.${value}`),

@@ -143,7 +143,7 @@ function DocumentSources({ busy, onPhotograph, onPick }: DocumentSourcesProps) {
         <Divider />
         <MenuRow
           icon={FileUp}
-          label={t('visit.documents.file')}
+          label={t('common.chooseFile')}
           onPress={() => onPick('files')}
         />
       </Card>

@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../../components';
+import { useTerms } from '../../../hooks';
 import { NameInput } from './ContactInputs';
 import type { BoundAnswer } from './useAnswers';
 
@@ -21,6 +22,7 @@ const USUAL = {
 /** The usual relations take one tap, and any other is typed. */
 export function RelationInput({ visitType, ...field }: RelationInputProps) {
   const { t } = useTranslation();
+  const terms = useTerms();
   const usual = USUAL[visitType];
   const [typing, setTyping] = useState(
     field.value !== null && usual.every(relation => relation !== field.value),
@@ -34,7 +36,7 @@ export function RelationInput({ visitType, ...field }: RelationInputProps) {
         options={[
           ...usual.map(value => ({
             value,
-            label: t(`visit.contact.relation.${value}`),
+            label: terms(`relation.${value}`),
           })),
           { value: '', label: t('visit.contact.someoneElse') },
         ]}

@@ -43,7 +43,7 @@ export function Viewfinder({ shutterLabel, busy, onShutter }: ViewfinderProps) {
         title={t('visit.camera.deniedTitle')}
         message={t('visit.camera.deniedMessage')}
         action={{
-          label: t('visit.camera.openSettings'),
+          label: t('common.openSettings'),
           onPress: () => permissions.openSettings('app'),
         }}
       />
