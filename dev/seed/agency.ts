@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@doorproof/domain';
 import type { Caller, Container } from '../../server/src/container';
 import { hashPassword } from '../../server/src/services/accounts/password-hashes';
-import { noteSync } from '../../server/src/services/cases/today';
+import { noteSync } from '../../server/src/services/cases/phone-syncs';
 import { LOGINS, TEST_PASSWORD, type TestLogin } from '../logins';
 import { sampleAddresses, type Town } from '../town';
 import { playStory, TIME_ZONE, type Acting } from './play-story';

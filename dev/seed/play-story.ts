@@ -9,7 +9,7 @@ import {
 import { format } from 'date-fns/format';
 import type { Context } from '../../server/src/container';
 import { createCase } from '../../server/src/services/cases/create-cases';
-import { updateCase } from '../../server/src/services/cases/manage-cases';
+import { updateCase } from '../../server/src/services/cases/update-case';
 import { reviewCase } from '../../server/src/services/cases/review-case';
 import { startCase } from '../../server/src/services/cases/start-case';
 import { LOGINS, type TestLogin } from '../logins';

@@ -14,6 +14,8 @@ export const LIMITS = {
   document: { max: 5, bytes: 15 * MB },
   remarks: { min: 10, minOnMismatch: 20, max: 1000 },
   yearsAtAddress: 120,
+  /** From one sender, counting those that were refused or superseded. */
+  recordsPerCase: 100,
   text: { name: 120, reference: 60, address: 500, caption: 200, note: 1000 },
   password: { min: 10, max: 256 },
   code: { digits: 6, lifeMs: 10 * MINUTE_MS, resendMs: 2 * MINUTE_MS },
@@ -24,4 +26,5 @@ export const LIMITS = {
   retry: { firstMs: 30 * SECOND_MS, longestMs: 15 * MINUTE_MS },
   page: { usual: 50, max: 200 },
   importRows: 10_000,
+  changedAtOnce: 1000,
 } as const;

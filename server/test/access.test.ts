@@ -252,7 +252,7 @@ test.each(Object.keys(TABLE))(
   async route => {
     const [statuses, requestBy = () => ({})] = TABLE[route];
     const hiddenFrom = {
-      otherExecutive: [MARK, agency.executive.id],
+      otherExecutive: [MARK, agency.executive.id, approved.address],
       otherOrganisation: [
         MARK,
         agency.executive.id,

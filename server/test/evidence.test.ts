@@ -4,7 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@doorproof/domain';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
-import { findDamage, verifyEveryCase } from '../src/services/audit/find-damage';
+import { findDamage } from '../src/services/audit/find-damage';
+import { verifyEveryCase } from '../src/services/audit/verify-cases';
+import { readCaseRecords } from '../src/services/cases/case-file';
 import { runChecks } from '../src/services/checks/run-checks';
 import { decrypt } from '../src/services/keys/encryption';
 import { storedKey } from '../src/services/keys/stored-key';
@@ -54,6 +56,17 @@ test('the database refuses to delete or change collected data', async ({
 });
 
 describe('verify', () => {
+  const damageTo = async ({ id }) =>
+    findDamage(server.container, await readCaseRecords(server, id));
+
+  function tamper(statement, ids) {
+    const [, table] = /(?:update|from) (\w+)/.exec(statement);
+    return runSql(
+      `alter table ${table} disable trigger user; ${statement}; alter table ${table} enable trigger user`,
+      ids,
+    );
+  }
+
   test('finds nothing wrong after a long and honest history', async ({
     agency,
   }) => {
@@ -72,7 +85,7 @@ describe('verify', () => {
     });
     await server.runJobs();
     await agency.review(created, 'approve');
-    expect(await findDamage(server.container, created.id)).toEqual([]);
+    expect(await damageTo(created)).toEqual([]);
   });
 
   test.for([
@@ -102,15 +115,38 @@ describe('verify', () => {
     ],
     [`update cases set status = 'approved' where id = :id`, /status/],
     [`update cases set outcome = 'negative' where id = :id`, /outcome/],
+    [
+      `update verifications set checks_pending = false where id = :visit`,
+      /flags of the visit/,
+    ],
+    [`update cases set flag_codes = '{}' where id = :id`, /flags of the case/],
     [`update cases set address = 'Elsewhere' where id = :id`, /details/],
   ])('shows: %s', async ([statement, sentence], { agency }) => {
     const ids = await submittedCase(agency);
-    const [, table] = /(?:update|from) (\w+)/.exec(statement);
-    await runSql(
-      `alter table ${table} disable trigger user; ${statement}; alter table ${table} enable trigger user`,
-      ids,
+    await tamper(statement, ids);
+    expect((await damageTo(ids))[0]).toMatch(sentence);
+  });
+
+  test('shows a later flag that was removed, even once the checks have run again', async ({
+    agency,
+  }) => {
+    const files = [{ bytes: await samplePhoto() }, {}];
+    await agency.submitVisit(await agency.addCase(), { files });
+    const created = await agency.addCase();
+    const { record } = await agency.submitVisit(created, { files });
+    await server.runJobs();
+    await tamper(
+      `update verifications set flags = '[]' where id = :visit; delete from photo_prints`,
+      { visit: record.id },
     );
-    expect((await findDamage(server.container, ids.id))[0]).toMatch(sentence);
+    expect((await damageTo(created))[0]).toMatch(/flags of the visit/);
+
+    await runChecks(server.container, {
+      orgId: created.orgId,
+      caseId: created.id,
+      verificationId: record.id,
+    });
+    expect((await damageTo(created))[0]).toMatch(/flags of the visit/);
   });
 
   test('names the cases whose files have lost a bit or are gone', async ({

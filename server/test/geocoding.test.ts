@@ -21,7 +21,7 @@ const onStreet = town.houses.find(
 
 let server, agency, folder, files, beforeAnyRegion;
 
-const lookUp = async (q, user = agency.executive) =>
+const lookUp = async (q, user = agency.supervisor) =>
   (await user.call('geocode', { query: { q } })).results;
 const best = async (q, user?) => (await lookUp(q, user))[0];
 const addressAt = async ({ lat, lon }) =>
@@ -137,6 +137,13 @@ describe('naming a point', () => {
         `^${onStreet.number}, Godavari Gali, .*Kila Ward, Nandigarh 489001$`,
       ),
     );
+  });
+
+  it("fills in a visit's address when it arrives", async () => {
+    const visited = await agency.addCase();
+    await agency.submitVisit(visited, { at: northOf(onStreet, 0) });
+    const [visit] = (await agency.caseFile(visited)).verifications;
+    expect(visit.geocodedAddress).toContain('Godavari Gali');
   });
 
   it.each([
@@ -281,7 +288,10 @@ describe('learning doors', () => {
     expect((await best(written)).precision).not.toBe('visited');
   });
 
-  it("never shows one organisation's door to another", async () => {
+  it('shows a door to neither an executive nor another organisation', async () => {
+    expect((await best('#9104 Sector 2C', agency.executive)).precision).toBe(
+      'locality',
+    );
     const other = await server.addAgency();
     expect((await best('#9104 Sector 2C', other.supervisor)).precision).toBe(
       'locality',

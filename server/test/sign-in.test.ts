@@ -114,6 +114,25 @@ describe('a password', () => {
     expect(stored.passwordHash).toMatch(/^\$argon2id\$/);
   });
 
+  test('that is replaced during a sign-in lets nobody in', async () => {
+    const user = await agency.addUser();
+    const change = await server.db.startTransaction().execute();
+    await change
+      .updateTable('users')
+      .set({ passwordHash: await hash('another password') })
+      .where('id', '=', user.id)
+      .execute();
+    const overtaken = login(user);
+    const waiters = sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await vi
+      .waitUntil(async () => (await waiters.execute(server.db)).rows.length, {
+        timeout: 10_000,
+      })
+      .finally(() => change.commit().execute());
+    expect((await overtaken).status).toBe(401);
+  });
+
   test('that was forgotten is replaced once, just after a sign-in by code', async () => {
     const user = await agency.addUser();
     const body = { password: 'a brand new password' };
@@ -360,6 +379,20 @@ describe('guessing', () => {
     expect(
       await burst(200, index => login(staff[index], {}, '203.0.113.9')),
     ).toEqual({ 200: 200 });
+  });
+
+  test('limits count no right password, however many arrive together', async () => {
+    const user = await agency.addUser();
+    expect(await burst(30, () => login(user))).toEqual({ 200: 30 });
+  });
+
+  test('that one limit refuses is not counted against another', async () => {
+    const user = await agency.addUser();
+    const from = '203.0.113.77';
+    const guessCode = () =>
+      post('verifyCode', { ...user, code: '123456' }, from);
+    expect(await burst(510, guessCode)).toEqual({ 401: 20, 429: 490 });
+    expect((await login(user, {}, from)).status).toBe(200);
   });
 
   test('in a flood is turned away once 400 passwords are waiting', async () => {

@@ -9,6 +9,7 @@ import {
   failsAs,
   id,
   instant,
+  numberAsText,
   optionalText,
   text,
 } from '../model/fields';
@@ -65,7 +66,7 @@ const caseSearchSchema = z.object({
   ...pageQuery,
 });
 
-const caseIds = z.array(id).min(1).max(1000);
+const caseIds = z.array(id).min(1).max(LIMITS.changedAtOnce);
 
 const loadSchema = z.object({ open: count, overdue: count, dueToday: count });
 
@@ -76,12 +77,8 @@ export const CASE_ROUTES = {
     summary: 'Pull the cases that changed since a cursor',
     access: 'user',
     query: z.object({
-      since: z.string().max(200).optional(),
-      unsent: z.coerce
-        .number<number>()
-        .int()
-        .min(0)
-        .max(100_000)
+      since: z.string().optional(),
+      unsent: numberAsText(count.max(100_000))
         .optional()
         .describe('How many submitted visits the phone has yet to send'),
     }),

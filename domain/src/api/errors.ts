@@ -8,7 +8,10 @@ import {
 import { ERRORS_BY_STATUS } from '../wording/error-texts';
 import { english, type ErrorCode, type TermValues } from '../wording/translate';
 
-const valuesSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export const valuesSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.number()]),
+);
 
 /** Codes are plain strings here, because a newer server may know more of them than the app. */
 export const errorBodySchema = z

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { latitude, longitude, requiredText } from '../model/fields';
+import {
+  latitude,
+  longitude,
+  numberAsText,
+  requiredText,
+} from '../model/fields';
 import { PIN_PRECISIONS } from '../model/place';
 import type { Route } from './route';
 
@@ -45,8 +50,8 @@ export const GEOCODING_ROUTES = {
     summary: 'Name the place at a point',
     access: 'user',
     query: z.object({
-      lat: z.coerce.number<number>().pipe(latitude),
-      lon: z.coerce.number<number>().pipe(longitude),
+      lat: numberAsText(latitude),
+      lon: numberAsText(longitude),
     }),
     reply: z.object({ address: z.string().nullable() }),
   },

@@ -11,6 +11,7 @@ import {
 } from '../model/fields';
 import { TERMS, type ProblemCode } from '../wording/translate';
 import { newCaseSchema } from './cases';
+import { valuesSchema } from './errors';
 import type { Route } from './route';
 
 export const SHEET_LIMITS = {
@@ -68,7 +69,7 @@ export type SheetLine = z.infer<typeof sheetLineSchema>;
 const cellProblemSchema = z.object({
   field: z.string(),
   code: z.enum(Object.keys(TERMS.problem) as ProblemCode[]),
-  values: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  values: valuesSchema.optional(),
   message: z.string(),
   column: z.string().nullable().describe('Its heading, or else its letter'),
   columnIndex: count.nullable(),

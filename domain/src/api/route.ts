@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { numberAsText } from '../model/fields';
 import { supervises, type Role } from '../model/user';
 
 /** Who may call a route: anyone, any signed-in user, supervisors and admins, or admins. */
@@ -47,13 +48,10 @@ export type ReplyOf<R extends Route> = R extends { reply: z.ZodType }
   : void;
 
 export const pageQuery = {
-  cursor: z.string().max(1000).optional(),
-  limit: z.coerce
-    .number<number>()
-    .int()
-    .min(1)
-    .max(LIMITS.page.max)
-    .default(LIMITS.page.usual),
+  cursor: z.string().optional(),
+  limit: numberAsText(z.int().min(1).max(LIMITS.page.max)).default(
+    LIMITS.page.usual,
+  ),
 };
 
 export const pageReply = { cursor: z.string().nullable(), more: z.boolean() };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { caseSchema } from '../model/case';
-import { count, id } from '../model/fields';
+import { count, id, numberAsText } from '../model/fields';
 import {
   submissionSchema,
   VERIFICATION_STATES,
@@ -26,7 +26,7 @@ export const VERIFICATION_ROUTES = {
     form: z.object({
       verificationId: id,
       id,
-      offset: z.coerce.number<number>().int().min(0).default(0),
+      offset: numberAsText(count).default(0),
     }),
     maxBytes: LIMITS.document.bytes,
     reply: z.object({

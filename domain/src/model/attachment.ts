@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import {
+  accuracyM,
   count,
   id,
   instant,
@@ -39,7 +40,7 @@ export const listedFileSchema = z.object({
     .regex(/^[0-9a-f]{64}$/),
   lat: orNull(latitude),
   lon: orNull(longitude),
-  accuracyM: orNull(z.number().min(0)),
+  accuracyM: orNull(accuracyM),
   takenAt: instant,
 });
 export type ListedFile = z.infer<typeof listedFileSchema>;

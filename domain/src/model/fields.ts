@@ -36,6 +36,18 @@ export const id = z.guid().toLowerCase();
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const count = z.int().min(0);
+/** No fix is worse than the way round the world. */
+export const accuracyM = z.number().min(0).max(40_000_000);
+
+/** A query or a form brings a number as text. */
+export const numberAsText = <Schema extends z.ZodType<number, number>>(
+  schema: Schema,
+) =>
+  z.preprocess(
+    (value: number | string) =>
+      typeof value === 'string' && value.trim() ? Number(value) : value,
+    schema,
+  );
 
 const isPlausibleYear = (value: string) => /^(19|2\d)/.test(value);
 

@@ -4,6 +4,7 @@ import { answersSchema } from './answers';
 import { attachmentSchema, listedFileSchema } from './attachment';
 import { caseSeenSchema } from './case';
 import {
+  accuracyM,
   count,
   failsAs,
   id,
@@ -19,7 +20,7 @@ import { flagSchema } from './flag';
 export const captureSchema = z.object({
   gpsLat: orNull(latitude),
   gpsLon: orNull(longitude),
-  gpsAccuracyM: orNull(z.number().positive()),
+  gpsAccuracyM: orNull(accuracyM.positive()),
   capturedAt: orNull(instant),
   gpsFixAt: orNull(instant),
   failedCaptures: count.max(10_000).default(0),

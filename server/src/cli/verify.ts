@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Container } from '../container';
-import { verifyEveryCase } from '../services/audit/find-damage';
+import { verifyEveryCase } from '../services/audit/verify-cases';
 import { progressPrinter } from './progress';
 import { withContainer } from './with-container';
 

@@ -1,7 +1,7 @@
+import type { Socket } from 'node:net';
 import { SECOND_MS } from '@doorproof/domain';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import { codeOf } from './failures';
 import { preparingPool } from './prepared';
@@ -21,11 +21,27 @@ types.setTypeParser(TIMESTAMPTZ, text => parseInstant(text).toISOString());
 types.setTypeParser(DATE, text => text);
 types.setTypeParser(INT8, Number);
 
+/**
+ * Neither side waits for ever on one that has vanished: PostgreSQL ends a statement or a transaction
+ * that overruns, and we drop a connection on which not even that answer comes.
+ */
+async function limitWaiting(client: pg.ClientBase, ms: number): Promise<void> {
+  const session = client as pg.Client & { readyForQuery: boolean };
+  const socket = session.connection.stream as Socket;
+  socket
+    .setTimeout(ms + SECOND_MS)
+    .on('timeout', () => session.readyForQuery || socket.destroy());
+  await client.query(
+    `set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = ${ms}`,
+  );
+}
+
 /** Connects on first use. `pool.end()` closes it. */
 export function openDatabase(
   url: string,
   logger: Logger,
   maxConnections = 10,
+  timeoutMs?: number,
 ): { db: Db; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: url,
@@ -33,6 +49,7 @@ export function openDatabase(
     connectionTimeoutMillis: 10 * SECOND_MS,
     idleTimeoutMillis: 60 * SECOND_MS,
     keepAlive: true,
+    onConnect: client => timeoutMs && limitWaiting(client, timeoutMs),
     types,
   });
   // Unheard, these events would end the process. The pool replaces the connection by itself.
@@ -42,7 +59,7 @@ export function openDatabase(
   pool.on('connect', client => client.on('error', noteLoss));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: preparingPool(pool), cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

@@ -5,8 +5,8 @@ export const codeOf = (error: unknown): string | undefined =>
   error instanceof Error && 'code' in error ? String(error.code) : undefined;
 
 // Connection faults, deadlocks, lack of resources, shutdowns, I/O errors, a read-only standby,
-// and a database that is closed to connections.
-const PASSING_SQLSTATE = /^(08|40|53|57|58|25006|55000)/;
+// a transaction that stood idle, and a database that is closed to connections.
+const PASSING_SQLSTATE = /^(08|40|53|57|58|25006|25P03|55000)/;
 const NETWORK_CODE =
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)/;
 // node-postgres gives its own failures no code.

@@ -1,10 +1,21 @@
+import { mapValues } from 'es-toolkit';
 import { runMigrations } from 'graphile-worker';
-import { sql } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
 import type { Pool } from 'pg';
 import type { Db } from './database';
-import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
 
-/** Brings the job queue's tables and ours up to date. Several processes may do so at once. */
+const asMigration = (statements: string): Migration => ({
+  async up(db) {
+    await sql.raw(statements).execute(db);
+  },
+});
+
+const provider = {
+  getMigrations: async () => mapValues(MIGRATIONS, asMigration),
+};
+
+/** Brings the job queue's tables and ours up to date. Processes that start together take turns. */
 export async function upgradeDatabase({
   db,
   pool,
@@ -18,5 +29,8 @@ export async function upgradeDatabase({
     );
     await runMigrations({ pgPool: pool });
   });
-  await migrate(db);
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    throw error as Error;
+  }
 }

@@ -15,7 +15,12 @@ function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
-  if (error instanceof URIError) {
+  // Express marks what is the request's own fault, such as a broken escape or an impossible range.
+  if (
+    error instanceof Error &&
+    'status' in error &&
+    Number(error.status) < 500
+  ) {
     return new Refusal('bad_request');
   }
   return error instanceof MediaStoreError || isDatabaseOutage(error)

@@ -14,17 +14,11 @@ interface Multipart {
   file: Upload;
 }
 
-async function* chunksOf(
-  stream: Readable & { truncated?: boolean },
-  maxBytes: number,
-): AsyncIterable<Buffer> {
+async function* chunksOf(stream: Readable): AsyncIterable<Buffer> {
   try {
     yield* stream;
-  } catch {
-    throw new Refusal('bad_request');
-  }
-  if (stream.truncated) {
-    throw Refusal.tooLarge(maxBytes);
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('bad_request');
   }
 }
 
@@ -67,10 +61,12 @@ export function readMultipart(
       .on('field', (name, value) => fields.set(name, value))
       .on('file', (_field, stream, { filename = '' }) => {
         parser.off('close', askForFile);
-        stream.on('error', refuse);
+        stream
+          .on('error', refuse)
+          .on('limit', () => stream.destroy(Refusal.tooLarge(maxBytes)));
         resolve({
           fields: Object.fromEntries(fields),
-          file: { name: filename, chunks: chunksOf(stream, maxBytes) },
+          file: { name: filename, chunks: chunksOf(stream) },
         });
       });
     if (response.closed) {

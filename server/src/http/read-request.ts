@@ -1,10 +1,17 @@
-import { check, LIMITS, Refusal, type Route } from '@doorproof/domain';
+import {
+  check,
+  LIMITS,
+  Refusal,
+  SHEET_LIMITS,
+  type Route,
+} from '@doorproof/domain';
 import { json, type Request, type Response } from 'express';
 import type * as z from 'zod';
 import { readMultipart } from './multipart';
 
 // A batch of 10,000 empty rows would otherwise get a reply far larger than itself.
 const MOST_PROBLEMS = 1000;
+const DEEPEST_NESTING = 10;
 
 function checked(schema: z.ZodType, input: unknown): unknown {
   const result = check(schema, input);
@@ -16,11 +23,22 @@ function checked(schema: z.ZodType, input: unknown): unknown {
 }
 
 /** A schema checks every item before it checks a list's length, which for millions takes minutes. */
-function refuseEndlessLists(body: object): void {
-  const max = LIMITS.importRows;
-  for (const [field, value] of Object.entries(body)) {
-    if (Array.isArray(value) && value.length > max) {
-      throw Refusal.invalid({ field, code: 'too_many', values: { max } });
+function refuseEndless(value: object, path: string[] = []): void {
+  if (path.length >= DEEPEST_NESTING) {
+    throw new Refusal('bad_request');
+  }
+  // Nothing is longer than a sheet's rows, and nothing inside a list is longer than a row.
+  const max = path.length > 1 ? SHEET_LIMITS.columns : LIMITS.importRows;
+  if (Array.isArray(value) && value.length > max) {
+    throw Refusal.invalid({
+      field: path.join('.'),
+      code: 'too_many',
+      values: { max },
+    });
+  }
+  for (const [key, item] of Object.entries(value) as [string, unknown][]) {
+    if (typeof item === 'object' && item !== null) {
+      refuseEndless(item, [...path, key]);
     }
   }
 }
@@ -74,7 +92,7 @@ export async function readRequest(
   }
   if (route.body) {
     const body = await readJson(http, response, limit);
-    refuseEndlessLists(body);
+    refuseEndless(body);
     return { ...request, body: checked(route.body, body) };
   }
   return request;

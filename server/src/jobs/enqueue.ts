@@ -1,5 +1,6 @@
 import type { ReportRange } from '@doorproof/domain';
 import { sql } from 'kysely';
+import type { Container } from '../container';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 
@@ -12,6 +13,12 @@ export interface JobPayloads {
   mailExport: { userId: string; range: ReportRange };
 }
 export type JobName = keyof JobPayloads;
+
+/** A job that throws is tried again, ever more slowly, for about four days. */
+export type Job<Name extends JobName> = (
+  container: Container,
+  payload: JobPayloads[Name],
+) => Promise<void>;
 
 /** Someone is waiting for these, most urgently for the first. Every other job is background work. */
 const AWAITED: JobName[] = ['mailCode', 'mailInvitation'];

@@ -1,9 +1,8 @@
+import { mailCode } from '../services/accounts/codes';
+import { mailInvitation } from '../services/accounts/invitations';
 import { runChecks } from '../services/checks/run-checks';
-import type { JobName } from './enqueue';
-import type { Job } from './job';
-import { mailCode } from './mail-code';
-import { mailExport } from './mail-export';
-import { mailInvitation } from './mail-invitation';
+import { mailExport } from '../services/reports/export-mail';
+import type { Job, JobName } from './enqueue';
 
 export const JOBS: { [Name in JobName]: Job<Name> } = {
   checkVisit: runChecks,

@@ -2,16 +2,15 @@ import type { CASE_ROUTES } from '@doorproof/domain';
 import type { Handlers } from '../http/router';
 import { readCaseFile } from '../services/cases/case-file';
 import { pullCases } from '../services/cases/change-feed';
+import { listClients } from '../services/cases/clients';
 import { createCase, createCases } from '../services/cases/create-cases';
-import {
-  changeCases,
-  reassignCase,
-  updateCase,
-} from '../services/cases/manage-cases';
+import { noteSync } from '../services/cases/phone-syncs';
+import { changeCases, reassignCase } from '../services/cases/reassign-cases';
 import { reviewCase } from '../services/cases/review-case';
-import { listClients, searchCases } from '../services/cases/search-cases';
+import { searchCases } from '../services/cases/search-cases';
 import { startCase } from '../services/cases/start-case';
-import { noteSync, readToday } from '../services/cases/today';
+import { readToday } from '../services/cases/today';
+import { updateCase } from '../services/cases/update-case';
 
 export const caseRoutes: Handlers<typeof CASE_ROUTES> = {
   async pullCases(context, { query }) {

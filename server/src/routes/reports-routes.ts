@@ -1,10 +1,7 @@
 import type { REPORT_ROUTES } from '@doorproof/domain';
 import type { Handlers } from '../http/router';
-import {
-  exportCsv,
-  exportSheet,
-  queueExportMail,
-} from '../services/reports/exports';
+import { queueExportMail } from '../services/reports/export-mail';
+import { exportCsv, exportSheet } from '../services/reports/exports';
 import { readReport } from '../services/reports/read-report';
 
 export const reportRoutes: Handlers<typeof REPORT_ROUTES> = {

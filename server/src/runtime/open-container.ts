@@ -1,4 +1,5 @@
-import { pino, stdTimeFunctions } from 'pino';
+import { SECOND_MS } from '@doorproof/domain';
+import { pino, stdTimeFunctions, type Logger } from 'pino';
 import type { Container } from '../container';
 import { openDatabase } from '../db/database';
 import { upgradeDatabase } from '../db/upgrade';
@@ -23,6 +24,15 @@ async function openMediaStore(settings: Settings): Promise<MediaStore> {
   });
 }
 
+/** On connections of its own, since a migration may take any time. */
+async function upgrade(url: string, logger: Logger): Promise<void> {
+  const database = openDatabase(url, logger);
+  await upgradeDatabase(database).catch(
+    blame('The database at DATABASE_URL cannot be used'),
+  );
+  await database.pool.end();
+}
+
 /** The production container, on a database that is up to date. `pool.end()` closes it. */
 export async function openContainer(settings: Settings): Promise<Container> {
   const logger = pino({
@@ -30,8 +40,14 @@ export async function openContainer(settings: Settings): Promise<Container> {
     timestamp: stdTimeFunctions.isoTime,
     formatters: { level: level => ({ level }) },
   });
+  await upgrade(settings.DATABASE_URL, logger);
   const container: Container = {
-    ...openDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE),
+    ...openDatabase(
+      settings.DATABASE_URL,
+      logger,
+      settings.DATABASE_POOL_SIZE,
+      settings.DATABASE_TIMEOUT_S * SECOND_MS,
+    ),
     mediaStore: await openMediaStore(settings),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: { now: () => new Date() },
@@ -44,9 +60,6 @@ export async function openContainer(settings: Settings): Promise<Container> {
     appDownloadUrl: settings.APP_DOWNLOAD_URL,
     trustProxy: settings.TRUST_PROXY,
   };
-  await upgradeDatabase(container).catch(
-    blame('The database at DATABASE_URL cannot be used'),
-  );
   await chainKey(container).catch(blame('The stored keys cannot be read'));
   return container;
 }

@@ -63,6 +63,7 @@ export const settingsSchema = z.object({
     error: 'must be an address like postgres://user:password@host/doorproof',
   }),
   DATABASE_POOL_SIZE: wholeNumber(4, 1000).default(10),
+  DATABASE_TIMEOUT_S: wholeNumber(0, 3600).default(15),
   HOST: z.string().optional(),
   PORT: port.default(8443),
   PUBLIC_URL: url(/^https?$/, 'https://doorproof.example.com').transform(

@@ -49,6 +49,7 @@ create table verifications (
   geocoded_address text,
   flags jsonb not null,
   checks_pending boolean not null,
+  flags_mac bytea not null,
   received_at timestamptz not null,
   content_hash bytea not null,
   unique (case_id, attempt)
@@ -56,7 +57,7 @@ create table verifications (
 
 create trigger kept before delete or truncate on verifications execute function refuse_change();
 create trigger frozen before update on verifications for each row
-  execute function refuse_change_except('state', 'attempt', 'flags', 'checks_pending');
+  execute function refuse_change_except('state', 'attempt', 'flags', 'checks_pending', 'flags_mac');
 create trigger settled before update on verifications for each row
   when (
     not new.flags @> old.flags or

@@ -5,7 +5,7 @@ import { verifications } from './004-verifications';
 import { geocoding } from './005-geocoding';
 import { intake } from './006-intake';
 import { reports } from './007-reports';
-import { checks } from './009-checks';
+import { checks } from './008-checks';
 
 /** The SQL of each migration, applied in the order of the names. */
 export const MIGRATIONS = {
@@ -16,5 +16,5 @@ export const MIGRATIONS = {
   '005-geocoding': geocoding,
   '006-intake': intake,
   '007-reports': reports,
-  '009-checks': checks,
+  '008-checks': checks,
 };

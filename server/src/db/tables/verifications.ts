@@ -7,6 +7,7 @@ export interface VerificationTables {
     'executiveName' | 'attachments' | 'flags'
   > & {
     flags: JSONColumnType<Flag[]>;
+    flagsMac: Buffer;
     /** Of the record as it was sent, which tells a repeat from a reused id. */
     contentHash: Buffer;
     orgId: string;

@@ -1,12 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS, Refusal, type SignedIn } from '@doorproof/domain';
 import type { Container } from '../../container';
-import { enqueue } from '../../jobs/enqueue';
+import { enqueue, type Job } from '../../jobs/enqueue';
+import { codeMail } from './account-mails';
 import { allowancesFor, type Origin } from './origins';
 import { limitGuess, spend } from './rate-limits';
 import { beginSignIn } from './sign-ins';
 import { keyedHash } from './tokens';
-import { userWith } from './user-rows';
+import { readUser, userWith } from './user-rows';
 
 const TRIES_PER_CODE = 5;
 
@@ -43,6 +44,15 @@ export async function issueCode(
     .execute();
   return code;
 }
+
+/** Makes the code only now, so that the queue never holds it and a late mail is still good. */
+export const mailCode: Job<'mailCode'> = async (container, { userId }) => {
+  if (userId) {
+    const user = await readUser(container.db, userId);
+    const code = await issueCode(container, user);
+    await container.mailer.send(codeMail(user.email, code));
+  }
+};
 
 // Each step is one statement, so guesses that arrive together get five tries and one success in all.
 async function redeemCode(

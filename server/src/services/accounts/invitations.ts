@@ -1,16 +1,18 @@
 import { Refusal, type Organisation, type User } from '@doorproof/domain';
 import type { Container, Context } from '../../container';
 import type { Db } from '../../db/database';
-import { enqueue } from '../../jobs/enqueue';
+import { inTransaction } from '../../db/in-transaction';
+import { enqueue, type Job } from '../../jobs/enqueue';
+import { invitationMail } from './account-mails';
 import { recordActivity } from './activity';
 import { refill, spend } from './rate-limits';
-import { toUser } from './user-rows';
+import { organisationOf, readUser, toUser } from './user-rows';
 import { findColleague } from './users';
 
 type Records = Pick<Container, 'db' | 'clock'>;
 type Invitee = Pick<User, 'name' | 'email' | 'role'>;
 
-async function sendInvitation(
+async function queueInvitation(
   records: Records,
   user: User,
   actorId: string | null,
@@ -26,6 +28,15 @@ async function sendInvitation(
   return user;
 }
 
+export const mailInvitation: Job<'mailInvitation'> = async (
+  container,
+  { userId },
+) => {
+  const user = await readUser(container.db, userId);
+  const { name } = await organisationOf(container.db, user);
+  await container.mailer.send(invitationMail(user, name, container));
+};
+
 async function addUser(db: Db, orgId: string, invitee: Invitee): Promise<User> {
   const row = await db
     .insertInto('users')
@@ -38,13 +49,10 @@ async function addUser(db: Db, orgId: string, invitee: Invitee): Promise<User> {
   return toUser(row);
 }
 
-export const inviteUser = (
-  { db: outside, clock, caller }: Context,
-  invitee: Invitee,
-): Promise<User> =>
-  outside.transaction().execute(async db => {
-    const user = await addUser(db, caller.orgId, invitee);
-    return sendInvitation({ db, clock }, user, caller.id);
+export const inviteUser = (context: Context, invitee: Invitee): Promise<User> =>
+  inTransaction(context, async within => {
+    const user = await addUser(within.db, context.caller.orgId, invitee);
+    return queueInvitation(within, user, context.caller.id);
   });
 
 /** Also reopens whatever strangers' guesses have closed for the account. */
@@ -59,9 +67,9 @@ export async function inviteAgain(
     ['wrongPasswordsByAccount', user.email],
     ['codeMailsByAccount', user.email],
   ]);
-  return context.db
-    .transaction()
-    .execute(db => sendInvitation({ ...context, db }, user, context.caller.id));
+  return inTransaction(context, within =>
+    queueInvitation(within, user, context.caller.id),
+  );
 }
 
 interface NewOrganisation extends Pick<Organisation, 'name' | 'timeZone'> {
@@ -70,10 +78,11 @@ interface NewOrganisation extends Pick<Organisation, 'name' | 'timeZone'> {
 
 /** Creates an organisation and invites its first admin. */
 export const createOrganisation = (
-  { db: outside, clock }: Records,
+  records: Records,
   { name, timeZone, admin }: NewOrganisation,
 ): Promise<{ organisation: Organisation; admin: User }> =>
-  outside.transaction().execute(async db => {
+  inTransaction(records, async within => {
+    const { db, clock } = within;
     const organisation = await db
       .insertInto('organisations')
       .values({ name, timeZone, createdAt: clock.now().toISOString() })
@@ -85,6 +94,6 @@ export const createOrganisation = (
     });
     return {
       organisation,
-      admin: await sendInvitation({ db, clock }, user, null),
+      admin: await queueInvitation(within, user, null),
     };
   });

@@ -5,6 +5,7 @@ import {
   type SignedIn,
 } from '@doorproof/domain';
 import type { Container, Context } from '../../container';
+import { inTransaction } from '../../db/in-transaction';
 import { recordActivity } from './activity';
 import { allowancesFor, type Origin } from './origins';
 import { hashPassword, isRightPassword } from './password-hashes';
@@ -77,7 +78,8 @@ export async function setPassword(
   const { id, orgId } = context.caller;
   const signIn = await proveOwnership(context, currentPassword);
   const passwordHash = await hashPassword(password);
-  await context.db.transaction().execute(async db => {
+  await inTransaction(context, async within => {
+    const { db } = within;
     await db
       .updateTable('users')
       .set({ passwordHash })
@@ -93,9 +95,6 @@ export async function setPassword(
       .set({ codeVerifiedAt: null })
       .where('id', '=', signIn.id)
       .execute();
-    await recordActivity(
-      { ...context, db },
-      { orgId, actorId: id, kind: 'password_set' },
-    );
+    await recordActivity(within, { orgId, actorId: id, kind: 'password_set' });
   });
 }

@@ -5,6 +5,8 @@ import {
   Refusal,
   SECOND_MS,
 } from '@doorproof/domain';
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Container } from '../../container';
 import { keyedHash } from './tokens';
@@ -42,23 +44,6 @@ function counterOf(container: Container, [limit, ...whose]: Allowance) {
   return { limit, limiter, key: keyedHash(container, ...whose) };
 }
 
-/** Spends from each in turn, so that a caller who is refused by one can't drain those after it. */
-export async function spend(
-  container: Container,
-  allowances: Allowance[],
-): Promise<void> {
-  for (const allowance of allowances) {
-    const { limit, limiter, key } = counterOf(container, allowance);
-    const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
-    if (consumedPoints > limiter.points) {
-      throw new Refusal(
-        limit === 'wrongCodesByAccount' ? 'codes_closed' : 'too_many_tries',
-        { retryAfterS: Math.max(1, Math.ceil(msBeforeNext / SECOND_MS)) },
-      );
-    }
-  }
-}
-
 async function refund(
   container: Container,
   allowances: Allowance[],
@@ -69,22 +54,48 @@ async function refund(
   }
 }
 
-/** Only wrong guesses count. Each is paid for first, so that a burst can't outrun the count. */
-export async function limitGuess(
+/** Spends from all or from none, so that a caller who is refused by one can't drain the others. */
+export async function spend(
+  container: Container,
+  allowances: Allowance[],
+): Promise<void> {
+  for (const [index, allowance] of allowances.entries()) {
+    const { limit, limiter, key } = counterOf(container, allowance);
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
+    if (consumedPoints > limiter.points) {
+      await refund(container, allowances.slice(0, index + 1));
+      throw new Refusal(
+        limit === 'wrongCodesByAccount' ? 'codes_closed' : 'too_many_tries',
+        { retryAfterS: Math.max(1, Math.ceil(msBeforeNext / SECOND_MS)) },
+      );
+    }
+  }
+}
+
+const turns = new LRUCache<string, LimitFunction>({
+  max: 10_000,
+  memoMethod: () => pLimit(1),
+});
+
+/**
+ * Only wrong guesses count. Each is paid for first, so that a burst can't outrun the count, and
+ * those from one origin take turns, so that right ones don't use it up while they wait.
+ */
+export const limitGuess = (
   container: Container,
   allowances: Allowance[],
   isRight: () => Promise<boolean>,
-): Promise<boolean> {
-  await spend(container, allowances);
-  const wasRight = await isRight().catch(async (error: unknown) => {
-    await refund(container, allowances);
-    throw error;
+): Promise<boolean> =>
+  turns.memo(allowances.join())(async () => {
+    await spend(container, allowances);
+    let wasWrong = false;
+    try {
+      wasWrong = !(await isRight());
+      return !wasWrong;
+    } finally {
+      await refund(container, wasWrong ? [] : allowances);
+    }
   });
-  if (wasRight) {
-    await refund(container, allowances);
-  }
-  return wasRight;
-}
 
 export async function refill(
   container: Container,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, Refusal, type SignedIn } from '@doorproof/domain';
 import type { Container } from '../../container';
+import { inTransaction } from '../../db/in-transaction';
 import { recordActivity } from './activity';
 import { issueAccessToken } from './authenticate';
 import { rememberOrigin, type Device } from './origins';
@@ -46,6 +47,22 @@ const recordFromDevice = (
     },
   });
 
+/** A new password ends the other sign-ins, so one that is under way must wait for it and end too. */
+async function requireUnchanged(
+  { db }: Container,
+  user: UserRow,
+): Promise<void> {
+  const { passwordHash, active } = await userWith(db, 'id', user.id)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  if (passwordHash !== user.passwordHash) {
+    throw new Refusal('wrong_credentials');
+  }
+  if (!active) {
+    throw new Refusal('deactivated');
+  }
+}
+
 /** For a user who has just proved who they are, and so may learn that they are deactivated. */
 export async function beginSignIn(
   container: Container,
@@ -53,18 +70,15 @@ export async function beginSignIn(
   method: 'password' | 'code',
   device: Device,
 ): Promise<SignedIn> {
-  if (!user.active) {
-    throw new Refusal('deactivated');
-  }
   const now = container.clock.now().toISOString();
-  const { id } = await container.db.transaction().execute(async db => {
-    const within = { ...container, db };
+  const { id } = await inTransaction(container, async within => {
+    await requireUnchanged(within, user);
     await rememberOrigin(within, { ...device, email: user.email });
     await recordFromDevice(within, 'sign_in', user, { ...device, method });
     if (device.deviceRooted) {
       await recordFromDevice(within, 'rooted_device', user, device);
     }
-    return db
+    return within.db
       .insertInto('signIns')
       .values({
         userId: user.id,

@@ -13,6 +13,9 @@ export const toUser = ({ passwordHash, ...user }: UserRow): User => ({
 export const userWith = (db: Db, column: 'id' | 'email', value: string) =>
   db.selectFrom('users').selectAll().where(column, '=', value);
 
+export const readUser = (db: Db, id: string): Promise<UserRow> =>
+  userWith(db, 'id', id).executeTakeFirstOrThrow();
+
 export const organisationOf = (db: Db, { orgId }: Pick<User, 'orgId'>) =>
   db
     .selectFrom('organisations')

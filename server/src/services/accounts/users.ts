@@ -7,6 +7,7 @@ import {
 } from '@doorproof/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../container';
+import { inTransaction } from '../../db/in-transaction';
 import { keyInCursor, pageOf } from '../../db/page-cursor';
 import { recordActivity } from './activity';
 import { toUser, userWith, type UserRow } from './user-rows';
@@ -49,7 +50,7 @@ export async function listUsers(
   return { users: page.map(toUser), ...paging };
 }
 
-async function assertAnAdminRemains({ db, caller }: Context): Promise<void> {
+async function requireAnAdmin({ db, caller }: Context): Promise<void> {
   await db
     .selectFrom('users')
     .select('id')
@@ -83,20 +84,20 @@ async function recordChanges(
 }
 
 export const updateUser = (
-  outside: Context,
+  context: Context,
   id: string,
   changes: ParsedRequest<'updateUser'>['body'],
 ): Promise<User> =>
-  outside.db.transaction().execute(async db => {
-    const context = { ...outside, db };
+  inTransaction(context, async within => {
+    const { db, caller } = within;
     // One change at a time, or two admins could each remove the other.
     await db
       .selectFrom('organisations')
       .select('id')
-      .where('id', '=', context.caller.orgId)
+      .where('id', '=', caller.orgId)
       .forNoKeyUpdate()
       .execute();
-    const before = await findColleague(context, id);
+    const before = await findColleague(within, id);
     const after = { ...before, ...changes };
     const { name, role, active } = after;
     await db
@@ -105,12 +106,12 @@ export const updateUser = (
       .where('id', '=', id)
       .execute();
     if (before.role === 'admin') {
-      await assertAnAdminRemains(context);
+      await requireAnAdmin(within);
     }
     if (active && !before.active) {
       // A phone that was lost before the deactivation must not come back to life with the account.
       await db.deleteFrom('signIns').where('userId', '=', id).execute();
     }
-    await recordChanges(context, before, after);
+    await recordChanges(within, before, after);
     return toUser(after);
   });

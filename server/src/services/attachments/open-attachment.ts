@@ -6,7 +6,7 @@ import {
   readObject,
   writeObject,
 } from '../media/encrypted-objects';
-import { openPicture } from '../media/pictures';
+import { shrinkPicture } from '../media/pictures';
 import { readEvidence, readWholeEvidence } from './read-evidence';
 
 const THUMBNAIL_PX = 400;
@@ -16,17 +16,8 @@ async function makeThumbnail(
   container: Container,
   attachmentId: string,
 ): Promise<Buffer | null> {
-  const thumbnail = await openPicture(
-    await readWholeEvidence(container, attachmentId),
-  )
-    .resize(THUMBNAIL_PX, THUMBNAIL_PX, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 75 })
-    .toBuffer()
-    .catch(() => null);
+  const original = await readWholeEvidence(container, attachmentId);
+  const thumbnail = await shrinkPicture(original, THUMBNAIL_PX);
   if (thumbnail) {
     const objectKey = await writeObject(container, [thumbnail]);
     const kept = await container.db

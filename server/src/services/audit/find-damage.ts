@@ -1,45 +1,21 @@
-import type { Verification } from '@doorproof/domain';
-import pLimit from 'p-limit';
-import type { Db } from '../../db/database';
 import { faultInStored, readEvidence } from '../attachments/read-evidence';
-import type { StoredCase } from '../cases/case-change';
-import { asCases } from '../cases/case-scope';
+import { flagCodesOf } from '../cases/case-change';
+import type { CaseRecords } from '../cases/case-file';
 import type { MediaAccess } from '../media/encrypted-objects';
-import { readVerifications } from '../verifications/read-verifications';
 import { chainKey, EMPTY_CHAIN, extendChain, type ChainedEvent } from './chain';
 import {
   detailsFingerprint,
   submissionFingerprint,
   visitFingerprint,
 } from './fingerprints';
+import { hasSoundFlags } from './flags-mac';
 
-interface Records {
-  stored: StoredCase;
-  events: ChainedEvent[];
-  visits: Verification[];
-}
-
-const readRecords = (db: Db, caseId: string): Promise<Records> =>
-  db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async trx => ({
-      stored: await asCases(trx.selectFrom('cases'))
-        .select(['submittedAt', 'chainHead'])
-        .where('id', '=', caseId)
-        .executeTakeFirstOrThrow(),
-      events: await trx
-        .selectFrom('auditEvents')
-        .selectAll()
-        .where('caseId', '=', caseId)
-        .orderBy('position')
-        .execute(),
-      visits: await readVerifications(trx, caseId),
-    }));
+const settlesVisit = ({ action }: ChainedEvent) =>
+  action === 'submit' || action === 'refuse';
 
 function* damageToHistory(
   key: Buffer,
-  { stored, events }: Records,
+  { stored, events }: CaseRecords,
 ): Iterable<string> {
   let head = EMPTY_CHAIN;
   for (const [index, event] of events.entries()) {
@@ -55,7 +31,11 @@ function* damageToHistory(
   }
 }
 
-function* damageToCase({ stored, events, visits }: Records): Iterable<string> {
+function* damageToCase({
+  stored,
+  events,
+  visits,
+}: CaseRecords): Iterable<string> {
   const described = events.findLast(event => !settlesVisit(event));
   if (!described?.subjectHash.equals(detailsFingerprint(stored))) {
     yield 'The details of the case differ from its history.';
@@ -72,10 +52,7 @@ function* damageToCase({ stored, events, visits }: Records): Iterable<string> {
   }
 }
 
-const settlesVisit = ({ action }: ChainedEvent) =>
-  action === 'submit' || action === 'refuse';
-
-function* damageToVisits({ events, visits }: Records): Iterable<string> {
+function* damageToVisits({ events, visits }: CaseRecords): Iterable<string> {
   const seals = new Map(
     events
       .filter(settlesVisit)
@@ -101,17 +78,34 @@ function* damageToVisits({ events, visits }: Records): Iterable<string> {
   }
 }
 
+function* damageToFlags(
+  key: Buffer,
+  { stored, visits }: CaseRecords,
+): Iterable<string> {
+  const accepted = visits.filter(visit => visit.state === 'accepted');
+  for (const visit of accepted) {
+    if (!hasSoundFlags(key, visit)) {
+      yield `The flags of the visit ${visit.id} were changed.`;
+    }
+  }
+  if (
+    stored.flagCodes.join() !== flagCodesOf(accepted.at(-1)?.flags ?? []).join()
+  ) {
+    yield 'The flags of the case are not those of its latest attempt.';
+  }
+}
+
 /** Checks a case's history, records and files, and says in sentences what is wrong. */
 export async function findDamage(
   access: MediaAccess,
-  caseId: string,
+  records: CaseRecords,
 ): Promise<string[]> {
   const key = await chainKey(access);
-  const records = await readRecords(access.db, caseId);
   const damage = [
     ...damageToHistory(key, records),
     ...damageToCase(records),
     ...damageToVisits(records),
+    ...damageToFlags(key, records),
   ];
   const files = records.visits.flatMap(({ state, attachments }) =>
     attachments.filter(file => state === 'accepted' || file.remoteHandle),
@@ -122,33 +116,4 @@ export async function findDamage(
     }
   }
   return damage;
-}
-
-const CASES_A_PAGE = 500;
-const CASES_AT_ONCE = 4;
-
-/** Checks every case of every organisation, and gives each one's result with the progress so far. */
-export async function* verifyEveryCase(access: MediaAccess) {
-  const cases = access.db.selectFrom('cases');
-  const { total } = await cases
-    .select(({ fn }) => fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
-  const inOrder = cases
-    .select(['id', 'reference'])
-    .orderBy('id')
-    .limit(CASES_A_PAGE);
-  const limit = pLimit(CASES_AT_ONCE);
-  let checked = 0;
-  let lastId: string | undefined;
-  do {
-    const page = await (
-      lastId ? inOrder.where('id', '>', lastId) : inOrder
-    ).execute();
-    const results = await limit.map(page, async found => ({
-      ...found,
-      damage: await findDamage(access, found.id),
-    }));
-    yield* results.map(result => ({ ...result, checked: ++checked, total }));
-    lastId = page.at(-1)?.id;
-  } while (lastId);
 }

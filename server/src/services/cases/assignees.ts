@@ -3,19 +3,22 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Assignee } from './case-change';
 
-/** Those of the users who can be given a case: the organisation's active executives. */
+/** The users who can be given a case. */
+export const activeExecutives = (db: Db, orgId: string) =>
+  db
+    .selectFrom('users')
+    .where('users.orgId', '=', orgId)
+    .where('role', '=', 'executive')
+    .where('active', '=', true);
+
 export const findAssignees = (
   db: Db,
   orgId: string,
   ids: readonly string[],
 ): Promise<Assignee[]> =>
-  db
-    .selectFrom('users')
+  activeExecutives(db, orgId)
     .select(['id as assigneeId', 'name as assigneeName'])
     .where('id', '=', sql<string>`any(${[...new Set(ids)]})`)
-    .where('orgId', '=', orgId)
-    .where('role', '=', 'executive')
-    .where('active', '=', true)
     .execute();
 
 export async function requireAssignee(

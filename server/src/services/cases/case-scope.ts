@@ -1,7 +1,9 @@
 import {
   caseSchema,
   isShownToExecutives,
+  Refusal,
   supervises,
+  verificationSchema,
   type Case,
   type FlagCode,
   type Verification,
@@ -9,8 +11,10 @@ import {
 import { pick } from 'es-toolkit';
 import type { Caller } from '../../container';
 import type { Db } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 
 const CASE_FIELDS = caseSchema.keyof().options;
+const VERIFICATION_FIELDS = verificationSchema.keyof().options;
 export const STORED_CASE_FIELDS = CASE_FIELDS.filter(
   field => field !== 'assigneeName',
 );
@@ -25,6 +29,30 @@ export const visibleCases = (db: Db, caller: Caller) =>
     );
 
 export type CaseQuery = ReturnType<typeof visibleCases>;
+
+const findHolder = prepared(
+  (db, { caseId, userId }: Slots<{ caseId: string; userId: string }>) =>
+    db
+      .selectFrom('caseHolders')
+      .select('caseId')
+      .where('caseId', '=', caseId)
+      .where('userId', '=', userId),
+);
+
+/** To someone who never held it, a case does not exist. */
+export async function requireOnceHeld(
+  db: Db,
+  held: Case,
+  userId: string,
+): Promise<void> {
+  if (held.assigneeId === userId) {
+    return;
+  }
+  const [holder] = await findHolder(db, { caseId: held.id, userId });
+  if (!holder) {
+    throw new Refusal('not_found');
+  }
+}
 
 /** What a colleague sent in vain is for supervisors alone. */
 export const seesVerification = (
@@ -61,6 +89,6 @@ export const verificationFor = (
   caller: Caller,
   stored: Verification,
 ): Verification => ({
-  ...stored,
+  ...pick(stored, VERIFICATION_FIELDS),
   flags: stored.flags.filter(flag => seesFlag(caller, flag.code)),
 });

@@ -158,27 +158,3 @@ export async function pullCases(
     more,
   };
 }
-
-const findHolder = prepared(
-  (db, { caseId, userId }: Slots<{ caseId: string; userId: string }>) =>
-    db
-      .selectFrom('caseHolders')
-      .select('caseId')
-      .where('caseId', '=', caseId)
-      .where('userId', '=', userId),
-);
-
-/** To someone who never held it, a case does not exist. */
-export async function requireOnceHeld(
-  db: Db,
-  held: Case,
-  userId: string,
-): Promise<void> {
-  if (held.assigneeId === userId) {
-    return;
-  }
-  const [holder] = await findHolder(db, { caseId: held.id, userId });
-  if (!holder) {
-    throw new Refusal('not_found');
-  }
-}

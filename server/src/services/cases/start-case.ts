@@ -7,9 +7,8 @@ import {
 } from '@doorproof/domain';
 import type { Context } from '../../container';
 import type { Db } from '../../db/database';
-import { caseFor } from './case-scope';
+import { caseFor, requireOnceHeld } from './case-scope';
 import { withCase } from './case-transaction';
-import { requireOnceHeld } from './change-feed';
 
 type Start = ParsedRequest<'startCase'>['body'];
 

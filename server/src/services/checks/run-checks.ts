@@ -3,6 +3,9 @@ import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
+import type { JobPayloads } from '../../jobs/enqueue';
+import { chainKey } from '../audit/chain';
+import { flagsMacOf, hasSoundFlags } from '../audit/flags-mac';
 import { flagCodesOf } from '../cases/case-change';
 import { lockCases } from '../cases/case-transaction';
 import { announceChanges } from '../cases/change-feed';
@@ -13,16 +16,12 @@ import { findReusedPhotos } from './reused-photos';
 import { conductFlags } from './visit-rules';
 import { checkWhereabouts } from './whereabouts';
 
-interface AcceptedVisit {
-  orgId: string;
-  caseId: string;
-  verificationId: string;
-}
+type AcceptedVisit = JobPayloads['checkVisit'];
 
 const readFlags = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
   db
     .selectFrom('verifications')
-    .select(['id', 'caseId', 'flags', 'checksPending'])
+    .select(['id', 'caseId', 'flags', 'checksPending', 'flagsMac'])
     .where('id', '=', sql<string>`any(${ids})`),
 );
 
@@ -35,10 +34,12 @@ const writeFlags = prepared(
       flags: string;
       codes: string[];
       checksPending: boolean;
+      flagsMac: Buffer;
     }>,
   ) => sql`
     with flagged as (
-      update verifications set flags = ${visit.flags}, checks_pending = ${visit.checksPending}
+      update verifications
+      set flags = ${visit.flags}, checks_pending = ${visit.checksPending}, flags_mac = ${visit.flagsMac}
       where id = ${visit.id}
     )
     update cases set flag_codes = ${visit.codes}, checks_pending = ${visit.checksPending}
@@ -51,6 +52,7 @@ const subjectOf = (flag: Flag) =>
 
 async function saveFindings(
   trx: Db,
+  key: Buffer,
   checked: AcceptedVisit,
   findings: Finding[],
 ): Promise<void> {
@@ -59,10 +61,11 @@ async function saveFindings(
     orgId: checked.orgId,
     ids: touched.map(visit => visit.caseId),
   });
+  const visits = await readFlags(trx, {
+    ids: touched.map(visit => visit.verificationId),
+  });
   const changedIds = new Set<string>();
-  for (const visit of await readFlags(trx, {
-    ids: touched.map(({ verificationId }) => verificationId),
-  })) {
+  for (const visit of visits) {
     const found = findings.filter(
       finding => finding.verificationId === visit.id,
     );
@@ -78,6 +81,10 @@ async function saveFindings(
         flags: JSON.stringify(flags),
         codes: flagCodesOf(flags),
         checksPending,
+        // Flags that were tampered with keep their stale MAC, so that it still shows.
+        flagsMac: hasSoundFlags(key, visit)
+          ? flagsMacOf(key, { ...visit, flags, checksPending })
+          : visit.flagsMac,
       });
       changedIds.add(visit.caseId);
     }
@@ -109,7 +116,8 @@ export async function runChecks(
       flag,
     })),
   ];
+  const key = await chainKey(access);
   await access.db
     .transaction()
-    .execute(trx => saveFindings(trx, accepted, findings));
+    .execute(trx => saveFindings(trx, key, accepted, findings));
 }

@@ -9,7 +9,7 @@ import type { Context } from '../../container';
 import { caseSheet } from '../reports/case-sheet';
 import { recordExport } from '../reports/record-export';
 import { casesInRange } from '../reports/report-scope';
-import { isDamaged, readDossier } from './dossier';
+import { readDossier } from './dossier';
 import { fileStem } from './file-name';
 import { renderReport } from './report/render-report';
 import { zipOf, type ZipEntry } from './zip';
@@ -36,14 +36,14 @@ async function* entriesOf(
   const nameOf = namer();
   const damaged: string[] = [];
   for (const listed of cases) {
-    if (await isDamaged(context, listed.id)) {
-      damaged.push(listed.reference);
-    } else {
-      const dossier = await readDossier(context, listed.id);
+    const dossier = await readDossier(context, listed.id);
+    if (dossier) {
       yield {
         name: nameOf(listed),
         content: await renderReport(context, dossier),
       };
+    } else {
+      damaged.push(listed.reference);
     }
   }
   if (damaged.length > 0) {
@@ -71,7 +71,9 @@ export async function approvedReports(context: Context, range: ReportRange) {
     throw new Refusal('no_reports');
   }
   if (cases.length > EXPORT_LIMITS.zip) {
-    throw new Refusal('too_many_cases', { values: { max: EXPORT_LIMITS.zip } });
+    throw new Refusal('too_many_cases', {
+      values: { max: EXPORT_LIMITS.zip.toLocaleString('en') },
+    });
   }
   // By id, so that a case approved this very moment is in neither the sheet nor the zip.
   const sheet = await caseSheet(

@@ -1,7 +1,7 @@
 import { Refusal } from '@doorproof/domain';
 import type { Context } from '../../container';
 import { recordExport } from '../reports/record-export';
-import { isDamaged, readDossier } from './dossier';
+import { readDossier } from './dossier';
 import { sealedBundle } from './evidence-bundle';
 import { fileStem } from './file-name';
 import { renderReport } from './report/render-report';
@@ -12,7 +12,7 @@ async function release(
   form: 'pdf' | 'evidence',
 ) {
   const dossier = await readDossier(context, caseId);
-  if (await isDamaged(context, caseId)) {
+  if (!dossier) {
     throw new Refusal('evidence_damaged');
   }
   await recordExport(context, form, { reference: dossier.case.reference });

@@ -8,8 +8,9 @@ import {
   type Verification,
 } from '@doorproof/domain';
 import type { Context } from '../../container';
+import { organisationOf } from '../accounts/user-rows';
 import { findDamage } from '../audit/find-damage';
-import { readCaseFile } from '../cases/case-file';
+import { caseFileFor, readCaseRecords } from '../cases/case-file';
 
 /** A case as it may leave the agency: with nothing in it of any other case. */
 export interface Dossier {
@@ -31,32 +32,27 @@ const EXTENSIONS: Record<MimeType, string> = {
   'application/pdf': 'pdf',
 };
 
+/** Null when the case's records or files fail their check, since nothing may then vouch for it. */
 export async function readDossier(
   context: Context,
   caseId: string,
-): Promise<Dossier> {
-  const { verifications, ...file } = await readCaseFile(context, caseId);
-  const agency = await context.db
-    .selectFrom('organisations')
-    .select(['name', 'timeZone'])
-    .where('id', '=', context.caller.orgId)
-    .executeTakeFirstOrThrow();
-  const attempts = verifications
-    .filter(({ state }) => state === 'accepted')
-    .map(visit => ({ ...visit, flags: visit.flags.map(withoutOtherCase) }));
-  return { ...file, agency, attempts, madeAt: context.clock.now() };
-}
-
-/** Whether the case's history or files fail their check, in which case nothing may vouch for it. */
-export async function isDamaged(
-  context: Context,
-  caseId: string,
-): Promise<boolean> {
-  const damage = await findDamage(context, caseId);
+): Promise<Dossier | null> {
+  const { db, caller, clock, logger } = context;
+  const records = await readCaseRecords(context, caseId);
+  const damage = await findDamage(context, records);
   if (damage.length > 0) {
-    context.logger.error({ caseId, damage }, 'A damaged case was not exported');
+    logger.error({ caseId, damage }, 'A damaged case was not exported');
+    return null;
   }
-  return damage.length > 0;
+  const { verifications, ...file } = caseFileFor(caller, records);
+  return {
+    ...file,
+    agency: await organisationOf(db, caller),
+    attempts: verifications
+      .filter(({ state }) => state === 'accepted')
+      .map(visit => ({ ...visit, flags: visit.flags.map(withoutOtherCase) })),
+    madeAt: clock.now(),
+  };
 }
 
 export const reviewOf = ({ events }: Dossier, visit: Verification) =>

@@ -42,7 +42,7 @@ function matchOf(
 
 async function matchesFor(
   db: Db,
-  orgId: string,
+  orgId: string | null,
   all: Evidence[],
   most: number,
 ) {
@@ -52,9 +52,9 @@ async function matchesFor(
   }));
   const spots = found.flatMap(({ findings }) => findings);
   const areas = new Map(zip(spots, await areasAround(db, spots)));
-  const doorOf = await recallDoors(db, orgId, all);
+  const doorOf = orgId ? await recallDoors(db, orgId, all) : null;
   return found.map(({ evidence, findings }) => {
-    const door = doorOf(evidence, findings[0]);
+    const door = doorOf?.(evidence, findings[0]);
     const mapped = findings.map(finding =>
       matchOf(finding, areas.get(finding)),
     );
@@ -65,10 +65,13 @@ async function matchesFor(
   });
 }
 
-/** The places that a written address may be, best first. Its last word may be unfinished. */
+/**
+ * The places that a written address may be, best first. Its last word may be unfinished.
+ * With an `orgId`, the doors that the organisation has learnt are among them.
+ */
 export async function geocode(
   db: Db,
-  orgId: string,
+  orgId: string | null,
   text: string,
 ): Promise<PlaceMatch[]> {
   const address = parseAddress(text);

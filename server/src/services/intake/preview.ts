@@ -8,13 +8,13 @@ import type {
 } from '@doorproof/domain';
 import { chunk, sortBy } from 'es-toolkit';
 import type { Context } from '../../container';
+import { activeExecutives } from '../cases/assignees';
 import { assigneeReader, tidy } from './cells';
 import { orderShownBy } from './dates';
 import { markDuplicates } from './duplicates';
 import { addressRank } from './headings';
 import { recallMapping } from './mappings';
 import { readLine, type Layout } from './read-line';
-import { activeExecutives } from './workloads';
 
 // Other requests get their turn between one run of lines and the next.
 const LINES_A_TURN = 250;
@@ -47,7 +47,7 @@ export async function previewLines(
   const dates = columnsOf('dueDate').flatMap(column =>
     lines.map(({ cells }) => tidy(cells[column] ?? '')),
   );
-  const executives = await activeExecutives(context)
+  const executives = await activeExecutives(context.db, context.caller.orgId)
     .select(['id', 'name', 'email'])
     .execute();
   const layout: Layout = {

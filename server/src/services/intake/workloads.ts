@@ -1,15 +1,12 @@
 import { OPEN_STATUSES, pointOf, type Workload } from '@doorproof/domain';
 import type { Context } from '../../container';
+import { activeExecutives } from '../cases/assignees';
 
-export const activeExecutives = ({ db, caller }: Context) =>
-  db
-    .selectFrom('users')
-    .where('users.orgId', '=', caller.orgId)
-    .where('role', '=', 'executive')
-    .where('active', '=', true);
-
-export async function listWorkloads(context: Context): Promise<Workload[]> {
-  const rows = await activeExecutives(context)
+export async function listWorkloads({
+  db,
+  caller,
+}: Context): Promise<Workload[]> {
+  const rows = await activeExecutives(db, caller.orgId)
     .leftJoin('cases', join =>
       join
         .onRef('assigneeId', '=', 'users.id')

@@ -4,12 +4,18 @@ import {
   MB,
   Refusal,
   ROUTES,
+  supervises,
   type ReportRange,
 } from '@doorproof/domain';
 import type { Context } from '../../container';
+import { inTransaction } from '../../db/in-transaction';
+import { enqueue, type Job } from '../../jobs/enqueue';
+import { spend } from '../accounts/rate-limits';
+import { organisationOf, readUser } from '../accounts/user-rows';
 import type { Mail } from '../mail/mailer';
 import { caseCsv } from './case-csv';
 import { exportBatches } from './export-rows';
+import { recordExport } from './record-export';
 import { casesInRange } from './report-scope';
 
 // Encoding adds a third, and many mail servers stop at 20 MB.
@@ -42,10 +48,7 @@ async function mailableCsv(
   return Buffer.concat(pieces);
 }
 
-export async function exportMail(
-  context: Context,
-  range: ReportRange,
-): Promise<Mail> {
+async function exportMail(context: Context, range: ReportRange): Promise<Mail> {
   const { caller, publicUrl } = context;
   const content = await mailableCsv(context, range);
   const period = new Intl.DateTimeFormat('en-GB', {
@@ -71,3 +74,28 @@ export async function exportMail(
       : [],
   };
 }
+
+export async function queueExportMail(
+  context: Context,
+  range: ReportRange,
+): Promise<void> {
+  const userId = context.caller.id;
+  await spend(context, [['exportMailsByAccount', userId]]);
+  await inTransaction(context, async within => {
+    await enqueue(within.db, 'mailExport', { userId, range });
+    await recordExport(within, 'mail', range);
+  });
+}
+
+export const mailExport: Job<'mailExport'> = async (
+  container,
+  { userId, range },
+) => {
+  const user = await readUser(container.db, userId);
+  // A mail outage can outlast the user's right to the data.
+  if (user.active && supervises(user.role)) {
+    const { timeZone } = await organisationOf(container.db, user);
+    const context = { ...container, caller: { ...user, timeZone } };
+    await container.mailer.send(await exportMail(context, range));
+  }
+};

@@ -4,8 +4,6 @@ import {
   type ReportRange,
 } from '@doorproof/domain';
 import type { Context } from '../../container';
-import { enqueue } from '../../jobs/enqueue';
-import { spend } from '../accounts/rate-limits';
 import { caseCsv } from './case-csv';
 import { caseSheet } from './case-sheet';
 import { exportBatches } from './export-rows';
@@ -24,16 +22,4 @@ export async function exportSheet(context: Context, range: ReportRange) {
   const content = await caseSheet(context, cases);
   await recordExport(context, 'sheet', range);
   return { content, fileName: exportFileName(range, 'xlsx') };
-}
-
-export async function queueExportMail(
-  context: Context,
-  range: ReportRange,
-): Promise<void> {
-  const userId = context.caller.id;
-  await spend(context, [['exportMailsByAccount', userId]]);
-  await context.db.transaction().execute(async db => {
-    await enqueue(db, 'mailExport', { userId, range });
-    await recordExport({ ...context, db }, 'mail', range);
-  });
 }

@@ -6,9 +6,13 @@ import {
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 
-export const STORED_VISIT_FIELDS = verificationSchema
-  .omit({ executiveName: true, attachments: true })
-  .keyof().options;
+export type StoredVerification = Verification & { flagsMac: Buffer };
+
+export const STORED_VISIT_FIELDS = [
+  ...verificationSchema.omit({ executiveName: true, attachments: true }).keyof()
+    .options,
+  'flagsMac',
+] as const;
 
 const visitsOfCase = prepared((db, { caseId }: Slots<{ caseId: string }>) =>
   db
@@ -32,8 +36,8 @@ const filesOfVisit = prepared((db, { id }: Slots<{ id: string }>) =>
 export async function readVerifications(
   db: Db,
   caseId: string,
-): Promise<Verification[]> {
-  const visits: Verification[] = [];
+): Promise<StoredVerification[]> {
+  const visits: StoredVerification[] = [];
   for (const row of await visitsOfCase(db, { caseId })) {
     visits.push({ ...row, attachments: await filesOfVisit(db, row) });
   }

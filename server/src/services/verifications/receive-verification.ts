@@ -2,6 +2,7 @@ import {
   allows,
   assessVisit,
   isOpen,
+  LIMITS,
   pointOf,
   Refusal,
   validateVisit,
@@ -15,11 +16,12 @@ import type { Db } from '../../db/database';
 import { violates } from '../../db/failures';
 import { prepared, type Slots } from '../../db/prepared';
 import { insertRecordSet, recordSet } from '../../db/record-set';
+import { chainKey } from '../audit/chain';
 import { FILE_FIELDS, submissionFingerprint } from '../audit/fingerprints';
+import { flagsMacOf } from '../audit/flags-mac';
 import type { CaseChange } from '../cases/case-change';
-import { caseFor, verificationFor } from '../cases/case-scope';
+import { caseFor, requireOnceHeld, verificationFor } from '../cases/case-scope';
 import { withCase } from '../cases/case-transaction';
-import { requireOnceHeld } from '../cases/change-feed';
 import { reverseGeocode } from '../geocoding/reverse-geocode';
 import { readVerifications, STORED_VISIT_FIELDS } from './read-verifications';
 
@@ -27,6 +29,7 @@ import { readVerifications, STORED_VISIT_FIELDS } from './read-verifications';
 interface Arrival {
   submission: Submission;
   contentHash: Buffer;
+  chainKey: Buffer;
   sender: Caller;
   receivedAt: string;
   geocodedAddress: string | null;
@@ -86,6 +89,7 @@ async function admit(
     ...visit,
     orgId: arrival.sender.orgId,
     contentHash: arrival.contentHash,
+    flagsMac: flagsMacOf(arrival.chainKey, visit),
   };
   await insertVisit(trx, {
     visit: recordSet([{ ...stored, attachments: undefined }]),
@@ -115,6 +119,17 @@ async function admit(
   return visit;
 }
 
+function requireRoom(earlier: Verification[], sender: Caller): void {
+  const max = LIMITS.recordsPerCase;
+  if (earlier.filter(visit => visit.executiveId === sender.id).length >= max) {
+    throw Refusal.invalid({
+      field: 'caseId',
+      code: 'too_many',
+      values: { max },
+    });
+  }
+}
+
 async function admitOnce(
   trx: Db,
   change: CaseChange,
@@ -125,6 +140,7 @@ async function admitOnce(
   const earlier = await readVerifications(trx, submission.caseId);
   const known = earlier.find(visit => visit.id === submission.id);
   if (!known) {
+    requireRoom(earlier, sender);
     return admit(trx, change, arrival, earlier);
   }
   if (
@@ -147,6 +163,7 @@ export async function receiveVerification(
   const arrival = {
     submission,
     contentHash: submissionFingerprint(submission),
+    chainKey: await chainKey(context),
     sender: caller,
     receivedAt: now.toISOString(),
     geocodedAddress: fix && (await reverseGeocode(context.db, fix)),

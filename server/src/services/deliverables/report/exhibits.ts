@@ -6,9 +6,10 @@ import {
   pointOf,
   type Verification,
 } from '@doorproof/domain';
+import { attempt, chunk, partition } from 'es-toolkit';
 import type { Container } from '../../../container';
 import { readWholeEvidence } from '../../attachments/read-evidence';
-import { openPicture } from '../../media/pictures';
+import { openPicture, shrinkPicture } from '../../media/pictures';
 import { namedFiles, type Dossier, type NamedFile } from '../dossier';
 import { columnOf, type Block, type PageFlow } from '../pdf/page-flow';
 import { GUTTER, INK, TEXT } from '../pdf/print-style';
@@ -16,24 +17,27 @@ import { localTime } from './local-time';
 
 const PICTURE_HEIGHT = 184;
 const PER_ROW = 2;
+const { longEdgePx } = LIMITS.photo;
 
-/** A JPEG for the page, or null when the bytes hold no picture. The app's own photos pass untouched. */
-async function printable(bytes: Buffer): Promise<Buffer | null> {
-  try {
-    const image = openPicture(bytes);
-    const { format, orientation = 1 } = await image.metadata();
-    if (format === 'jpeg' && orientation === 1 && bytes.length <= MB)
-      return bytes;
-    const edge = LIMITS.photo.longEdgePx;
-    return await image
-      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: INK.paper })
-      .jpeg()
-      .toBuffer();
-  } catch {
-    return null;
-  }
-}
+const SECTIONS = [
+  ['photo', 'Photos'],
+  ['document', 'Documents'],
+] as const;
+const ATTACHED =
+  "Attached to this report. Open it from your PDF reader's attachments.";
+
+/** As the app's own photos are, which therefore go in without being decoded. */
+const isReadyToPrint = (bytes: Buffer): Promise<boolean> =>
+  openPicture(bytes)
+    .metadata()
+    .then(
+      ({ format, orientation = 1, width, height }) =>
+        format === 'jpeg' &&
+        orientation === 1 &&
+        Math.max(width, height) <= longEdgePx &&
+        bytes.length <= MB,
+      () => false,
+    );
 
 function captionOf(dossier: Dossier, file: NamedFile): Block {
   const place = pointOf(file.lat, file.lon);
@@ -49,20 +53,28 @@ function captionOf(dossier: Dossier, file: NamedFile): Block {
   ];
 }
 
-function drawPicture(
+async function drawPicture(
   { pdf, type, y }: PageFlow,
   column: number,
-  picture: Buffer | null,
+  original: Buffer,
 ) {
   const { x, width } = columnOf(column, PER_ROW);
+  // PDFKit reads fewer kinds of JPEG than sharp does, and throws on the rest.
+  const place = (jpeg: Buffer) =>
+    attempt(() =>
+      pdf.image(jpeg, x, y, {
+        fit: [width, PICTURE_HEIGHT],
+        align: 'center',
+        valign: 'center',
+      }),
+    )[1];
+
   pdf.rect(x, y, width, PICTURE_HEIGHT).fill(INK.quiet);
-  if (picture) {
-    pdf.image(picture, x, y, {
-      fit: [width, PICTURE_HEIGHT],
-      align: 'center',
-      valign: 'center',
-    });
-  } else {
+  if ((await isReadyToPrint(original)) && place(original)) {
+    return;
+  }
+  const copy = await shrinkPicture(original, longEdgePx);
+  if (!copy || !place(copy)) {
     type.draw(
       'This file cannot be shown as a picture.',
       TEXT.label,
@@ -92,38 +104,31 @@ export async function writeExhibits(
     const captions = row.map(file => captionOf(dossier, file));
     flow.reserve(PICTURE_HEIGHT + GUTTER + flow.rowHeight(captions, PER_ROW));
     for (const [column, file] of row.entries()) {
-      drawPicture(flow, column, await printable(await read(file)));
+      await drawPicture(flow, column, await read(file));
     }
     flow.y += PICTURE_HEIGHT + GUTTER / 4;
     flow.row(captions, PER_ROW);
     flow.y += GUTTER / 4;
   }
 
-  for (const [kind, title] of [
-    ['photo', 'Photos'],
-    ['document', 'Documents'],
-  ] as const) {
+  for (const [kind, title] of SECTIONS) {
     const files = namedFiles(visit).filter(file => file.kind === kind);
-    const pdfs = files.filter(({ mime }) => mime === 'application/pdf');
-    const pictures = files.filter(file => !pdfs.includes(file));
-    if (files.length > 0)
+    const [pdfs, pictures] = partition(
+      files,
+      ({ mime }) => mime === 'application/pdf',
+    );
+    if (files.length > 0) {
       flow.heading(
         title,
         pictures.length > 0 ? PICTURE_HEIGHT + 4 * GUTTER : undefined,
       );
-    while (pictures.length > 0)
-      await writePictures(pictures.splice(0, PER_ROW));
+    }
+    for (const row of chunk(pictures, PER_ROW)) {
+      await writePictures(row);
+    }
     for (const file of pdfs) {
       attach(flow, file, await read(file));
-      flow.row([
-        [
-          ...captionOf(dossier, file),
-          [
-            "Attached to this report. Open it from your PDF reader's attachments.",
-            TEXT.label,
-          ],
-        ],
-      ]);
+      flow.row([[...captionOf(dossier, file), [ATTACHED, TEXT.label]]]);
     }
   }
 }

@@ -7,7 +7,6 @@ import {
 } from '@doorproof/domain';
 import type { Context } from '../../container';
 import type { Db } from '../../db/database';
-import { violates } from '../../db/failures';
 import { FINDING_FIELDS } from '../audit/fingerprints';
 import { requireAssignee } from './assignees';
 import type { Assignee, CaseChange } from './case-change';
@@ -28,43 +27,6 @@ async function refuseArrivingVisits(
     .returning([...FINDING_FIELDS, 'contentHash', 'caseId'])
     .execute();
   refused.forEach(visit => byCaseId.get(visit.caseId)?.refuse(visit));
-}
-
-export function updateCase(
-  context: Context,
-  id: string,
-  {
-    status,
-    reference,
-    assigneeId,
-    ...details
-  }: ParsedRequest<'updateCase'>['body'],
-): Promise<Case> {
-  const { caller } = context;
-  return withCase(context, id, async (change, trx) => {
-    const { before } = change;
-    if (before.status !== 'assigned') {
-      throw new Refusal('wrong_status');
-    }
-    const { addrLat, addrLon } = { ...before, ...details };
-    const pinMoved = addrLat !== before.addrLat || addrLon !== before.addrLon;
-    const handedOver =
-      assigneeId !== undefined && assigneeId !== before.assigneeId;
-    change.edit({
-      pinPrecision: pinMoved ? 'manual' : before.pinPrecision,
-      ...details,
-      reference: reference ?? before.reference,
-      ...(handedOver && (await requireAssignee(trx, caller.orgId, assigneeId))),
-    });
-    if (status === 'cancelled') {
-      change.move('cancel');
-    }
-    return caseFor(caller, change.current);
-  }).catch((error: unknown) => {
-    throw violates(error, 'cases_reference_key')
-      ? Refusal.invalid({ field: 'reference', code: 'taken' })
-      : error;
-  });
 }
 
 /** Takes back a started case: for the given assignee, or else to withdraw it. */
