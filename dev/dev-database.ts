@@ -12,11 +12,13 @@ const MARK = 'doorproof_dev';
 function chooseName(): string {
   const named =
     process.env.DATABASE_URL && new URL(databaseUrl()).pathname.slice(1);
-  // A database's files are in its checkout, so each checkout has its own.
-  const checkout = createHash('sha256').update(process.cwd()).digest('hex');
+  // Its files are in the checkout and its cases in one region, so each pair has its own.
+  const suffix = createHash('sha256')
+    .update(process.cwd() + (process.env.DEV_EXTRACT ?? ''))
+    .digest('hex');
   return named && named !== 'postgres'
     ? named
-    : `${MARK}_${checkout.slice(0, 6)}`;
+    : `${MARK}_${suffix.slice(0, 6)}`;
 }
 
 async function createIfAbsent(name: string): Promise<void> {

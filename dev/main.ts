@@ -19,8 +19,7 @@ import { LOGINS, TEST_PASSWORD } from './logins';
 import { createMailbox } from './mailbox';
 import { sampleSheet, saveSheet } from './sample-sheet';
 import { seedAgency } from './seed/agency';
-import { loadRegion } from './seed/region';
-import { generateTown } from './town';
+import { loadRegion, mapFolderIn } from './seed/region';
 
 const devSecret = (name: string) => createHash('sha256').update(name).digest();
 
@@ -47,7 +46,7 @@ async function start({ reset }: { reset: boolean }): Promise<void> {
   const container = {
     ...openDatabase(database.url, logger),
     mediaStore: folderStore(join(database.folder, 'media')),
-    mapFolder: join(database.folder, 'map'),
+    mapFolder: mapFolderIn(database.folder),
     mailer: mailbox,
     clock: { now: () => new Date() },
     logger,
@@ -55,26 +54,27 @@ async function start({ reset }: { reset: boolean }): Promise<void> {
     publicUrl: `http://127.0.0.1:${port}`,
   } satisfies Container;
 
-  const town = generateTown();
   const app = express();
   const server = createServer(app);
+  // First, so that Vite prepares the app's libraries while the seed runs.
   app.use(await livePages(server, container.mapFolder));
-  app.get('/dev/mailbox', (_, response) => void response.json(mailbox.letters));
-  app.get('/dev/sample-sheet.xlsx', async (_, response) => {
-    const file = join(database.folder, 'sample-sheet.xlsx');
-    await saveSheet(sampleSheet(town, { untidy: true }), file);
-    response.download(file, { dotfiles: 'allow' });
-  });
-  app.use(createApp(container));
 
   await upgradeDatabase(container);
-  await loadRegion(container, town, database.folder);
+  const town = await loadRegion(container.db, database.folder);
   if (!database.seeded) {
     console.log('Making the sample agency…');
     await seedAgency(container, town);
     await database.markSeeded();
   }
   startWorker(container);
+
+  app.get('/dev/mailbox', (_, response) => void response.json(mailbox.letters));
+  app.get('/dev/sample-sheet.xlsx', async (_, response) => {
+    const file = join(database.folder, 'sample-sheet.xlsx');
+    await saveSheet(sampleSheet(town, { untidy: true }), file);
+    response.attachment().sendFile(file, { dotfiles: 'allow' });
+  });
+  app.use(createApp(container));
 
   await once(server.listen(port, '127.0.0.1'), 'listening').catch(() => {
     throw new OperatorError(

@@ -1,31 +1,59 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { PACK_FILE } from '@doorproof/domain';
+import { sql, type NotNull } from 'kysely';
 import { buildMapPage } from '../../scripts/build-map-page';
 import { buildTilePack } from '../../scripts/tiles/build-tile-pack';
-import type { Container } from '../../server/src/container';
+import type { Db } from '../../server/src/db/database';
 import { importPlaces } from '../../server/src/services/geocoding/import/import-places';
 import { importPostcodes } from '../../server/src/services/geocoding/import/import-postcodes';
-import { writeTown, type Town } from '../town';
+import { generateTown, writeTown, type Town } from '../town';
+
+const { DEV_EXTRACT } = process.env;
+
+/** Each region has a pack of its own, so that a missing pack means a region yet to be loaded. */
+export const mapFolderIn = (folder: string): string =>
+  join(folder, 'maps', basename(DEV_EXTRACT || 'sample-town'));
+
+/** The sample town with a real region's doors, so that the seed's cases lie on its map. */
+async function withRealDoors(db: Db, town: Town): Promise<Town> {
+  const doors = await db
+    .selectFrom('places')
+    .select([
+      'doorNumber as number',
+      'locality',
+      'town',
+      'postcode',
+      'lat',
+      'lon',
+    ])
+    .where(sql<boolean>`(door_number, locality, town) is not null`)
+    .$narrowType<{ number: NotNull; locality: NotNull; town: NotNull }>()
+    .orderBy(sql`random()`)
+    .limit(1000)
+    .execute();
+  const name = doors[0]?.town;
+  const houses = doors
+    .filter(door => door.town === name)
+    .map(door => ({ ...door, street: null, postcode: door.postcode ?? '' }));
+  return name ? { ...town, name, houses, landmarks: [] } : town;
+}
 
 /** Puts the sample town, or the extract that DEV_EXTRACT names, through the real importer and tile builder. */
-export async function loadRegion(
-  container: Container & { mapFolder: string },
-  town: Town,
-  folder: string,
-): Promise<void> {
-  await buildMapPage(container.mapFolder);
-  const wanted = process.env.DEV_EXTRACT || town.name;
-  const receipt = join(folder, 'region');
-  if (wanted === (await readFile(receipt, 'utf8').catch(() => null))) {
-    return;
+export async function loadRegion(db: Db, folder: string): Promise<Town> {
+  const town = generateTown();
+  const mapFolder = mapFolderIn(folder);
+  if (!existsSync(join(mapFolder, PACK_FILE))) {
+    console.log(`Loading the map of ${DEV_EXTRACT || town.name}…`);
+    const { extract, postcodes } = DEV_EXTRACT
+      ? { extract: DEV_EXTRACT, postcodes: null }
+      : await writeTown(town, folder);
+    await importPlaces(db, extract);
+    if (postcodes) {
+      await importPostcodes(db, postcodes);
+    }
+    await buildTilePack({ extract, folder: mapFolder });
   }
-  console.log(`Loading the map of ${wanted}…`);
-  const sample = await writeTown(town, folder);
-  const extract = process.env.DEV_EXTRACT || sample.extract;
-  await Promise.all([
-    buildTilePack({ extract, folder: container.mapFolder }),
-    importPlaces(container.db, extract),
-  ]);
-  await importPostcodes(container.db, sample.postcodes);
-  await writeFile(receipt, wanted);
+  await buildMapPage(mapFolder);
+  return DEV_EXTRACT ? withRealDoors(db, town) : town;
 }
