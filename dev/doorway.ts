@@ -1,6 +1,6 @@
 import { seededChance } from './town/chance';
 
-export const DOORWAY_SIZE = { width: 1200, height: 1600 };
+const DOORWAY_SIZE = { width: 1200, height: 1600 };
 
 type Between = (min: number, max: number) => number;
 

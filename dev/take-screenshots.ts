@@ -41,10 +41,9 @@ async function shoot(page: Page): Promise<Buffer> {
 }
 
 async function visitPictures(): Promise<Buffer[]> {
-  const phone = await signIn(LOGINS.executive, '/phone/screen', 360, 740);
+  const phone = await signIn(LOGINS.executive, '/phone/screen', 390, 780);
   const pictures = [await shoot(phone)];
   await press(phone, /Overdue by/);
-  pictures.push(await shoot(phone));
   await steer(phone, { position: 40, airplaneMode: true });
   await press(phone, 'Start verification');
   for (const choice of ['Self', 'Yes', 'Owned']) {
@@ -52,13 +51,15 @@ async function visitPictures(): Promise<Buffer[]> {
   }
   await phone.getByLabel('Years at address').fill('6');
   pictures.push(await shoot(phone));
-  await press(phone, /^Photos/, 'tab');
+  await press(phone, 'Next');
+  pictures.push(await shoot(phone));
+  await press(phone, 'Next');
   await press(phone, 'Take photo');
   return [...pictures, await shoot(phone)];
 }
 
 async function reviewPicture(): Promise<Buffer> {
-  const desk = await signIn(LOGINS.supervisor, '/desk/review', 1500, 860);
+  const desk = await signIn(LOGINS.supervisor, '/desk/review', 1620, 920);
   await press(desk, /Reused photo/);
   return shoot(desk);
 }
