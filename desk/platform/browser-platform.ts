@@ -31,6 +31,13 @@ const localStore = (prefix: string): KeyValueStore => ({
   removeItem: async key => localStorage.removeItem(`${prefix}/${key}`),
 });
 
+/** Made once for each browser. The server spares a device that it knows from strangers' wrong guesses. */
+function browserId(key: string): string {
+  const id = localStorage.getItem(key) ?? crypto.randomUUID();
+  localStorage.setItem(key, id);
+  return id;
+}
+
 /** The browser's own features. All that it stores goes under `name`. */
 export const browserPlatform = (name: string): Platform => ({
   clock: systemClock,
@@ -44,7 +51,7 @@ export const browserPlatform = (name: string): Platform => ({
   foreground: signal(() => !document.hidden, 'visibilitychange'),
   device: {
     appVersion: version,
-    id: async () => name,
+    id: async () => browserId(`${name}/device`),
     isRooted: () => false,
     languages: () => navigator.languages,
   },

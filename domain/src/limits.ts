@@ -24,7 +24,7 @@ export const LIMITS = {
   requestBytes: MB / 4,
   requestTimeoutMs: 20 * SECOND_MS,
   retry: { firstMs: 30 * SECOND_MS, longestMs: 15 * MINUTE_MS },
-  page: { usual: 50, max: 200 },
+  page: { usual: 50, max: 200, users: 10_000 },
   importRows: 10_000,
   changedAtOnce: 1000,
 } as const;

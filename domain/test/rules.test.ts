@@ -7,6 +7,7 @@ import {
   CASE_STATUSES,
   caseDetailsSchema,
   check,
+  contactSchema,
   compareAttempts,
   describeAnswer,
   describeDistance,
@@ -328,4 +329,10 @@ test('numbers and answers are put in plain words', () => {
       describeAnswer(visit, field),
     ),
   ).toEqual(['No', '0', 'Owned', null]);
+});
+
+test('a Contact field that is left out is null, so a new one changes no older hash', () => {
+  expect(new Set(Object.values(contactSchema.parse({})))).toEqual(
+    new Set([null]),
+  );
 });

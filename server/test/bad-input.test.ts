@@ -6,7 +6,7 @@ import { flattenObject, range } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { buildVisit, caseDetails, samplePhoto, sendFiles } from './support';
 import {
   expectFaultyFields,
@@ -309,4 +309,23 @@ test("one sender can't fill a case with records, nor keep a colleague's out", as
     body: { assigneeId: colleague.id },
   });
   await agency.submitVisit(created, { by: colleague });
+});
+
+test('a value that the database refuses stays out of the log', async ({
+  agency,
+}) => {
+  const { pool, logger } = server.container;
+  const logged = vi.spyOn(logger, 'error').mockImplementationOnce(() => {});
+  await pool.query(
+    'alter table cases add constraint numbered check (customer_name::int > 0) not valid',
+  );
+  onTestFinished(() =>
+    pool.query('alter table cases drop constraint numbered'),
+  );
+
+  await expect(agency.addCase({ customerName: 'Zyxwv' })).rejects.toThrow(
+    '500',
+  );
+  expect(logged.mock.lastCall[0].code).toBe('22P02');
+  expect(JSON.stringify(logged.mock.calls)).not.toContain('Zyxwv');
 });

@@ -349,6 +349,16 @@ describe('guessing', () => {
     expect((await login(user, {}, '2001:db8:1::1')).status).toBe(200);
   });
 
+  test("with the id of the owner's phone does not shut it out where it usually is", async () => {
+    const user = await agency.addUser();
+    const device = { deviceId: 'own phone' };
+    await login(user, device);
+    expect(
+      await burst(12, index => guess(user, `198.51.100.${index}`, device)),
+    ).toEqual({ 401: 10, 429: 2 });
+    expect((await login(user, device)).status).toBe(200);
+  });
+
   test('from many networks stops at 100, except where the owner has signed in before', async () => {
     const user = await agency.addUser();
     await login(user, { deviceId: 'own phone' }, '192.0.2.7');

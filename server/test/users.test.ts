@@ -78,6 +78,12 @@ test('users are listed by name, a page at a time, and can be searched and filter
   ).toBe(400);
 });
 
+test('without a limit, the list holds the whole team', async () => {
+  const team = await server.addAgency();
+  await Promise.all(Array.from({ length: 60 }, () => team.addUser()));
+  expect((await team.admin.call('listUsers')).users).toHaveLength(63);
+});
+
 test('the last active admin can be neither demoted nor deactivated', async () => {
   await agency.addUser('admin', { active: false });
   expect((await change(admin, { role: 'supervisor' })).body.error.code).toBe(

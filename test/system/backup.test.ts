@@ -75,7 +75,11 @@ test.each([
     await site.start();
     expect(await statusOf(visitedSince)).toBe('assigned');
     // New work carries the change counter past the phone's cursor, which then looks plausible.
-    await Promise.all(Array.from({ length: 10 }, () => agency.addCase()));
+    await Promise.all(
+      Array.from({ length: 10 }, () =>
+        agency.addCase({ customerName: 'Ravi Das' }),
+      ),
+    );
 
     await clock.sleep(5 * MINUTE_MS);
     await isSubmitted(visitedSince);
@@ -87,6 +91,11 @@ test.each([
       stage: 'queued',
       fault: { status: 404 },
     });
+
+    const enteredAgain = await agency.addCase();
+    await clock.sleep(5 * MINUTE_MS);
+    await isSubmitted(enteredAgain);
+    await expectIntact(site, agency.admin, [app.visitOf(enteredAgain)]);
   },
 );
 

@@ -56,6 +56,26 @@ test('with its database connections cut it answers 503, and then recovers by its
   await site.smtp.take('after@agency.test', /invited/);
 });
 
+test('with its database silent it answers 503, and then recovers by itself', async () => {
+  const site = await install({ DATABASE_TIMEOUT_S: '2' });
+  const link = await linkTo(site.settings.DATABASE_URL);
+  const server = await site.start({ DATABASE_URL: link.url });
+  const agency = await foundAgency(site, server);
+  const visits = await largeVisits(agency, 6);
+
+  const { tally, done } = keepSending([agency.executive], visits);
+  await eventually(() => tally.pieces >= 20);
+  link.silence();
+  expect((await server.anonymous.send('health')).status).toBe(503);
+  await eventually(() => tally.unavailable > 0);
+  link.mend();
+  await done;
+
+  await expectIntact(site, agency.admin, visits);
+  await agency.invite('after@agency.test');
+  await site.smtp.take('after@agency.test', /invited/);
+});
+
 test('while the media disk is gone uploads get 503, and go on when it is back', async () => {
   const disk = await scratchFolder();
   const site = await install();

@@ -9,7 +9,7 @@ import {
   text,
 } from '../model/fields';
 import { organisationSchema, ROLES, userSchema } from '../model/user';
-import { pageQuery, pageReply, type Route } from './route';
+import { pageQuery, pageReply, pageSize, type Route } from './route';
 
 const device = {
   deviceId: text(LIMITS.text.name).optional(),
@@ -127,7 +127,8 @@ export const ACCOUNT_ROUTES = {
       q: text(LIMITS.text.name).optional(),
       role: z.enum(ROLES).optional(),
       active: z.stringbool().optional(),
-      ...pageQuery,
+      cursor: pageQuery.cursor,
+      limit: pageSize(LIMITS.page.users, LIMITS.page.users),
     }),
     reply: z.object({ users: z.array(userSchema), ...pageReply }),
   },

@@ -47,11 +47,12 @@ export type ReplyOf<R extends Route> = R extends { reply: z.ZodType }
   ? z.output<R['reply']>
   : void;
 
+export const pageSize = (usual: number, max: number) =>
+  numberAsText(z.int().min(1).max(max)).default(usual);
+
 export const pageQuery = {
   cursor: z.string().optional(),
-  limit: numberAsText(z.int().min(1).max(LIMITS.page.max)).default(
-    LIMITS.page.usual,
-  ),
+  limit: pageSize(LIMITS.page.usual, LIMITS.page.max),
 };
 
 export const pageReply = { cursor: z.string().nullable(), more: z.boolean() };

@@ -34,7 +34,10 @@ export const REASONS_BY_OUTCOME = {
 } as const satisfies Record<Outcome, readonly string[]>;
 export type ReasonCode = (typeof REASONS_BY_OUTCOME)[Outcome][number];
 
-/** The Contact step, in the order that Review, the PDF and the exports list it. */
+/**
+ * The Contact step, in the order that Review, the PDF and the exports list it.
+ * A new field must default to null, which leaves the hashes of older visits true.
+ */
 export const contactSchema = z.object({
   personMet: optionalText(LIMITS.text.name),
   relation: optionalText(LIMITS.text.name),

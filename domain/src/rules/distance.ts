@@ -6,6 +6,9 @@ const EARTH_RADIUS_M = 6_371_000;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
+/** Of latitude, anywhere. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * radians(1);
+
 export function haversineM(from: Point, to: Point): number {
   const haversine =
     Math.sin(radians(to.lat - from.lat) / 2) ** 2 +

@@ -24,3 +24,14 @@ export function isDatabaseOutage(error: unknown): boolean {
 
 export const violates = (error: unknown, constraint: string): boolean =>
   error instanceof pg.DatabaseError && error.constraint === constraint;
+
+/** What may be logged of a failure. A database error's fields quote the row, and a bad value is in its message. */
+export function traceOf(error: unknown): string {
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
+  const { stack = '', message } = error;
+  const quotesValue =
+    error instanceof pg.DatabaseError && error.code?.startsWith('22');
+  return quotesValue ? stack.replace(message, 'A value was refused') : stack;
+}

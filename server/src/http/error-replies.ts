@@ -1,7 +1,7 @@
 import { Refusal } from '@doorproof/domain';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { codeOf, isDatabaseOutage } from '../db/failures';
+import { codeOf, isDatabaseOutage, traceOf } from '../db/failures';
 import { MediaStoreError } from '../services/media/media-store';
 import { sendJson } from './replies';
 
@@ -35,8 +35,7 @@ export const replyWithError =
     const code = codeOf(error);
     const readerLeft = code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (refusal !== error && refusal.status >= 500 && !readerLeft) {
-      // Only the stack: a database error's other fields quote the row, which is customer data.
-      const stack = error instanceof Error ? error.stack : String(error);
+      const stack = traceOf(error);
       logger.error({ method, path, code, stack }, 'A request failed');
     }
     if (response.headersSent) {

@@ -3,18 +3,15 @@ import type { Readable } from 'node:stream';
 import { Refusal } from '@doorproof/domain';
 import busboy, { type Busboy } from 'busboy';
 
-export interface Upload {
-  name: string;
-  /** Read once. Throws a Refusal when the file is over the route's limit or is cut short. */
-  chunks: AsyncIterable<Buffer>;
-}
+/** Read once. Throws a Refusal when the file is over the route's limit or is cut short. */
+export type Upload = AsyncIterable<Buffer>;
 
 interface Multipart {
   fields: Record<string, string>;
   file: Upload;
 }
 
-async function* chunksOf(stream: Readable): AsyncIterable<Buffer> {
+async function* chunksOf(stream: Readable): Upload {
   try {
     yield* stream;
   } catch (error) {
@@ -31,7 +28,7 @@ function parserFor({ headers }: IncomingMessage, maxBytes: number): Busboy {
     fileSize: maxBytes + 1,
   };
   try {
-    return busboy({ headers, limits, defParamCharset: 'utf8' });
+    return busboy({ headers, limits });
   } catch {
     throw new Refusal('bad_request');
   }
@@ -59,14 +56,14 @@ export function readMultipart(
       .on('error', refuse)
       .on('close', askForFile)
       .on('field', (name, value) => fields.set(name, value))
-      .on('file', (_field, stream, { filename = '' }) => {
+      .on('file', (_field, stream) => {
         parser.off('close', askForFile);
         stream
           .on('error', refuse)
           .on('limit', () => stream.destroy(Refusal.tooLarge(maxBytes)));
         resolve({
           fields: Object.fromEntries(fields),
-          file: { name: filename, chunks: chunksOf(stream) },
+          file: chunksOf(stream),
         });
       });
     if (response.closed) {

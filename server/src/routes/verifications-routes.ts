@@ -8,7 +8,7 @@ export const verificationRoutes: Handlers<typeof VERIFICATION_ROUTES> = {
   sendVerification: (context, { body, http }) =>
     receiveVerification(context, body, http.get('X-Device-Time')),
   sendAttachment: (context, { form, file }) =>
-    receiveAttachment(context, form, file.chunks),
+    receiveAttachment(context, form, file),
   getAttachment: (context, { params, query }) =>
     openAttachment(context, params.remoteHandle, query.size),
 };

@@ -25,6 +25,12 @@ const queueRows = sql<QueueRow>`
     extract(epoch from now() - min(created_at))::float8 as waited_s
   from graphile_worker.jobs group by 1, 2`;
 
+// Past 256 MB of rows, which is about a million files, a sample stands for them all.
+const sampledPercent = sql`least(100, 100 * 2 ^ 28 / (pg_relation_size('attachments') + 1))`;
+const storedBytes = sql<{ bytes: number | null }>`
+  select round(sum(received_bytes) * 100 / ${sampledPercent}) as bytes
+  from attachments tablesample system (${sampledPercent}) repeatable (0)`;
+
 /** What holds for the whole installation, and is therefore read from the database. */
 function installationMetrics(db: Db): () => Promise<string> {
   const registry = new Registry();
@@ -41,21 +47,15 @@ function installationMetrics(db: Db): () => Promise<string> {
     'Bytes of photos and documents held',
   );
 
-  // The sum reads every attachment's row, which is too much for each scrape.
-  const sums = new LRUCache<'receivedBytes', number>({
+  const sums = new LRUCache<'bytes', number>({
     max: 1,
     ttl: 5 * MINUTE_MS,
-    async fetchMethod(column) {
-      const { sum } = await db
-        .selectFrom('attachments')
-        .select(({ fn }) => fn.sum<number | null>(column).as('sum'))
-        .executeTakeFirstOrThrow();
-      return sum ?? 0;
-    },
+    fetchMethod: async () =>
+      (await storedBytes.execute(db)).rows[0]?.bytes ?? 0,
   });
 
   return async () => {
-    stored.set(await sums.forceFetch('receivedBytes'));
+    stored.set(await sums.forceFetch('bytes'));
     const { rows } = await queueRows.execute(db);
     jobs.reset();
     oldest.reset();

@@ -1,10 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@doorproof/domain';
+import { METRES_PER_DEGREE, MINUTE_MS } from '@doorproof/domain';
 import sharp from 'sharp';
 
 export const DOOR = { lat: 30.7333, lon: 76.7794 };
-
-const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
 
 export const northOf = ({ lat, lon }, metres: number) => ({
   lat: lat + metres / METRES_PER_DEGREE,

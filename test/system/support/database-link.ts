@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
@@ -12,6 +12,11 @@ export async function linkTo(databaseUrl: string) {
     : { host, port };
   const sockets = new Set();
   let isCut = false;
+  let isSilent = false;
+  const unlessSilent = () =>
+    new Transform({
+      transform: (bytes, _, pass) => pass(null, isSilent ? undefined : bytes),
+    });
 
   const proxy = createServer({ noDelay: true }, near => {
     if (isCut) {
@@ -20,7 +25,7 @@ export async function linkTo(databaseUrl: string) {
     }
     const far = connect({ ...target, noDelay: true });
     sockets.add(near).add(far);
-    pipeline(near, far, near, () => {});
+    pipeline(near, unlessSilent(), far, unlessSilent(), near, () => {});
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
@@ -37,5 +42,11 @@ export async function linkTo(databaseUrl: string) {
   const url = new URL(databaseUrl);
   url.searchParams.set('host', '127.0.0.1');
   url.searchParams.set('port', proxy.address().port);
-  return { url: url.href, cut, mend: () => void (isCut = false) };
+  return {
+    url: url.href,
+    cut,
+    /** Drops every byte and closes nothing, as a machine does that has lost its power. */
+    silence: () => void (isSilent = true),
+    mend: () => void (isCut = isSilent = false),
+  };
 }

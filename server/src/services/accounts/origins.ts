@@ -71,7 +71,10 @@ export async function allowancesFor(
     rows.some(row => row.fingerprint === candidate),
   );
   if (familiarDevice) {
-    return [[byOrigin, email, 'own devices']];
+    // A device's id is no secret from colleagues, so each familiar network has a count of its own.
+    return [
+      [byOrigin, email, 'own devices', familiarNetwork ? network : 'elsewhere'],
+    ];
   }
   const fromHere: Allowance[] = [
     [byOrigin, email, network],

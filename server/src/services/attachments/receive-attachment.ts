@@ -4,6 +4,7 @@ import { prepared, type Slots } from '../../db/prepared';
 import { recordSet } from '../../db/record-set';
 import { withCase } from '../cases/case-transaction';
 import { acceptIfWhole } from '../verifications/accept-verification';
+import { faultInStored, startInspection } from './inspect-file';
 import {
   appendPieces,
   discardPieces,
@@ -12,7 +13,7 @@ import {
   storePieces,
   type Append,
 } from './pieces';
-import { faultInStored, readPieces, startInspection } from './read-evidence';
+import { readPieces } from './read-evidence';
 
 type Form = ParsedRequest<'sendAttachment'>['form'];
 type AwaitedFile = Awaited<ReturnType<typeof findFile>>;

@@ -1,4 +1,5 @@
-import { faultInStored, readEvidence } from '../attachments/read-evidence';
+import { faultInStored } from '../attachments/inspect-file';
+import { readEvidence } from '../attachments/read-evidence';
 import { flagCodesOf } from '../cases/case-change';
 import type { CaseRecords } from '../cases/case-file';
 import type { MediaAccess } from '../media/encrypted-objects';

@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@doorproof/domain';
 import { sql, type NotNull } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -10,7 +11,6 @@ import {
   type Sighting,
 } from './visit-rules';
 
-const METRES_PER_DEGREE = 111_000;
 // An office tower may have had thousands of visits, and the latest tell enough.
 const MOST_NEARBY = 200;
 

@@ -19,7 +19,7 @@ import {
   type DoorMarks,
 } from './door-marks';
 import { townWordsIn } from './search/clues';
-import { gatherEvidence, type Evidence } from './search/gather';
+import { gatherLeads, type Leads } from './search/gather';
 import { parseAddress } from './text/parse-address';
 
 type Door = Pick<
@@ -45,7 +45,7 @@ const doorsByKey = prepared<{ orgId: string; keys: string[] }, Door>(
     ) as found`,
 );
 
-function marksFrom({ address, clues }: Evidence): DoorMarks | null {
+function marksFrom({ address, clues }: Leads): DoorMarks | null {
   const postcodes = clues
     .filter(clue => clue.place.kind === 'postcode')
     .flatMap(clue => clue.words.filter(word => word.type === 'number'))
@@ -63,8 +63,8 @@ export async function learnDoor(
   const point = pointOf(visit.gpsLat, visit.gpsLon);
   const isTrusted = isAccurate(visit.gpsAccuracyM) && !visit.gpsMocked;
   if (!point || !isTrusted || visit.outcome !== 'positive') return;
-  const [evidence] = await gatherEvidence(db, [parseAddress(address)]);
-  const marks = evidence && marksFrom(evidence);
+  const [leads] = await gatherLeads(db, [parseAddress(address)]);
+  const marks = leads && marksFrom(leads);
   if (!marks) return;
 
   const { words, towns, postcode } = marks;
@@ -80,7 +80,9 @@ export async function learnDoor(
         .sort()
         .map(key => ({ orgId, key, identity, towns, ...sighting })),
     )
-    .onConflict(clash => clash.constraint('doors_pkey').doUpdateSet(sighting))
+    .onConflict(conflict =>
+      conflict.constraint('doors_pkey').doUpdateSet(sighting),
+    )
     .execute();
 }
 
@@ -112,15 +114,15 @@ function chooseDoor(
 }
 
 /** Fetches the organisation's doors for these addresses, and gives a way to pick each one's. */
-export async function recallDoors(db: Db, orgId: string, all: Evidence[]) {
-  const marked = new Map(all.map(evidence => [evidence, marksFrom(evidence)]));
+export async function recallDoors(db: Db, orgId: string, all: Leads[]) {
+  const marked = new Map(all.map(leads => [leads, marksFrom(leads)]));
   const keys = [...marked.values()].flatMap(marks =>
     marks ? keysOfDoor(marks) : [],
   );
   const doors = await doorsByKey(db, { orgId, keys: uniq(keys) });
 
-  return (evidence: Evidence, mapped?: Point): PlaceMatch | null => {
-    const marks = marked.get(evidence);
+  return (leads: Leads, mapped?: Point): PlaceMatch | null => {
+    const marks = marked.get(leads);
     if (!marks) return null;
     const own = keysOfDoor(marks);
     return chooseDoor(

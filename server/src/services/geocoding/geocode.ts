@@ -2,8 +2,8 @@ import { haversineM, isApproximate, type PlaceMatch } from '@doorproof/domain';
 import { chunk, round, uniqBy, zip } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { recallDoors } from './doors';
-import { gatherEvidence, type Evidence } from './search/gather';
-import { locate, type Finding } from './search/locate';
+import { gatherLeads, type Leads } from './search/gather';
+import { locate, type Guess } from './search/locate';
 import { areasAround, joinParts, type Surroundings } from './surroundings';
 import { parseAddress, wordsOf } from './text/parse-address';
 import { locatePlusCode } from './text/plus-code';
@@ -13,19 +13,19 @@ const MOST_RESULTS = 5;
 const ADDRESSES_A_TURN = 20;
 const PLUS_CODE_WITHIN_M = 10_000;
 
-function findingsFor(evidence: Evidence, most: number): Finding[] {
-  const findings = locate(evidence, most);
-  const [best, ...others] = findings;
-  const { plusCode } = evidence.address;
-  if (!best || !plusCode) return findings;
+function guessesFor(leads: Leads, most: number): Guess[] {
+  const guesses = locate(leads, most);
+  const [best, ...others] = guesses;
+  const { plusCode } = leads.address;
+  if (!best || !plusCode) return guesses;
   const point = locatePlusCode(plusCode, best);
   return haversineM(point, best) <= PLUS_CODE_WITHIN_M
     ? [{ ...point, label: plusCode, precision: 'building' }, ...others]
-    : findings;
+    : guesses;
 }
 
 function matchOf(
-  { label, lat, lon, precision, locality, town }: Finding,
+  { label, lat, lon, precision, locality, town }: Guess,
   around: Surroundings = {},
 ): PlaceMatch {
   return {
@@ -43,21 +43,19 @@ function matchOf(
 async function matchesFor(
   db: Db,
   orgId: string | null,
-  all: Evidence[],
+  all: Leads[],
   most: number,
 ) {
-  const found = all.map(evidence => ({
-    evidence,
-    findings: findingsFor(evidence, most),
+  const found = all.map(leads => ({
+    leads,
+    guesses: guessesFor(leads, most),
   }));
-  const spots = found.flatMap(({ findings }) => findings);
+  const spots = found.flatMap(({ guesses }) => guesses);
   const areas = new Map(zip(spots, await areasAround(db, spots)));
   const doorOf = orgId ? await recallDoors(db, orgId, all) : null;
-  return found.map(({ evidence, findings }) => {
-    const door = doorOf?.(evidence, findings[0]);
-    const mapped = findings.map(finding =>
-      matchOf(finding, areas.get(finding)),
-    );
+  return found.map(({ leads, guesses }) => {
+    const door = doorOf?.(leads, guesses[0]);
+    const mapped = guesses.map(guess => matchOf(guess, areas.get(guess)));
     return uniqBy(
       door ? [door, ...mapped] : mapped,
       match => match.label,
@@ -75,12 +73,8 @@ export async function geocode(
   text: string,
 ): Promise<PlaceMatch[]> {
   const address = parseAddress(text);
-  const evidence = await gatherEvidence(
-    db,
-    [address],
-    wordsOf(address).at(-1)?.text,
-  );
-  return (await matchesFor(db, orgId, evidence, MOST_RESULTS)).flat();
+  const leads = await gatherLeads(db, [address], wordsOf(address).at(-1)?.text);
+  return (await matchesFor(db, orgId, leads, MOST_RESULTS)).flat();
 }
 
 /** The best match for each address, in their order. */
@@ -91,8 +85,8 @@ export async function geocodeEach(
 ): Promise<(PlaceMatch | null)[]> {
   const best: (PlaceMatch | null)[] = [];
   for (const group of chunk(texts, ADDRESSES_A_TURN)) {
-    const evidence = await gatherEvidence(db, group.map(parseAddress));
-    const matches = await matchesFor(db, orgId, evidence, 1);
+    const leads = await gatherLeads(db, group.map(parseAddress));
+    const matches = await matchesFor(db, orgId, leads, 1);
     best.push(...matches.map(([match]) => match ?? null));
   }
   return best;

@@ -1,4 +1,8 @@
-import type { PinPrecision, Point } from '@doorproof/domain';
+import {
+  METRES_PER_DEGREE,
+  type PinPrecision,
+  type Point,
+} from '@doorproof/domain';
 import { clamp } from 'es-toolkit';
 import { joined, wordsOfStandardName, type Word } from './text/parse-address';
 
@@ -60,7 +64,6 @@ export function keysOf({
   return [...keys].map(key => doorKey(key, doorNumber));
 }
 
-export const METRES_PER_DEGREE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A flat map stops short of the poles. */

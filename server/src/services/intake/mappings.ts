@@ -22,8 +22,8 @@ export async function rememberMapping(
   await db
     .insertInto('sheetMappings')
     .values({ orgId: caller.orgId, ...saved })
-    .onConflict(clash =>
-      clash.expression(sql`org_id, lower(client)`).doUpdateSet(saved),
+    .onConflict(conflict =>
+      conflict.expression(sql`org_id, lower(client)`).doUpdateSet(saved),
     )
     .execute();
 }

@@ -1,5 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type {
+  ApiReply,
   ParsedRequest,
   SheetField,
   SheetMapping,
@@ -14,6 +16,7 @@ import { orderShownBy } from './dates';
 import { markDuplicates } from './duplicates';
 import { addressRank } from './headings';
 import { recallMapping } from './mappings';
+import { openSheet } from './open-sheet';
 import { readLine, type Layout } from './read-line';
 
 // Other requests get their turn between one run of lines and the next.
@@ -71,4 +74,17 @@ export async function previewLines(
     dateOrder: layout.dateOrder,
     usualClient: recalled.usualClient,
   };
+}
+
+export async function previewSheet(
+  context: Context,
+  settings: ParsedRequest<'previewSheet'>['form'],
+  chunks: AsyncIterable<Buffer>,
+): Promise<ApiReply<'previewSheet'>> {
+  const { tab, tabs, ...table } = await openSheet(
+    await buffer(chunks),
+    settings.tab,
+  );
+  const reading = await previewLines(context, { ...settings, ...table });
+  return { ...reading, tab, tabs };
 }

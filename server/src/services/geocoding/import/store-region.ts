@@ -1,17 +1,11 @@
-import type { Point } from '@doorproof/domain';
+import { METRES_PER_DEGREE, type Point } from '@doorproof/domain';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../../db/database';
 import { recordSet } from '../../../db/record-set';
 import type { Tables } from '../../../db/tables';
 import { OperatorError } from '../../../settings/operator-error';
-import {
-  cellOf,
-  keysOf,
-  mercatorPoint,
-  METRES_PER_DEGREE,
-  type Place,
-} from '../places';
+import { cellOf, keysOf, mercatorPoint, type Place } from '../places';
 import { isCorrectable, variantsOf } from '../text/spelling';
 
 export interface NewPlace extends Place {
@@ -105,8 +99,8 @@ async function emptyRegion(trx: Db, name: string): Promise<number> {
   const { id } = await trx
     .insertInto('regions')
     .values({ name })
-    .onConflict(clash =>
-      clash.column('name').doUpdateSet({ importedAt: sql`now()` }),
+    .onConflict(conflict =>
+      conflict.column('name').doUpdateSet({ importedAt: sql`now()` }),
     )
     .returning('id')
     .executeTakeFirstOrThrow();

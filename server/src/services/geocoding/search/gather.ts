@@ -28,7 +28,7 @@ import {
 } from './gazetteer';
 
 /** All that the gazetteer has to say about one address. */
-export interface Evidence {
+export interface Leads {
   address: Address;
   clues: Clue[];
   /** The buildings with the address's door number, and the rows that it would be in. */
@@ -101,11 +101,11 @@ function narrow(crowdedKeys: string[], clues: Clue[]): string[] {
 const placesAt = (found: PlacesByKey, keys: string[]) =>
   keys.flatMap(key => found.get(key) ?? []);
 
-function evidenceFrom(
+function leadsFrom(
   address: Address,
   match: NameMatcher,
   found: KnownPlace[],
-): Evidence {
+): Leads {
   const [doors, named] = partition(
     uniqBy(found, place => place.id),
     place => place.doorNumber !== null,
@@ -117,11 +117,11 @@ function evidenceFrom(
  * Looks up any number of addresses in three queries: their words' spellings, the places
  * that have those words, and more of the places with a crowded word near where the rest point.
  */
-export async function gatherEvidence(
+export async function gatherLeads(
   db: Db,
   addresses: Address[],
   unfinished?: string,
-): Promise<Evidence[]> {
+): Promise<Leads[]> {
   const written = addresses
     .flatMap(wordsOf)
     .filter(word => word.type === 'name');
@@ -145,7 +145,7 @@ export async function gatherEvidence(
     const crowded = keys.filter(
       key => anywhere.get(key)?.length === MOST_ANYWHERE,
     );
-    const first = evidenceFrom(address, match, places);
+    const first = leadsFrom(address, match, places);
     return { first, places, cellKeys: narrow(crowded, first.clues) };
   });
   const nearby = await findInCells(
@@ -156,7 +156,7 @@ export async function gatherEvidence(
   return narrowed.map(({ first, places, cellKeys }) => {
     const more = placesAt(nearby, cellKeys);
     return more.length > 0
-      ? evidenceFrom(first.address, first.match, [...places, ...more])
+      ? leadsFrom(first.address, first.match, [...places, ...more])
       : first;
   });
 }

@@ -1,10 +1,6 @@
-import type { Point } from '@doorproof/domain';
+import { METRES_PER_DEGREE, type Point } from '@doorproof/domain';
 import { sumBy } from 'es-toolkit';
-import {
-  isHearsay,
-  METRES_PER_DEGREE,
-  metresPerDegreeOfLongitude,
-} from '../places';
+import { isHearsay, metresPerDegreeOfLongitude } from '../places';
 import { weightOf, type Phrase, type Word } from '../text/parse-address';
 import type { Clue } from './clues';
 

@@ -3,7 +3,7 @@ import { capitalize, maxBy, sumBy, uniqBy } from 'es-toolkit';
 import { DOOR_BY_LOCALITY, type PlaceKind } from '../places';
 
 import { bestFit, GOOD_FIT, type Clue } from './clues';
-import type { Evidence } from './gather';
+import type { Leads } from './gather';
 import type { KnownPlace } from './gazetteer';
 import {
   beliefIn,
@@ -13,7 +13,7 @@ import {
   type Scorer,
 } from './likelihood';
 
-export interface Finding extends Point {
+export interface Guess extends Point {
   label: string;
   precision: PlaceKind;
   /** Those that the address names, if the spot lies in them. */
@@ -47,7 +47,7 @@ const agrees = (clue: Clue, point: Point) =>
 
 /** A number belongs to its street where the map gives one, and otherwise to its locality. */
 function doorCandidates(
-  { address, doors, clues, match }: Evidence,
+  { address, doors, clues, match }: Leads,
   score: Scorer,
 ): Candidate[] {
   const namesStreet = clues.some(
@@ -81,10 +81,8 @@ function doorCandidates(
   });
 }
 
-function candidatesFor(evidence: Evidence, score: Scorer): Candidate[] {
-  const likeliest = evidence.clues.toSorted(
-    (a, b) => beliefIn(b) - beliefIn(a),
-  );
+function candidatesFor(leads: Leads, score: Scorer): Candidate[] {
+  const likeliest = leads.clues.toSorted((a, b) => beliefIn(b) - beliefIn(a));
   return uniqBy(likeliest, clue => clue.place)
     .slice(0, MOST_CANDIDATES)
     .map(clue => ({
@@ -93,7 +91,7 @@ function candidatesFor(evidence: Evidence, score: Scorer): Candidate[] {
         score(clue.place) + (clue.namesSpot ? clue.quality * NAMED_SPOT : 0),
       named: clue.namesSpot,
     }))
-    .concat(doorCandidates(evidence, score))
+    .concat(doorCandidates(leads, score))
     .sort((a, b) => b.score - a.score);
 }
 
@@ -136,12 +134,12 @@ function isSure(best: Candidate, all: Candidate[]): boolean {
   return sumBy(close, oddsOf) / sumBy(all, oddsOf) >= SURE;
 }
 
-function findingAt(
+function guessAt(
   best: Candidate,
   all: Candidate[],
   clues: Clue[],
   score: Scorer,
-): Finding | null {
+): Guess | null {
   const { label, kind, lat, lon } = best.place;
   if (best.named && isSure(best, all))
     return { label, lat, lon, precision: kind };
@@ -159,23 +157,23 @@ function findingAt(
 }
 
 /** The spots that explain an address best, each well apart from those before it. */
-export function locate(evidence: Evidence, most: number): Finding[] {
-  const score = scorerFor(evidence.clues);
-  const all = candidatesFor(evidence, score);
-  const findings: Finding[] = [];
+export function locate(leads: Leads, most: number): Guess[] {
+  const score = scorerFor(leads.clues);
+  const all = candidatesFor(leads, score);
+  const guesses: Guess[] = [];
   const taken: Candidate[] = [];
   for (const candidate of all) {
     const lead = (taken[0] ?? candidate).score - candidate.score;
-    if (findings.length === most || lead > WORTH_OFFERING) break;
+    if (guesses.length === most || lead > WORTH_OFFERING) break;
     if (taken.some(({ place }) => isClose(place, candidate.place))) continue;
-    const finding = findingAt(candidate, all, evidence.clues, score);
-    if (!finding) continue;
+    const guess = guessAt(candidate, all, leads.clues, score);
+    if (!guess) continue;
     taken.push(candidate);
-    findings.push({
-      ...finding,
-      locality: bestAround(finding, evidence.clues, 'locality')?.label,
-      town: bestAround(finding, evidence.clues, 'city')?.label,
+    guesses.push({
+      ...guess,
+      locality: bestAround(guess, leads.clues, 'locality')?.label,
+      town: bestAround(guess, leads.clues, 'city')?.label,
     });
   }
-  return findings;
+  return guesses;
 }
