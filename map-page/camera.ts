@@ -27,13 +27,12 @@ export function createCamera(map: LeafletMap) {
     const bounds = boundsOf(held.focus, held.setup);
     if (!bounds.isValid()) return;
     const { top } = MARGIN;
-    const right = held.setup.still ? MARGIN.side : MARGIN.buttons;
     const bottom = held.setup.bottomInset + MARGIN.bottom;
     // In a short frame the margins give way, or they would leave no room for the map.
     const squeeze = Math.min(1, (0.8 * map.getSize().y) / (top + bottom));
     map.fitBounds(bounds, {
       paddingTopLeft: [MARGIN.side * squeeze, top * squeeze],
-      paddingBottomRight: [right * squeeze, bottom * squeeze],
+      paddingBottomRight: [MARGIN.buttons * squeeze, bottom * squeeze],
       maxZoom: CLOSEST_FIT,
       animate: false,
     });

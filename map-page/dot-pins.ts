@@ -29,7 +29,9 @@ export function createDotPins(map: LeafletMap) {
       fillOpacity: 1,
       bubblingMouseEvents: false,
     })
-      .bindTooltip(() => textElement('', pin.label), { direction: 'top' })
+      .bindTooltip(() => textElement('caption', pin.label), {
+        direction: 'top',
+      })
       .on('click', () => send({ type: 'pinPressed', id: pin.id }))
       .addTo(group);
 

@@ -105,8 +105,16 @@ body.dark {
 }
 
 #map .leaflet-tooltip {
-  padding: 1px 8px;
+  padding: 0;
   border: 0;
+  background: none;
+  box-shadow: none;
+}
+
+.caption {
+  display: block;
+  padding: 1px 8px;
+  box-shadow: var(--shadow);
   border-radius: 10px;
   background: var(--ink);
   color: var(--paper);
