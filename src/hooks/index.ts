@@ -11,6 +11,8 @@ export * from './useKeys';
 export * from './useLeaveGuard';
 export * from './useNumbers';
 export * from './useOnline';
+export * from './useOutcomeToast';
+export * from './usePages';
 export * from './usePlatform';
 export * from './useRefetchOnReturn';
 export * from './useSize';

@@ -1,50 +1,29 @@
 import { FLAG_CODES, LIMITS } from '@doorproof/domain';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useAssigneesInfiniteQuery,
-  useClientNamesInfiniteQuery,
-} from '../redux/queries/case-queries';
+import { useClientNamesQuery } from '../redux/queries/case-queries';
+import { useListUsersInfiniteQuery } from '../redux/queries/user-queries';
+import { usePages } from './usePages';
 import { useTerms } from './useTerms';
 
-interface PagedQuery {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isError: boolean;
-  fetchNextPage: () => unknown;
-}
+const EVERYONE = { query: { limit: LIMITS.page.max } };
 
-function useEveryPage(query: PagedQuery) {
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-}
-
-const limit = LIMITS.page.max;
+export const useStaff = () =>
+  usePages(useListUsersInfiniteQuery(EVERYONE), 'users', Infinity);
 
 /** The executives who can be given a case. A filter also wants those who have left. */
 export function useExecutiveChoices({ withLeavers = false } = {}) {
-  const query = useAssigneesInfiniteQuery({
-    query: { role: 'executive', limit },
-  });
-  useEveryPage(query);
-  const options = (query.data?.pages ?? [])
-    .flatMap(page => page.users)
-    .filter(user => user.active || withLeavers)
-    .map(user => ({ value: user.id, label: user.name }));
+  const { items, query } = useStaff();
+  const options = items
+    .filter(
+      ({ role, active }) => role === 'executive' && (active || withLeavers),
+    )
+    .map(({ id, name }) => ({ value: id, label: name }));
   return { options, query };
 }
 
 export function useClientChoices() {
-  const query = useClientNamesInfiniteQuery({ query: { limit } });
-  useEveryPage(query);
-  const options = (query.data?.pages ?? [])
-    .flatMap(page => page.clients)
-    .map(client => ({ value: client, label: client }));
-  return { options, query };
+  const { data } = useClientNamesQuery({});
+  return data?.clients.map(client => ({ value: client, label: client })) ?? [];
 }
 
 export function useFlagChoices() {

@@ -15,7 +15,7 @@ import { CaseDetailScreen } from '../screens/cases';
 import { ImportScreen } from '../screens/intake';
 import { PasswordScreen } from '../screens/profile';
 import { CaseFileScreen, CaseFormScreen } from '../screens/supervise';
-import { ActivityScreen, UsersScreen } from '../screens/users';
+import { ActivityScreen, UserScreen, UsersScreen } from '../screens/users';
 import { VisitScreen } from '../screens/visit';
 import type { StackRoutes } from '../types/routes';
 import { RailLayout } from './RailLayout';
@@ -65,6 +65,7 @@ function screensFor(
       {user.role === 'admin' && (
         <>
           <Stack.Screen name="Users" component={UsersScreen} />
+          <Stack.Screen name="User" component={UserScreen} />
           <Stack.Screen name="Activity" component={ActivityScreen} />
         </>
       )}

@@ -1,4 +1,4 @@
-import type { ApiRequest } from '@doorproof/domain';
+import type { ApiRequest, ReportRange } from '@doorproof/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -11,6 +11,13 @@ export type CaseFilters = Omit<
   'q' | 'dueFrom' | 'dueTo' | 'cursor' | 'limit'
 > & { due?: 'overdue' | 'today' | 'tomorrow' };
 
+export interface ReportView extends Partial<ReportRange> {
+  /** A name such as `week`, so that a bookmark moves on with the days. */
+  period?: string;
+  /** The executive whose own figures are shown. */
+  assigneeId?: string;
+}
+
 interface WithPane {
   /** The case that stands open beside the list on a wide screen. */
   open?: string;
@@ -21,7 +28,7 @@ export type TabRoutes = {
   Cases: (CaseFilters & WithPane) | undefined;
   Map: undefined;
   Review: (Pick<CaseFilters, 'flag'> & WithPane) | undefined;
-  Reports: undefined;
+  Reports: ReportView | undefined;
   Sync: undefined;
   Profile: undefined;
 };
@@ -40,6 +47,7 @@ export type StackRoutes = {
   Import: undefined;
   Password: undefined;
   Users: undefined;
+  User: { userId: string };
   Activity: undefined;
 };
 

@@ -133,6 +133,22 @@ describe('Users', () => {
     expectText(/Anita Admin invited Farah Shah/);
   });
 
+  test('a changed role is not lost without a question, and shows in the list once saved', async () => {
+    const stage = createStage();
+    const person = new RegExp(stage.executive.name);
+    await openUsers(stage);
+    await tap(person);
+    await choose('Supervisor');
+    await tap('Back');
+    await tap('Keep editing');
+    await tap('Save');
+    await tap('Back');
+
+    expect(screen.getByRole('button', { name: person })).toHaveTextContent(
+      /Supervisor/,
+    );
+  });
+
   test("deactivating hands over all of a leaver's open cases, past one page", async () => {
     const stage = createStage();
     const { api, executive } = stage;

@@ -1,4 +1,4 @@
-import { Refusal, SECOND_MS } from '@doorproof/domain';
+import { LIMITS, Refusal, SECOND_MS } from '@doorproof/domain';
 import { describe, expect, test } from '@jest/globals';
 import { screen, within } from '@testing-library/react-native';
 import {
@@ -123,6 +123,19 @@ describe('A case file', () => {
     await tap('Cancel case');
     await tap('Yes, cancel it');
     expect(stored(item).status).toBe('cancelled');
+  });
+
+  test('says that the pin stayed behind when the address is changed', async () => {
+    const { atPhone, api, executive } = setUp();
+    api.addCase(executive);
+    await atPhone();
+    await tap(/Meera Nair/);
+    await tap('Edit case');
+    await type('Address', '9 Canal Road');
+    expect(screen.getByText(/but the pin has not/)).toBeVisible();
+
+    await type('Coordinates', '30.7, 76.7');
+    expect(screen.queryByText(/but the pin has not/)).toBeNull();
   });
 
   test('withdraws a started case only with a note, and offers no edit', async () => {
@@ -347,6 +360,46 @@ describe('At the desk', () => {
       'Arjun Rao',
     ]);
     expect(screen.queryByText('3 selected')).toBeNull();
+  });
+
+  test('moves the due date of every matching case, past those that are listed', async () => {
+    const { atDesk, api, executive, stored } = setUp();
+    const cases = Array.from({ length: LIMITS.page.usual + 3 }, () =>
+      api.addCase(executive, { dueDate: '2020-01-01' }),
+    );
+    await atDesk();
+    await openTab('Cases');
+    await tap('Select all listed', 'checkbox');
+    await tap('Select all that match');
+    await tap('Move due date');
+    await tap('Move 53 dates');
+
+    expect(cases.map(item => stored(item).dueDate)).not.toContain('2020-01-01');
+  });
+
+  test('keeps the ticked cases through a change of order, and cancels them', async () => {
+    const { atDesk, api, executive, stored } = setUp();
+    const item = api.addCase(executive);
+    await atDesk();
+    await openTab('Cases');
+    await tap('Select Meera Nair', 'checkbox');
+    await tap('Customer');
+    await tap('Cancel cases');
+    await type('Note', 'The bank withdrew it.');
+    await tap('Cancel 1 case');
+
+    expect(stored(item).status).toBe('cancelled');
+  });
+
+  test('keys open the first case of the list, and then its photos', async () => {
+    const { atDesk, submitted, press } = setUp();
+    await submitted();
+    await atDesk();
+    await openTab('Cases');
+    await press('n');
+    await press('v');
+
+    expect(screen.getByRole('heading', { name: 'Photo 1' })).toBeVisible();
   });
 
   test("Today's figures lead to the cases that they count", async () => {

@@ -34,6 +34,9 @@ export const OPEN_STATUSES: readonly CaseStatus[] = [
   'pending_sync',
 ];
 
+/** The `status` of a search for them. */
+export const ANY_OPEN = OPEN_STATUSES.join(',');
+
 /** The groups of the executive's list, in order. */
 export const LISTED_STATUSES: readonly CaseStatus[] = [
   ...OPEN_STATUSES,

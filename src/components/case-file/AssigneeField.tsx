@@ -16,7 +16,7 @@ export function AssigneeField<Values extends FieldValues, Output>(
   const { t } = useTranslation();
   const failureText = useFailureText();
   const { options, query } = useExecutiveChoices();
-  const nobody = query.isSuccess && options.length === 0;
+  const nobody = query.data !== undefined && options.length === 0;
 
   return (
     <>

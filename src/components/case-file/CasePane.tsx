@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useKeys } from '../../hooks';
 import { SIZE, SPACE } from '../../themes';
 import { IconButton, KeyCap, Touchable } from '../buttons';
-import { Column, Divider } from '../layout';
+import { Column } from '../layout';
 import { Text } from '../text';
 import { CaseFileView } from './CaseFileView';
 import { PreloadedCase } from './PreloadedCase';
@@ -36,7 +36,6 @@ export function CasePane({
 
   return (
     <>
-      <Divider upright />
       <Column grow role="region" aria-label={t('common.case')}>
         <CaseFileView
           key={caseId}

@@ -2,6 +2,7 @@ import { ROUTES, type ApiReply } from '@doorproof/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckedForm, useDates, useKeys, useToast } from '../../hooks';
 import { useChangeCasesMutation } from '../../redux/queries/case-queries';
@@ -36,7 +37,8 @@ export function ChangeCasesDialog({
   const dates = useDates();
   const [changeCases] = useChangeCasesMutation();
   const { action, icon } = CASE_CHANGES[change];
-  const count = caseIds.length;
+  // The form keeps the cases that it opened with, though a refresh may change the list behind it.
+  const [count] = useState(caseIds.length);
 
   function report({ cases, skippedIds }: ApiReply<'changeCases'>) {
     if (skippedIds.length === 0) {

@@ -1,13 +1,7 @@
 import type { Decision } from '@doorproof/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useFailureText,
-  useKeys,
-  useTerms,
-  useToast,
-  useWide,
-} from '../../hooks';
+import { useKeys, useOutcomeToast, useTerms, useWide } from '../../hooks';
 import { selectUser, useAppSelector } from '../../redux';
 import { Button } from '../buttons';
 import { Banner } from '../feedback';
@@ -34,8 +28,7 @@ const CHOICES = [
 
 function Decisions(review: Review) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const failureText = useFailureText();
+  const tell = useOutcomeToast();
   const wide = useWide();
   const glance = useGlance(wide);
   const { decide, sent } = useDecision(review);
@@ -48,10 +41,7 @@ function Decisions(review: Review) {
     if (!glance.seen) {
       glance.restart();
     } else if (decision === 'approve' && approvesAtOnce) {
-      const { error } = await decide({ decision });
-      if (error) {
-        toast(failureText(error), 'failed');
-      }
+      tell(await decide({ decision }));
     } else {
       setAsking(decision);
     }

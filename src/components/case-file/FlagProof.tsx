@@ -15,14 +15,14 @@ import { DetailRow } from '../rows';
 import { fixOf } from './attempts';
 import { MapPanel } from './MapPanel';
 
-interface ProofProps<Code extends FlagCode = FlagCode> {
+export interface ProofProps<Code extends FlagCode = FlagCode> {
   flag: Extract<Flag, { code: Code }>;
   visit: Verification;
   address: Point;
 }
 
 /** What lets the reviewer judge a flag by eye. For most, the sentence holds it all. */
-export function FlagProof({ flag, ...scene }: ProofProps) {
+export function proofOf({ flag, ...scene }: ProofProps) {
   switch (flag.code) {
     case 'reused_photo':
       return <BothPhotos flag={flag} {...scene} />;

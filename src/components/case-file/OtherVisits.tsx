@@ -1,16 +1,10 @@
 import type { CaseFile, Verification } from '@doorproof/domain';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks';
-import { SPACE } from '../../themes';
-import { Touchable } from '../buttons';
 import { Card } from '../cards';
-import { Icon } from '../icons';
-import { Column, Section } from '../layout';
+import { Section } from '../layout';
 import { Text } from '../text';
+import { Fold } from './Fold';
 import { VisitEvidence } from './VisitEvidence';
 
 interface OtherVisitsProps {
@@ -46,46 +40,30 @@ function FoldedVisit({
 }: OtherVisitsProps & { visit: Verification }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const [open, setOpen] = useState(false);
   const { state, attempt, incomplete } = visit;
-
-  return (
+  const summary = (
     <>
-      <Card flush bar={BARS[state]}>
-        <Touchable
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
-          style={styles.summary}
-        >
-          <Column grow>
-            <Text variant="label">
-              {state === 'accepted'
-                ? t('review.visits.attempt', { number: attempt })
-                : t(`review.visits.${incomplete ? 'incomplete' : state}`)}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {visit.executiveName} · {dates.dateTime(visit.receivedAt)}
-            </Text>
-            {state !== 'accepted' && (
-              <Text variant="small" tone="muted">
-                {t(`review.visits.why.${state}`)}
-              </Text>
-            )}
-          </Column>
-          <Icon icon={open ? ChevronUp : ChevronDown} tone="muted" />
-        </Touchable>
-      </Card>
-      {open && <VisitEvidence file={file} visit={visit} />}
+      <Text variant="label">
+        {state === 'accepted'
+          ? t('review.visits.attempt', { number: attempt })
+          : t(`review.visits.${incomplete ? 'incomplete' : state}`)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {visit.executiveName} · {dates.dateTime(visit.receivedAt)}
+      </Text>
+      {state !== 'accepted' && (
+        <Text variant="small" tone="muted">
+          {t(`review.visits.why.${state}`)}
+        </Text>
+      )}
     </>
   );
-}
 
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.lg,
-    outlineOffset: -2,
-  },
-});
+  return (
+    <Card quiet bar={BARS[state]}>
+      <Fold summary={summary}>
+        <VisitEvidence file={file} visit={visit} />
+      </Fold>
+    </Card>
+  );
+}

@@ -18,7 +18,7 @@ interface VisitEvidenceProps {
 }
 
 /** Two columns stand side by side where each can have this much. */
-export const COLUMN_WIDTH = 320;
+export const COLUMN_WIDTH = 290;
 
 export function VisitEvidence({ file, visit }: VisitEvidenceProps) {
   const address = pinOf(file.case);
@@ -32,6 +32,9 @@ export function VisitEvidence({ file, visit }: VisitEvidenceProps) {
         <VisitFiles
           attachments={visit.attachments}
           carriedIds={changes?.carriedFileIds}
+          shortcut={
+            visit.id === file.case.latestVerificationId ? 'v' : undefined
+          }
         />
       </Column>
       <Column gap="md" basis={COLUMN_WIDTH}>

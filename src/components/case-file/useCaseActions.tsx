@@ -8,7 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useFailureText, useToast } from '../../hooks';
+import { useConfirm, useOutcomeToast } from '../../hooks';
 import { useRuntime } from '../../redux';
 import { useUpdateCaseMutation } from '../../redux/queries/case-queries';
 import type { Action } from '../buttons';
@@ -35,19 +35,15 @@ function useDownload(
 ): CaseAction {
   const { t } = useTranslation();
   const { api } = useRuntime();
-  const toast = useToast();
-  const failureText = useFailureText();
+  const tell = useOutcomeToast();
   const [busy, setBusy] = useState(false);
   const { icon, ending } = DOWNLOADS[route];
 
   async function download() {
     setBusy(true);
     const fileName = `${reference.replace(/[^\w-]+/g, '_')}-${ending}`;
-    const { error } = await api.share(route, { params: { id } }, fileName);
+    tell(await api.share(route, { params: { id } }, fileName));
     setBusy(false);
-    if (error) {
-      toast(failureText(error), 'failed');
-    }
   }
 
   return { icon, busy, label: t(`review.actions.${route}`), onPress: download };
@@ -56,8 +52,7 @@ function useDownload(
 function useCancel({ id, customerName, assigneeName }: Case): CaseAction {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const toast = useToast();
-  const failureText = useFailureText();
+  const tell = useOutcomeToast();
   const [updateCase, { isLoading }] = useUpdateCaseMutation();
 
   async function cancel() {
@@ -69,17 +64,11 @@ function useCancel({ id, customerName, assigneeName }: Case): CaseAction {
       confirmLabel: t('review.cancel.confirm'),
       cancelLabel: t('desk.change.leave'),
     });
-    if (!agreed) {
-      return;
-    }
-    const { error } = await updateCase({
-      params: { id },
-      body: { status: 'cancelled' },
-    });
-    if (error) {
-      toast(failureText(error), 'failed');
-    } else {
-      toast(t('desk.change.cancel.done', { count: 1 }));
+    if (agreed) {
+      tell(
+        await updateCase({ params: { id }, body: { status: 'cancelled' } }),
+        t('desk.change.cancel.done', { count: 1 }),
+      );
     }
   }
 

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, type ApiReply } from '@doorproof/domain';
+import { ANY_OPEN, type ApiReply } from '@doorproof/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { CaseFilters, TabProps } from '../../types/routes';
@@ -7,9 +7,6 @@ import { SummaryCard } from '../cards';
 interface WorkloadCardProps {
   today: ApiReply<'getToday'>;
 }
-
-/** The `status` filter for every case that still needs its visit. */
-export const ANY_OPEN = OPEN_STATUSES.join(',');
 
 /** The day's figures. Each leads to the cases that it counts. */
 export function WorkloadCard({ today }: WorkloadCardProps) {

@@ -15,7 +15,7 @@ const SUGGESTIONS = 3;
 /** Offers the names already in use, since a second spelling would split a client's reports. */
 export function ClientInput({ likeliest, ...field }: ClientInputProps) {
   const { t } = useTranslation();
-  const known = useClientChoices().options.map(({ value }) => value);
+  const known = useClientChoices().map(({ value }) => value);
   const names = [...new Set(likeliest ? [likeliest, ...known] : known)];
   const typed = field.value.trim().toLowerCase();
   const suggested = names.includes(field.value)

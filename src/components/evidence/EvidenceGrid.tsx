@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeys } from '../../hooks';
 import { SPACE } from '../../themes';
 import { Text } from '../text';
 import type { EvidenceFile } from './evidence-file';
@@ -11,6 +12,8 @@ import { useFileName } from './useFileName';
 interface EvidenceGridProps {
   files: readonly EvidenceFile[];
   columns?: number;
+  /** The key that opens the first file. */
+  shortcut?: string;
   /** More about a file, under its name. */
   renderNote?: (file: EvidenceFile) => ReactNode;
 }
@@ -19,11 +22,13 @@ interface EvidenceGridProps {
 export function EvidenceGrid({
   files,
   columns = 2,
+  shortcut,
   renderNote,
 }: EvidenceGridProps) {
   const { t } = useTranslation();
   const nameOf = useFileName(files);
   const [openId, setOpenId] = useState<string>();
+  useKeys(shortcut ? { [shortcut]: () => setOpenId(files[0]?.id) } : {});
 
   return (
     <View style={styles.grid}>

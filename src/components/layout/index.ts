@@ -4,4 +4,3 @@ export * from './Header';
 export * from './Row';
 export * from './Screen';
 export * from './Section';
-export * from './Toolbar';

@@ -16,7 +16,6 @@ interface AddressFieldProps {
   onPinChange: (pin: PlacedPin) => void;
   addressError?: string;
   pinError?: string;
-  onBlur?: () => void;
 }
 
 const SHORTEST_LOOKUP = 3;
@@ -46,7 +45,6 @@ export function AddressField({
   onPinChange,
   addressError,
   pinError,
-  onBlur,
 }: AddressFieldProps) {
   const { t } = useTranslation();
   const [edited, setEdited] = useState(false);
@@ -56,10 +54,16 @@ export function AddressField({
     length >= SHORTEST_LOOKUP &&
     length <= LIMITS.text.address;
 
-  function pick({ label, ...match }: PlaceMatch) {
+  function place(placed: PlacedPin) {
     setEdited(false);
-    if (completes(label, address)) onAddressChange(label);
-    onPinChange(match);
+    onPinChange(placed);
+  }
+
+  function pick({ label, ...match }: PlaceMatch) {
+    if (completes(label, address)) {
+      onAddressChange(label);
+    }
+    place(match);
   }
 
   return (
@@ -73,7 +77,7 @@ export function AddressField({
         error={addressError}
         autoComplete="off"
         autoCorrect={false}
-        onBlur={onBlur}
+        hint={edited && pin ? t('map.address.pinStays') : undefined}
         onChange={text => {
           setEdited(true);
           onAddressChange(text);
@@ -82,7 +86,7 @@ export function AddressField({
       {isSuggesting && (
         <AddressSuggestions address={address.trim()} onPick={pick} />
       )}
-      <PinField pin={pin} onPinChange={onPinChange} error={pinError} />
+      <PinField pin={pin} onPinChange={place} error={pinError} />
     </Column>
   );
 }

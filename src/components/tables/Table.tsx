@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSize, useTheme } from '../../hooks';
@@ -27,6 +27,8 @@ interface TableProps<Item, SortKey extends string> extends SortProps<SortKey> {
   selection?: Selection<Item>;
   /** Takes the height that is left, and scrolls its rows under the headings. */
   scroll?: boolean;
+  /** The rows scroll back to their top when this changes. */
+  scrollKey?: string;
   onEndReached?: () => void;
 }
 
@@ -39,6 +41,7 @@ export function Table<Item, SortKey extends string = never>({
   currentKey,
   selection,
   scroll,
+  scrollKey,
   onEndReached,
   ...sortProps
 }: TableProps<Item, SortKey>) {
@@ -46,6 +49,11 @@ export function Table<Item, SortKey extends string = never>({
   const { colors } = useTheme();
   const { width, onLayout } = useSize();
   const fitted = fitColumns(columns, width - (selection ? SIZE.touch : 0));
+
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
 
   const bookmark = useRowFocus(currentKey);
 
@@ -96,6 +104,9 @@ export function Table<Item, SortKey extends string = never>({
       {scroll ? (
         // FlashList recycles its rows, which would scramble their order for the Tab key.
         <FlatList
+          ref={list}
+          // Keys need something to focus before they can scroll.
+          tabIndex={onOpen || selection ? undefined : 0}
           data={rows}
           keyExtractor={keyOf}
           renderItem={({ item }) => renderRow(item)}

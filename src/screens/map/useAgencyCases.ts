@@ -1,13 +1,13 @@
-import { LIMITS, OPEN_STATUSES } from '@doorproof/domain';
+import { ANY_OPEN, LIMITS } from '@doorproof/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { usePages } from '../../hooks';
 import { useSearchCasesInfiniteQuery } from '../../redux/queries/case-queries';
 
 const MOST_CASES = 5000;
 
 const OPEN_BY_DUE_DATE = {
   query: {
-    status: OPEN_STATUSES.join(),
+    status: ANY_OPEN,
     sort: 'dueDate',
     order: 'asc',
     limit: LIMITS.page.max,
@@ -18,19 +18,11 @@ const OPEN_BY_DUE_DATE = {
 export function useAgencyCases() {
   // Behind another screen, every saved case would otherwise fetch all the pages again.
   const skip = !useIsFocused();
-  const query = useSearchCasesInfiniteQuery(OPEN_BY_DUE_DATE, { skip });
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const cases = useMemo(
-    () => data?.pages.flatMap(page => page.cases) ?? [],
-    [data],
+  const { query, items: cases } = usePages(
+    useSearchCasesInfiniteQuery(OPEN_BY_DUE_DATE, { skip }),
+    'cases',
+    MOST_CASES,
   );
-  const capped = hasNextPage && cases.length >= MOST_CASES;
-  const wantsMore = hasNextPage && !(skip || capped || isFetching || isError);
-
-  useEffect(() => {
-    if (wantsMore) void fetchNextPage();
-  }, [wantsMore, cases, fetchNextPage]);
-
-  // The last data outlives the skip, so the map keeps its place while a case is open.
-  return { query: { ...query, currentData: data }, cases, capped };
+  const capped = query.hasNextPage && cases.length >= MOST_CASES;
+  return { query, cases, capped };
 }

@@ -16,12 +16,11 @@ export function ReportFilters({
   period,
   problems,
   choosePeriod,
-  setDays,
-  setClient,
+  change,
 }: ReturnType<typeof useReportRange>) {
   const { t } = useTranslation();
   const errors = messagesByField(problems, useTerms());
-  const { options: clients } = useClientChoices();
+  const clients = useClientChoices();
 
   return (
     <Column gap="md">
@@ -50,7 +49,7 @@ export function ReportFilters({
                 ...clients,
               ]}
               value={range.client}
-              onChange={setClient}
+              onChange={client => change({ client })}
             />
           </Column>
         )}
@@ -63,7 +62,7 @@ export function ReportFilters({
                 label={t(`reports.${end}`)}
                 value={range[end]}
                 error={errors[end]}
-                onChange={date => setDays({ [end]: date })}
+                onChange={date => change({ [end]: date })}
               />
             </Column>
           ))}

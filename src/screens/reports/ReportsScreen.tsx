@@ -1,13 +1,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  IconButton,
   Loaded,
+  RefreshButton,
   Row,
   Screen,
   StaleBanner,
@@ -22,21 +21,26 @@ import { ExportDialog } from './ExportDialog';
 import { ReportFilters } from './ReportFilters';
 import { useReportRange } from './useReportRange';
 
-export function ReportsScreen({ navigation }: TabProps<'Reports'>) {
+export function ReportsScreen({ route, navigation }: TabProps<'Reports'>) {
   const { t } = useTranslation();
   const dates = useDates();
-  const filters = useReportRange();
+  const filters = useReportRange({ route, navigation });
   const { range } = filters;
   const valid = filters.problems.length === 0;
   const report = useGetReportQuery({ query: range }, { skip: !valid });
-  const [executiveId, setExecutiveId] = useState<string>();
   const [exporting, setExporting] = useState(false);
   const executive = report.currentData?.executives.find(
-    ({ id }) => id === executiveId,
+    ({ id }) => id === route.params?.assigneeId,
   );
   const refresh = () => valid && report.refetch();
   useRefetchOnReturn(refresh);
 
+  const showWeek = {
+    label: t('reports.none.action'),
+    onPress: () => filters.choosePeriod('week'),
+  };
+  const showExecutive = (assigneeId?: string) =>
+    navigation.navigate('Reports', { ...route.params, assigneeId });
   const openCases = (chosen: CaseFilters) =>
     navigation.navigate('Cases', {
       ...range,
@@ -49,16 +53,9 @@ export function ReportsScreen({ navigation }: TabProps<'Reports'>) {
       title={executive?.name ?? t('common.tabs.Reports')}
       width="broad"
       scrollKey={executive?.id}
-      onBack={executive && (() => setExecutiveId(undefined))}
+      onBack={executive && (() => showExecutive(undefined))}
       onRefresh={refresh}
-      actions={
-        <IconButton
-          icon={RefreshCw}
-          label={t('common.refresh')}
-          busy={report.isFetching}
-          onPress={refresh}
-        />
-      }
+      actions={<RefreshButton busy={report.isFetching} />}
     >
       <ReportFilters {...filters} />
       {valid && (
@@ -69,6 +66,7 @@ export function ReportsScreen({ navigation }: TabProps<'Reports'>) {
                 icon={ChartColumn}
                 title={t('reports.none.title')}
                 message={t('reports.none.message')}
+                action={range.from === range.to ? showWeek : undefined}
               />
             ) : (
               <>
@@ -91,7 +89,7 @@ export function ReportsScreen({ navigation }: TabProps<'Reports'>) {
                 {!executive && (
                   <ExecutiveTable
                     executives={whole.executives}
-                    onOpen={setExecutiveId}
+                    onOpen={showExecutive}
                   />
                 )}
                 <Text variant="small" tone="muted">

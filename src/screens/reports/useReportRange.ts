@@ -1,6 +1,6 @@
 import { check, reportRangeSchema, type ReportRange } from '@doorproof/domain';
-import { useState } from 'react';
 import { useDates } from '../../hooks';
+import type { TabProps } from '../../types/routes';
 
 export const PERIODS = [
   'today',
@@ -18,12 +18,11 @@ const monthUpTo = (to: string): Days => ({
   to,
 });
 
-/** The days and the client that the report covers. */
-export function useReportRange() {
+/** The days and the client that the report covers. They are route params, so that they can be bookmarked. */
+export function useReportRange({ route, navigation }: TabProps<'Reports'>) {
   const { today, fromToday } = useDates();
-  const [period, setPeriod] = useState<Period>('today');
-  const [custom, setCustom] = useState<Days>({ from: today, to: today });
-  const [client, setClient] = useState<string>();
+  const { from = today, to = today, client, ...view } = route.params ?? {};
+  const period = PERIODS.find(name => name === view.period) ?? 'today';
 
   const daysOf: Record<Period, Days> = {
     today: { from: today, to: today },
@@ -31,7 +30,7 @@ export function useReportRange() {
     week: { from: fromToday(-6), to: today },
     month: monthUpTo(today),
     lastMonth: monthUpTo(fromToday(-Number(today.slice(-2)))),
-    custom,
+    custom: { from, to },
   };
   const range: ReportRange = { ...daysOf[period], client };
   const checked = check(reportRangeSchema, range);
@@ -40,11 +39,13 @@ export function useReportRange() {
     range,
     period,
     problems: checked.ok ? [] : checked.problems,
-    setClient,
-    setDays: (days: Partial<Days>) => setCustom({ ...custom, ...days }),
-    choosePeriod(next: Period) {
-      setCustom(daysOf[period]);
-      setPeriod(next);
-    },
+    change: (changes: Partial<ReportRange>) => navigation.setParams(changes),
+    choosePeriod: (next: Period) =>
+      navigation.replaceParams({
+        ...view,
+        client,
+        period: next,
+        ...(next === 'custom' && daysOf[period]),
+      }),
   };
 }

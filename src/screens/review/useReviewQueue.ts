@@ -18,10 +18,10 @@ export function useReviewQueue({ route, navigation }: TabProps<'Review'>) {
   useRefetchOnReturn(useGetTodayQuery({}).refetch);
   // These attempts leave the queue at once, without waiting for the server's new list.
   const [decided, setDecided] = useState<Case['latestVerificationId'][]>([]);
-  const cases = found.cases.filter(
+  const cases = found.items.filter(
     item => !decided.includes(item.latestVerificationId),
   );
-  const firstId = cases[0]?.id;
+  const firstId = found.outdated ? undefined : cases[0]?.id;
 
   // Naming the open case keeps a refresh of the queue from swapping it under the reader.
   useEffect(() => {
@@ -38,7 +38,7 @@ export function useReviewQueue({ route, navigation }: TabProps<'Review'>) {
   }
 
   return {
-    search: { ...found, cases },
+    search: { ...found, items: cases },
     flag,
     openId: wide ? open : undefined,
     moveOnFrom,

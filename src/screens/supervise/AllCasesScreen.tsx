@@ -2,20 +2,23 @@ import type { Case } from '@doorproof/domain';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { CaseCard, Column, EmptyState, Screen } from '../../components';
+import {
+  CardList,
+  CaseCard,
+  EmptyState,
+  ListWithPane,
+  PagedList,
+  RefreshButton,
+  Screen,
+} from '../../components';
 import { CasePane } from '../../components/case-file';
 import {
   AddCaseButtons,
-  CaseCardList,
   CaseMarks,
-  RefreshButton,
-  SearchResults,
   WorkloadCard,
 } from '../../components/case-lists';
-import { useWide, type CaseSearch } from '../../hooks';
+import { useKeys, useWide, type Pages } from '../../hooks';
 import { useGetTodayQuery } from '../../redux/queries/case-queries';
-import { SPACE } from '../../themes';
 import type { TabProps } from '../../types/routes';
 import { CaseTable } from './CaseTable';
 import { CaseToolbar } from './CaseToolbar';
@@ -40,49 +43,45 @@ export function AllCasesScreen({ route, navigation }: TabProps<'Cases'>) {
     }
   }
 
+  const [first] = search.items;
+  useKeys({ n: roomy && first ? () => open(first) : undefined });
+
+  const pane = openId !== undefined && (
+    <CasePane
+      caseId={openId}
+      cases={search.items}
+      onOpen={open}
+      onClose={() => navigation.navigate('Cases', listing.filters)}
+    />
+  );
+
   return (
-    <View style={styles.split}>
-      <View style={openId ? styles.beside : styles.alone}>
-        <Screen
-          title={t('common.tabs.Cases')}
-          width="full"
-          scroll={false}
-          actions={
-            <>
-              <RefreshButton busy={search.query.isFetching} />
-              {roomy && <AddCaseButtons />}
-            </>
-          }
-          footer={!wide && <AddCaseButtons />}
+    <ListWithPane pane={pane} listWidth="38%">
+      <Screen
+        title={t('common.tabs.Cases')}
+        width="full"
+        scroll={false}
+        actions={
+          <>
+            <RefreshButton busy={search.query.isFetching} />
+            {roomy && <AddCaseButtons />}
+          </>
+        }
+        footer={!wide && <AddCaseButtons />}
+      >
+        <PagedList
+          pages={search}
+          toolbar={<CaseToolbar listing={listing} roomy={roomy} />}
+          empty={<NoCases listing={listing} />}
         >
-          <Column
-            grow
-            gap="md"
-            style={[styles.list, wide && styles.clearOfFoot]}
-          >
-            <CaseToolbar listing={listing} roomy={roomy} />
-            <SearchResults
-              search={search}
-              empty={<NoCases listing={listing} />}
-            >
-              {wide ? (
-                <CaseTable listing={listing} openId={openId} onOpen={open} />
-              ) : (
-                <CaseCards search={search} onOpen={open} />
-              )}
-            </SearchResults>
-          </Column>
-        </Screen>
-      </View>
-      {openId !== undefined && (
-        <CasePane
-          caseId={openId}
-          cases={search.cases}
-          onOpen={open}
-          onClose={() => navigation.navigate('Cases', listing.filters)}
-        />
-      )}
-    </View>
+          {wide ? (
+            <CaseTable listing={listing} openId={openId} onOpen={open} />
+          ) : (
+            <CaseCards search={search} onOpen={open} />
+          )}
+        </PagedList>
+      </Screen>
+    </ListWithPane>
   );
 }
 
@@ -90,13 +89,13 @@ function CaseCards({
   search,
   onOpen,
 }: {
-  search: CaseSearch;
+  search: Pages<Case>;
   onOpen: (item: Case) => void;
 }) {
   const { data: today } = useGetTodayQuery({});
   return (
-    <CaseCardList
-      search={search}
+    <CardList
+      pages={search}
       header={today && <WorkloadCard today={today} />}
       renderCard={item => (
         <CaseCard
@@ -128,11 +127,3 @@ function NoCases({ listing }: { listing: CaseListing }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  split: { flex: 1, flexDirection: 'row' },
-  alone: { flex: 1 },
-  beside: { width: '42%' },
-  list: { paddingHorizontal: SPACE.lg },
-  clearOfFoot: { paddingBottom: SPACE.md },
-});

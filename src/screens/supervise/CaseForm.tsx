@@ -27,6 +27,7 @@ interface CaseFormProps extends CaseFormOptions {
 }
 
 const COLUMN_WIDTH = 360;
+const PHONE_WIDTH = 200;
 
 export function CaseForm({ title, ...options }: CaseFormProps) {
   const { t } = useTranslation();
@@ -66,8 +67,8 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
       }
     >
       <OfflineBanner message={t('caseForm.offline')} />
-      <Row wrap gap="xxl" align="flex-start">
-        <Column gap="lg" basis={COLUMN_WIDTH}>
+      <Row wrap gap="lg" align="flex-start">
+        <Column basis={COLUMN_WIDTH}>
           <FormText
             {...text}
             name="customerName"
@@ -76,30 +77,40 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
             autoCapitalize="words"
             autoCorrect={false}
           />
-          <FormText
-            {...text}
-            name="customerPhone"
-            icon={Phone}
-            label={t('field.customerPhone')}
-            inputMode="tel"
-          />
-          <FormChoice
-            control={control}
-            name="visitType"
-            label={t('field.visitType')}
-            options={[
-              {
-                value: 'residence',
-                icon: House,
-                label: terms('visitType.residence'),
-              },
-              {
-                value: 'office',
-                icon: Building,
-                label: terms('visitType.office'),
-              },
-            ]}
-          />
+        </Column>
+        <Column basis={COLUMN_WIDTH}>
+          <Row wrap gap="lg" align="flex-start">
+            <Column basis={PHONE_WIDTH}>
+              <FormText
+                {...text}
+                name="customerPhone"
+                icon={Phone}
+                label={t('field.customerPhone')}
+                inputMode="tel"
+              />
+            </Column>
+            <FormChoice
+              control={control}
+              name="visitType"
+              label={t('field.visitType')}
+              options={[
+                {
+                  value: 'residence',
+                  icon: House,
+                  label: terms('visitType.residence'),
+                },
+                {
+                  value: 'office',
+                  icon: Building,
+                  label: terms('visitType.office'),
+                },
+              ]}
+            />
+          </Row>
+        </Column>
+      </Row>
+      <Row wrap gap="lg" align="flex-start">
+        <Column basis={COLUMN_WIDTH}>
           <Controller
             control={control}
             name="address"

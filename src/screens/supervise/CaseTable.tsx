@@ -1,4 +1,4 @@
-import type { Case } from '@doorproof/domain';
+import { LIMITS, type Case } from '@doorproof/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components';
@@ -24,16 +24,22 @@ export function CaseTable({
   const columns = useCaseColumns();
   const [keys, setKeys] = useState(NONE);
   // Only what is listed can be acted on, whatever was ticked under other filters.
-  const selected = search.cases.filter(({ id }) => keys.has(id));
+  const selected = search.items.filter(({ id }) => keys.has(id));
+
+  async function selectAllMatching() {
+    const matching = await search.loadUpTo(LIMITS.changedAtOnce);
+    setKeys(new Set(matching.map(({ id }) => id)));
+  }
 
   return (
     <>
       <Column grow>
         <Table
           scroll
+          scrollKey={search.searchKey}
           label={t('common.tabs.Cases')}
           columns={Object.values(columns)}
-          rows={search.cases}
+          rows={search.items}
           keyOf={({ id }) => id}
           currentKey={openId}
           onOpen={onOpen}
@@ -54,8 +60,10 @@ export function CaseTable({
         <BulkBar
           selected={selected}
           moreMatch={
-            search.query.hasNextPage && selected.length === search.cases.length
+            search.query.hasNextPage && selected.length === search.items.length
           }
+          loading={search.query.isFetchingNextPage}
+          onSelectAll={selectAllMatching}
           onClear={() => setKeys(NONE)}
         />
       )}

@@ -1,5 +1,5 @@
+import { ANY_OPEN } from '@doorproof/domain';
 import { useState } from 'react';
-import { ANY_OPEN } from '../../components/case-lists';
 import { useCaseSearch, useDates, useDebounced } from '../../hooks';
 import type { CaseFilters, TabProps } from '../../types/routes';
 

@@ -1,7 +1,6 @@
-import { CASE_STATUSES, OUTCOMES } from '@doorproof/domain';
+import { ANY_OPEN, CASE_STATUSES, OUTCOMES } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../components';
-import { ANY_OPEN } from '../../components/case-lists';
 import {
   useClientChoices,
   useDates,
@@ -50,15 +49,11 @@ export function useFacets(filters: CaseFilters): Facet[] {
   // Only a link from Reports sets the days, so here they can only be lifted.
   function period(from: string, to: string): Facet {
     const value = { from, to };
-    const days = t('common.dateRange', {
-      from: dates.shortDate(from),
-      to: dates.shortDate(to),
-    });
     return {
       label: t('common.period'),
       options: [
         { label: any, value: { from: undefined, to: undefined } },
-        { label: days, value },
+        { label: dates.range(from, to), value },
       ],
       value,
     };
@@ -78,7 +73,7 @@ export function useFacets(filters: CaseFilters): Facet[] {
       { value: 'tomorrow', label: t('common.due.tomorrow') },
     ]),
     facet('assigneeId', t('field.assigneeId'), executives.options),
-    facet('client', t('field.client'), clients.options),
+    facet('client', t('field.client'), clients),
     facet(
       'outcome',
       terms('answer.outcome'),

@@ -34,7 +34,7 @@ export function Shortlist({
     >
       <Loaded query={search.query}>
         {() =>
-          search.cases.length === 0 ? (
+          search.items.length === 0 ? (
             <Card quiet>
               <Text variant="small" tone="muted">
                 {none}
@@ -44,7 +44,7 @@ export function Shortlist({
             <Table
               label={title}
               columns={columns}
-              rows={search.cases}
+              rows={search.items}
               keyOf={({ id }) => id}
               onOpen={({ id }) => onOpen(id)}
             />

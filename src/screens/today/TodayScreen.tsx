@@ -1,11 +1,17 @@
+import { ANY_OPEN } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
-import { Column, Loaded, Row, Screen, StaleBanner } from '../../components';
+import {
+  Column,
+  Loaded,
+  RefreshButton,
+  Row,
+  Screen,
+  StaleBanner,
+} from '../../components';
 import {
   AddCaseButtons,
-  RefreshButton,
   useCaseColumns,
   WorkloadCard,
-  ANY_OPEN,
 } from '../../components/case-lists';
 import { useDates, useRefetchOnReturn, useWide } from '../../hooks';
 import { useGetTodayQuery } from '../../redux/queries/case-queries';

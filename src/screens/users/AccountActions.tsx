@@ -5,99 +5,90 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, FormFailure, LinkButton } from '../../components';
-import { useFailureText, useToast, type Failure } from '../../hooks';
+import { Card, Divider, MenuRow } from '../../components';
+import { useCaseSearch, useOutcomeToast } from '../../hooks';
 import {
   useInviteAgainMutation,
   useUpdateUserMutation,
 } from '../../redux/queries/user-queries';
-import { LeaverDialog } from './LeaverDialog';
-import { useOpenCases } from './useOpenCases';
+import { openCasesOf } from '../../services/users/hand-over';
+import { LeaverDialog, type LeaverStep } from './LeaverDialog';
 
 interface AccountActionsProps {
   user: User;
-  disabled: boolean;
-  onDone: () => void;
 }
 
-export function AccountActions({
-  user,
-  disabled,
-  onDone,
-}: AccountActionsProps) {
+export function AccountActions({ user }: AccountActionsProps) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const failureText = useFailureText();
-  const open = useOpenCases(user);
+  const tell = useOutcomeToast();
+  const open = useCaseSearch(openCasesOf(user.id));
   const [inviteAgain, inviting] = useInviteAgainMutation();
   const [update, updating] = useUpdateUserMutation();
-  const [step, setStep] = useState<'deactivate' | 'reassign'>();
+  const [step, setStep] = useState<LeaverStep>();
+  const { id, name, email } = user;
+  const count = open.items.length;
+  const load = t(
+    open.query.hasNextPage ? 'users.open.over' : 'users.open.count',
+    { count },
+  );
 
-  const params = { id: user.id };
-  const held = disabled || inviting.isLoading || updating.isLoading;
-  const failure = inviting.error ?? updating.error;
-
-  async function finish(request: Promise<{ error?: Failure }>, done: string) {
-    if (!(await request).error) {
-      toast(done);
-      onDone();
-    }
-  }
+  const invite = async () =>
+    tell(
+      await inviteAgain({ params: { id } }),
+      t('users.invite.sent', { email }),
+    );
+  const reactivate = async () =>
+    tell(
+      await update({ params: { id }, body: { active: true } }),
+      t('users.reactivate.done', { name }),
+    );
 
   return (
-    <Column>
-      {open.cases.length > 0 && (
-        <LinkButton
-          icon={ArrowRightLeft}
-          label={t('users.reassign.action')}
-          disabled={held}
-          onPress={() => setStep('reassign')}
-        />
+    <Card flush>
+      {count > 0 && (
+        <>
+          <MenuRow
+            icon={ArrowRightLeft}
+            label={t('users.reassign.action')}
+            detail={load}
+            onPress={() => setStep('reassign')}
+          />
+          <Divider />
+        </>
       )}
       {user.active ? (
         <>
-          <LinkButton
+          <MenuRow
             icon={Mail}
             label={t('users.invite.again')}
-            disabled={held}
-            onPress={() =>
-              finish(
-                inviteAgain({ params }),
-                t('users.invite.sent', { email: user.email }),
-              )
-            }
+            disabled={inviting.isLoading}
+            onPress={invite}
           />
-          <LinkButton
+          <Divider />
+          <MenuRow
             icon={UserX}
             tone="red"
             label={t('users.deactivate.action')}
-            disabled={held}
             onPress={() => setStep('deactivate')}
           />
         </>
       ) : (
-        <LinkButton
+        <MenuRow
           icon={UserCheck}
           label={t('users.reactivate.action')}
-          disabled={held}
-          onPress={() =>
-            finish(
-              update({ params, body: { active: true } }),
-              t('users.reactivate.done', { name: user.name }),
-            )
-          }
+          disabled={updating.isLoading}
+          onPress={reactivate}
         />
       )}
-      <FormFailure message={failure && failureText(failure)} />
       {step && (
         <LeaverDialog
           user={user}
           open={open}
+          load={load}
           step={step}
-          onDone={onDone}
           onClose={() => setStep(undefined)}
         />
       )}
-    </Column>
+    </Card>
   );
 }

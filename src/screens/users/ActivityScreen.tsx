@@ -1,56 +1,52 @@
 import { ACTIVITY_KINDS, type Activity } from '@doorproof/domain';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Dropdown,
   EmptyState,
-  IconButton,
-  OfflineBanner,
   PagedList,
+  RefreshButton,
   Screen,
-  Toolbar,
+  TableOrCards,
 } from '../../components';
+import { usePages } from '../../hooks';
 import { useListActivityInfiniteQuery } from '../../redux/queries/user-queries';
-import { ActivityCard } from './ActivityCard';
+import { ActivityCard, useActivityColumns } from './ActivityEntry';
 
 export function ActivityScreen() {
   const { t } = useTranslation();
   const [kind, setKind] = useState<Activity['kind']>();
-  const log = useListActivityInfiniteQuery({ query: { kind } });
+  const columns = useActivityColumns();
+  const log = usePages(
+    useListActivityInfiniteQuery({ query: { kind } }),
+    'activity',
+  );
+  const kindFilter = (
+    <Dropdown
+      label={t('users.activity.filter')}
+      labelHidden
+      icon={ListFilter}
+      options={[undefined, ...ACTIVITY_KINDS].map(value => ({
+        value,
+        label: t(`users.activity.kind.${value ?? 'all'}`),
+      }))}
+      value={kind}
+      onChange={setKind}
+    />
+  );
 
   return (
     <Screen
       title={t('users.activity.title')}
+      width="broad"
       scroll={false}
-      actions={
-        <IconButton
-          icon={RefreshCw}
-          label={t('common.refresh')}
-          busy={log.isFetching}
-          onPress={log.refetch}
-        />
-      }
+      actions={<RefreshButton busy={log.query.isFetching} />}
     >
-      <Toolbar>
-        <Dropdown
-          label={t('users.activity.filter')}
-          labelHidden
-          icon={ListFilter}
-          options={[undefined, ...ACTIVITY_KINDS].map(value => ({
-            value,
-            label: t(`users.activity.kind.${value ?? 'all'}`),
-          }))}
-          value={kind}
-          onChange={setKind}
-        />
-        {log.currentData && <OfflineBanner />}
-      </Toolbar>
       <PagedList
-        query={log}
-        itemsOf={page => page.activity}
+        pages={log}
+        toolbar={kindFilter}
         empty={
           <EmptyState
             icon={ScrollText}
@@ -59,7 +55,12 @@ export function ActivityScreen() {
           />
         }
       >
-        {activity => <ActivityCard activity={activity} />}
+        <TableOrCards
+          label={t('users.activity.title')}
+          pages={log}
+          columns={columns}
+          renderCard={activity => <ActivityCard activity={activity} />}
+        />
       </PagedList>
     </Screen>
   );

@@ -2,16 +2,10 @@ import { ROUTES } from '@doorproof/domain';
 import UserIcon from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import {
-  Dialog,
-  EMAIL_INPUT,
-  FormChoice,
-  FormFailure,
-  FormText,
-} from '../../components';
+import { Dialog, EMAIL_INPUT, FormFailure, FormText } from '../../components';
 import { useCheckedForm, useToast } from '../../hooks';
 import { useInviteUserMutation } from '../../redux/queries/user-queries';
-import { useRoleChoices } from './useRoleChoices';
+import { RoleField } from './RoleField';
 
 interface InviteDialogProps {
   onClose: () => void;
@@ -20,7 +14,6 @@ interface InviteDialogProps {
 export function InviteDialog({ onClose }: InviteDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const roles = useRoleChoices();
   const [invite] = useInviteUserMutation();
   const form = useCheckedForm({
     schema: ROUTES.inviteUser.body,
@@ -61,13 +54,7 @@ export function InviteDialog({ onClose }: InviteDialogProps) {
         {...EMAIL_INPUT}
         autoComplete="off"
       />
-      <FormChoice
-        control={form.control}
-        name="role"
-        label={t('users.role')}
-        options={roles}
-        hint={t(`users.roleHint.${form.watch('role')}`)}
-      />
+      <RoleField control={form.control} name="role" />
       <FormFailure message={form.failure} />
     </Dialog>
   );

@@ -9,14 +9,13 @@ import {
   useHandOverMutation,
   useUpdateUserMutation,
 } from '../../redux/queries/user-queries';
-import { OpenCaseList } from './OpenCaseList';
-import type { OpenCases } from './useOpenCases';
+import { OpenCaseList, type OpenCaseListProps } from './OpenCaseList';
 
-interface LeaverDialogProps {
+export type LeaverStep = 'deactivate' | 'reassign';
+
+interface LeaverDialogProps extends OpenCaseListProps {
   user: User;
-  open: OpenCases;
-  step: 'deactivate' | 'reassign';
-  onDone: () => void;
+  step: LeaverStep;
   onClose: () => void;
 }
 
@@ -29,8 +28,8 @@ const SCHEMAS = {
 export function LeaverDialog({
   user,
   open,
+  load,
   step,
-  onDone,
   onClose,
 }: LeaverDialogProps) {
   const { t } = useTranslation();
@@ -64,7 +63,7 @@ export function LeaverDialog({
     },
     onSaved(count) {
       toast(t(`users.${step}.done`, { name, count }));
-      onDone();
+      onClose();
     },
   });
 
@@ -79,8 +78,8 @@ export function LeaverDialog({
       busy={form.busy}
       onClose={onClose}
     >
-      <OpenCaseList {...open} />
-      {open.cases.length > 0 && (
+      <OpenCaseList open={open} load={load} />
+      {open.items.length > 0 && (
         <FormDropdown
           control={form.control}
           name="assigneeId"

@@ -1,20 +1,28 @@
+import type { Case } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, Loaded, Row, StatusChip, Text } from '../../components';
-import type { OpenCases } from './useOpenCases';
+import type { Pages } from '../../hooks';
+
+export interface OpenCaseListProps {
+  open: Pages<Case>;
+  /** How many there are, in words. */
+  load: string;
+}
 
 const LISTED = 4;
 
-export function OpenCaseList({ query, cases, more }: OpenCases) {
+export function OpenCaseList({
+  open: { query, items },
+  load,
+}: OpenCaseListProps) {
   const { t } = useTranslation();
-  const count = cases.length;
+  const unlisted = items.length - LISTED;
   return (
     <Loaded query={query}>
       {() => (
         <Card quiet>
-          <Text variant="label">
-            {t(more ? 'users.open.over' : 'users.open.count', { count })}
-          </Text>
-          {cases.slice(0, LISTED).map(({ id, customerName, status }) => (
+          <Text variant="label">{load}</Text>
+          {items.slice(0, LISTED).map(({ id, customerName, status }) => (
             <Row key={id} spread>
               <Text variant="small" numberOfLines={1}>
                 {customerName}
@@ -22,9 +30,9 @@ export function OpenCaseList({ query, cases, more }: OpenCases) {
               <StatusChip status={status} />
             </Row>
           ))}
-          {count > LISTED && !more && (
+          {unlisted > 0 && !query.hasNextPage && (
             <Text variant="small" tone="muted">
-              {t('users.open.others', { count: count - LISTED })}
+              {t('users.open.others', { count: unlisted })}
             </Text>
           )}
         </Card>

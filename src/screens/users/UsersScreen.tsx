@@ -1,4 +1,4 @@
-import type { User } from '@doorproof/domain';
+import { LIMITS, type User } from '@doorproof/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -6,27 +6,30 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  OfflineBanner,
   PagedList,
   Screen,
   SearchField,
-  Toolbar,
+  TableOrCards,
 } from '../../components';
-import { useDebounced, useWide } from '../../hooks';
+import { useDebounced, usePages, useWide } from '../../hooks';
 import { useListUsersInfiniteQuery } from '../../redux/queries/user-queries';
-import { EditUserDialog } from './EditUserDialog';
+import type { StackProps } from '../../types/routes';
 import { InviteDialog } from './InviteDialog';
 import { UserCard } from './UserCard';
+import { useUserColumns } from './useUserColumns';
 
-export function UsersScreen() {
+export function UsersScreen({ navigation }: StackProps<'Users'>) {
   const { t } = useTranslation();
   const wide = useWide();
+  const columns = useUserColumns();
   const [search, setSearch] = useState('');
   const [inviting, setInviting] = useState(false);
-  const [edited, setEdited] = useState<User>();
-  const users = useListUsersInfiniteQuery({
-    query: { q: useDebounced(search.trim()) || undefined },
-  });
+  const q = useDebounced(search.trim()) || undefined;
+  const users = usePages(
+    useListUsersInfiniteQuery({ query: { q, limit: LIMITS.page.usual } }),
+    'users',
+  );
+  const open = ({ id }: User) => navigation.navigate('User', { userId: id });
   const invite = (
     <Button
       icon={UserPlus}
@@ -39,21 +42,20 @@ export function UsersScreen() {
   return (
     <Screen
       title={t('users.title')}
+      width="broad"
       scroll={false}
       actions={wide && invite}
       footer={!wide && invite}
     >
-      <Toolbar>
-        <SearchField
-          label={t('users.search')}
-          value={search}
-          onChange={setSearch}
-        />
-        {users.currentData && <OfflineBanner />}
-      </Toolbar>
       <PagedList
-        query={users}
-        itemsOf={page => page.users}
+        pages={users}
+        toolbar={
+          <SearchField
+            label={t('users.search')}
+            value={search}
+            onChange={setSearch}
+          />
+        }
         empty={
           <EmptyState
             icon={SearchX}
@@ -62,12 +64,17 @@ export function UsersScreen() {
           />
         }
       >
-        {user => <UserCard user={user} onPress={() => setEdited(user)} />}
+        <TableOrCards
+          label={t('users.title')}
+          pages={users}
+          columns={columns}
+          onOpen={open}
+          renderCard={user => (
+            <UserCard user={user} onPress={() => open(user)} />
+          )}
+        />
       </PagedList>
       {inviting && <InviteDialog onClose={() => setInviting(false)} />}
-      {edited && (
-        <EditUserDialog user={edited} onClose={() => setEdited(undefined)} />
-      )}
     </Screen>
   );
 }

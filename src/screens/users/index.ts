@@ -1,2 +1,3 @@
 export { ActivityScreen } from './ActivityScreen';
 export { UsersScreen } from './UsersScreen';
+export { UserScreen } from './UserScreen';

@@ -1,4 +1,4 @@
-import { LIMITS, OPEN_STATUSES } from '@doorproof/domain';
+import { ANY_OPEN, LIMITS } from '@doorproof/domain';
 import type { ApiResult } from '../api/failure';
 import type { Api } from '../api/signed-calls';
 
@@ -9,11 +9,9 @@ export interface HandOver {
 }
 
 export const openCasesOf = (assigneeId: string) => ({
-  query: {
-    assigneeId,
-    status: OPEN_STATUSES.join(','),
-    limit: LIMITS.page.max,
-  },
+  assigneeId,
+  status: ANY_OPEN,
+  limit: LIMITS.page.max,
 });
 
 /** Reassigns all of a leaver's open cases, a page at a time, and says how many moved. */
@@ -23,7 +21,9 @@ export async function handOverCases(
 ): Promise<ApiResult<number>> {
   let moved = 0;
   for (;;) {
-    const open = await api.call('searchCases', openCasesOf(leaverId));
+    const open = await api.call('searchCases', {
+      query: openCasesOf(leaverId),
+    });
     if (open.error) {
       return open;
     }

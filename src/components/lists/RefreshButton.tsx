@@ -13,7 +13,7 @@ export function RefreshButton({ busy }: { busy: boolean }) {
       icon={RefreshCw}
       label={t('common.refresh')}
       busy={busy}
-      onPress={() => dispatch(serverApi.util.invalidateTags(['Case']))}
+      onPress={() => dispatch(serverApi.util.invalidateTags(['Case', 'User']))}
     />
   );
 }

@@ -1,10 +1,8 @@
 import type { Case } from '@doorproof/domain';
+import { Card, Column, Row, Text } from '../../components';
+import { CaseMarks } from '../../components/case-lists';
 import { useDates, useTerms } from '../../hooks';
 import type { Tone } from '../../themes';
-import { Card } from '../cards';
-import { Column, Row } from '../layout';
-import { Text } from '../text';
-import { CaseMarks } from './CaseMarks';
 
 interface SubmittedCardProps {
   item: Case;
@@ -19,7 +17,6 @@ function toneOf({ flagCodes, checksPending }: Case): Tone {
   return checksPending ? 'blue' : 'green';
 }
 
-/** A case that waits for review. */
 export function SubmittedCard({ item, selected, onPress }: SubmittedCardProps) {
   const terms = useTerms();
   const dates = useDates();

@@ -8,13 +8,14 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Column, IconDisc, Text } from '../../components';
+import { Card, Column, IconDisc, Row, Text } from '../../components';
+import type { TableColumn } from '../../components/tables';
 import { useDates, useTerms } from '../../hooks';
-import { SPACE, type Tone } from '../../themes';
+import type { Tone } from '../../themes';
 
-interface ActivityCardProps {
+interface EntryProps {
   activity: Activity;
 }
 
@@ -49,34 +50,67 @@ function useSentence({
       });
 }
 
-export function ActivityCard({ activity }: ActivityCardProps) {
-  const dates = useDates();
+function Deed({ activity, children }: PropsWithChildren<EntryProps>) {
   const sentence = useSentence(activity);
-  const { from, to, client, reference, address } = activity.details;
-  const period =
-    activity.kind === 'export' && from && to && dates.range(from, to);
-  const particulars = [period, client, reference, address]
-    .filter(Boolean)
-    .join(' · ');
-
   return (
-    <Card style={styles.card}>
+    <Row gap="md">
       <IconDisc {...LOOKS[activity.kind]} size={40} />
       <Column grow>
         <Text variant="label">{sentence}</Text>
-        {particulars !== '' && (
-          <Text variant="small" tone="muted">
-            {particulars}
-          </Text>
-        )}
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+function Particulars({ activity: { kind, details } }: EntryProps) {
+  const dates = useDates();
+  const { from, to, client, reference, address } = details;
+  const period = kind === 'export' && from && to && dates.range(from, to);
+  const known = [period, client, reference, address].filter(Boolean);
+  return (
+    known.length > 0 && (
+      <Text variant="small" tone="muted">
+        {known.join(' · ')}
+      </Text>
+    )
+  );
+}
+
+export function ActivityCard({ activity }: EntryProps) {
+  const dates = useDates();
+  return (
+    <Card>
+      <Deed activity={activity}>
+        <Particulars activity={activity} />
         <Text variant="caption" tone="muted">
           {dates.dateTime(activity.at)}
         </Text>
-      </Column>
+      </Deed>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
-});
+export function useActivityColumns(): TableColumn<Activity>[] {
+  const { t } = useTranslation();
+  const dates = useDates();
+  return [
+    {
+      title: t('users.activity.what'),
+      width: 280,
+      grow: 2,
+      cell: activity => <Deed activity={activity} />,
+    },
+    {
+      title: t('users.activity.details'),
+      width: 160,
+      grow: 1,
+      cell: activity => <Particulars activity={activity} />,
+    },
+    {
+      title: t('users.activity.when'),
+      width: 190,
+      cell: ({ at }) => dates.dateTime(at),
+    },
+  ];
+}

@@ -1,28 +1,31 @@
-import type { Case } from '@doorproof/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CaseSearch } from '../../hooks';
+import type { Pages } from '../../hooks';
 import { SPACE } from '../../themes';
 import { LoadingState } from '../states';
 
-interface CaseCardListProps {
-  search: CaseSearch;
+interface CardListProps<Item> {
+  pages: Pages<Item>;
   header?: ReactElement;
-  /** The case to keep in view. */
+  /** The item to keep in view. */
   currentId?: string;
-  renderCard: (item: Case) => ReactElement;
+  renderCard: (item: Item) => ReactElement;
 }
 
-export function CaseCardList({
-  search: { query, cases, loadMore },
+export function CardList<Item extends { id: string }>({
+  pages: { query, items, searchKey, loadMore },
   header,
   currentId,
   renderCard,
-}: CaseCardListProps) {
-  const list = useRef<FlashListRef<Case>>(null);
+}: CardListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
   const [refreshing, setRefreshing] = useState(false);
-  const index = cases.findIndex(({ id }) => id === currentId);
+  const index = items.findIndex(({ id }) => id === currentId);
+
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [searchKey]);
 
   useEffect(() => {
     if (index >= 0) {
@@ -38,7 +41,7 @@ export function CaseCardList({
   return (
     <FlashList
       ref={list}
-      data={cases}
+      data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.spaced}>{renderCard(item)}</View>
@@ -46,9 +49,10 @@ export function CaseCardList({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}
       ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
-      // Otherwise a new case would arrive above the top, out of view.
+      // Otherwise a new item would arrive above the top, out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       refreshing={refreshing}
       onRefresh={refresh}
       onEndReached={loadMore}
