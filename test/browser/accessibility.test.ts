@@ -3,7 +3,9 @@ import { DOOR, northOf, startTestServer } from '../../server/test/support';
 import { launchChromium, openDevDesk, openPhone } from './support';
 import { tourOf } from './support/tour';
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+// Text that is still fading in would be measured at the wrong contrast.
+const STILL = { reducedMotion: 'reduce' };
+const SMALL_PHONE = { ...STILL, viewport: { width: 320, height: 568 } };
 const SHEET = [
   'Name,Mobile,Type,Address,Due Date,Latitude,Longitude',
   `Leela Varma,9800000021,RV,4 Neem Lane,14-Feb-2099,${DOOR.lat},${DOOR.lon}`,
@@ -85,12 +87,20 @@ it.concurrent(
     const tour = await tourOf(phone, expect);
     await tour.signIn(supervisor);
     await tour.inspectTab('common.tabs.Cases');
-    await tour.inspectDialog('desk.filter.title');
+    await tour.inspectScreen('desk.filter.title');
+    await tour.inspectMenu('review.flags.label');
+    await tour.press('desk.filter.done');
     await tour.inspectScreen(/Kabir Sethi/);
     await tour.inspectDialog('desk.change.reassign.label');
     await tour.press('common.back');
     await tour.press('caseForm.newTitle');
     await tour.inspectErrors('caseForm.save', 'field.customerName');
+    await tour.tabsThrough(
+      'field.customerPhone',
+      'terms.visitType.residence',
+      'terms.visitType.office',
+      'field.address',
+    );
     await tour.press('common.back');
 
     await tour.inspectTab('common.tabs.Review');
@@ -119,7 +129,7 @@ it.concurrent(
     await tour.inspectDialog('users.invite.title');
     await tour.inspectScreen(/Imran Khan/);
     await tour.inspectDialog('users.deactivate.action');
-    await tour.press('common.close');
+    await tour.press('common.back');
     await tour.press('common.back');
     await tour.inspectScreen('users.activity.title');
     await tour.press('common.back');
@@ -128,6 +138,12 @@ it.concurrent(
 
     await tour.press('profile.signOut');
     await tour.inspectErrors('auth.signIn', 'auth.email');
+    await tour.tabsThrough(
+      'auth.password',
+      'common.showPassword',
+      'auth.signIn',
+      'auth.useCode',
+    );
     await tour.type('auth.email', newcomer.email);
     await tour.press('auth.useCode');
     await tour.sees('heading', 'auth.code.title');
@@ -143,10 +159,12 @@ it.concurrent(
 
 it.concurrent('the desk is accessible', async ({ expect }) => {
   const { admin, executive } = await busyAgency();
-  const desk = await openDevDesk(browser, server.url);
+  const desk = await openDevDesk(browser, server.url, STILL);
   const tour = await tourOf(desk, expect);
   await tour.signIn(admin);
   await tour.inspectScreen('users.title');
+  await tour.press('common.back');
+  await tour.inspectScreen('users.activity.title');
   await tour.inspectTab('common.tabs.Today');
   await tour.inspectTab('common.tabs.Reports');
   await tour.inspectTab('common.tabs.Cases');

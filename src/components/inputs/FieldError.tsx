@@ -2,13 +2,14 @@ import { useAnnouncement } from '../../hooks';
 import { Text } from '../text';
 
 interface FieldErrorProps {
+  id?: string;
   message: string | undefined;
 }
 
-export function FieldError({ message }: FieldErrorProps) {
+export function FieldError({ id, message }: FieldErrorProps) {
   useAnnouncement(message);
   return message ? (
-    <Text role="alert" variant="small" tone="red">
+    <Text id={id} role="alert" variant="small" tone="red">
       {message}
     </Text>
   ) : null;

@@ -14,6 +14,8 @@ export interface FieldProps {
 }
 
 interface FieldFrameProps extends FieldProps {
+  /** Given to the error or the hint, so that the control can point at it. */
+  noteId?: string;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function FieldFrame({
   optional,
   hint,
   error,
+  noteId,
   children,
 }: FieldFrameProps) {
   const { t } = useTranslation();
@@ -40,9 +43,9 @@ export function FieldFrame({
         </Row>
       )}
       {children}
-      <FieldError message={error} />
+      <FieldError id={noteId} message={error} />
       {hint && !error ? (
-        <Text variant="small" tone="muted">
+        <Text id={noteId} variant="small" tone="muted">
           {hint}
         </Text>
       ) : null}

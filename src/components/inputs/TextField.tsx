@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../hooks';
@@ -40,6 +40,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
+  const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const button = secret ? (
@@ -54,7 +55,7 @@ export function TextField({
   );
 
   return (
-    <FieldFrame {...{ label, labelHidden, optional, hint, error }}>
+    <FieldFrame {...{ label, labelHidden, optional, hint, error, noteId }}>
       <InputBox
         icon={icon}
         active={focused}
@@ -64,6 +65,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          // A browser reads the first, and a phone the second.
+          aria-describedby={noteId}
+          accessibilityHint={error ?? hint}
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colors.muted}
           {...(secret && {

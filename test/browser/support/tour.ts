@@ -49,7 +49,6 @@ export async function tourOf({ page }, expect) {
   await page.getByRole('heading').waitFor();
   const { t } = createTranslator(await page.getAttribute('html', 'lang'));
   const { control, ...gestures } = gesturesOn(page, t);
-  const focused = page.locator(':focus');
 
   /** Once the screen has loaded, axe looks at it in both themes. */
   async function inspect(screen) {
@@ -106,14 +105,24 @@ export async function tourOf({ page }, expect) {
       expect.soft(await accessFaults(map), 'The map').toEqual([]);
     },
 
-    /** Sends a form that is not ready. It must announce an error, and focus the field at fault. */
+    /** Sends a form that is not ready. It must announce an error, and focus the field that it describes. */
     async inspectErrors(button, field?) {
       await gestures.press(button);
-      await page.getByRole('alert').first().waitFor();
+      const alertId = await page.getByRole('alert').first().getAttribute('id');
       if (field) {
-        await control('textbox', field).and(focused).waitFor();
+        await control('textbox', field)
+          .and(page.locator(`:focus[aria-describedby="${alertId}"]`))
+          .waitFor();
       }
       await inspect(button);
+    },
+
+    /** From where the focus is, the Tab key must reach these controls in turn. */
+    async tabsThrough(...keys) {
+      for (const key of keys) {
+        await page.keyboard.press('Tab');
+        expect(await page.getAttribute(':focus', 'aria-label')).toBe(t(key));
+      }
     },
 
     /** Ends in Profile, with the app following the device's theme, which `inspect` switches. */
