@@ -35,6 +35,15 @@ const isUsualRelation = (
 ): relation is keyof typeof LABELS.relation =>
   relation !== null && Object.hasOwn(LABELS.relation, relation);
 
+/** The answers that read well as they stand. A choice among codes is not one, and needs its words below. */
+type PlainField = {
+  [Field in keyof Answers]: Answers[Field] extends number | boolean | null
+    ? Field
+    : string extends Answers[Field]
+      ? Field
+      : never;
+}[keyof Answers];
+
 /** One answer in the reader's words, or null when it was left blank. */
 export function describeAnswer(
   answers: Answers,
@@ -52,7 +61,7 @@ export function describeAnswer(
     case 'reasonCode':
       return answers.reasonCode && t(`reason.${answers.reasonCode}`);
     default: {
-      const value = answers[field];
+      const value = answers[field satisfies PlainField];
       return typeof value === 'boolean'
         ? t(value ? 'choice.yes' : 'choice.no')
         : String(value ?? '').trim() || null;
