@@ -48,6 +48,7 @@ function applySetup(next: PageSetup, before?: PageSetup) {
   if (next.dark !== before?.dark || next.pack?.folder !== before.pack?.folder) {
     basemap.show(next.pack, next.dark ? DARK : LIGHT);
   }
+  document.documentElement.lang = next.language;
   document.body.classList.toggle('dark', next.dark);
   document.body.style.setProperty('--covered', `${next.bottomInset}px`);
   for (const gesture of GESTURES)

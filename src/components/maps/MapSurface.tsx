@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform, useTheme } from '../../hooks';
 import { coverageGap } from '../../services/maps/pack-coverage';
-import { RADIUS, SPACE } from '../../themes';
+import { RADIUS, SIZE, SPACE } from '../../themes';
 import { IconButton } from '../buttons';
 import { Text } from '../text';
 import type { Focus, Overlay, PagePin } from './map-messages';
@@ -47,7 +47,7 @@ export function MapSurface({
   still = false,
   children,
 }: MapSurfaceProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors, dark } = useTheme();
   const { Frame } = usePlatform().map;
   const { started, post } = page;
@@ -56,12 +56,18 @@ export function MapSurface({
     () => started && coverageGap(started.pack, focus),
     [started, focus],
   );
-  const clusterLabel = t('map.cluster', { number: '{count}' });
+  const look = {
+    dark,
+    still,
+    bottomInset,
+    language: i18n.language,
+    clusterLabel: t('map.cluster', { number: '{count}' }),
+  };
 
   useSentToPage(
     page,
-    { type: 'setup', setup: { pack, dark, still, bottomInset, clusterLabel } },
-    [dark, still, bottomInset, clusterLabel].join(),
+    { type: 'setup', setup: { ...look, pack } },
+    JSON.stringify(look),
   );
   useSentToPage(page, { type: 'focus', focus }, focusKey);
   useSentToPage(page, { type: 'pins', pins, dots }, pins);
@@ -77,7 +83,7 @@ export function MapSurface({
     >
       <Frame ref={page.frame} label={label} onMessage={page.onMessage} />
       <View style={[styles.above, { bottom: bottomInset }]}>
-        <View style={[styles.notes, styles.untouchable]}>
+        <View style={[styles.notes, still && styles.clearOfCorner]}>
           {gap && (
             <Text
               variant="caption"
@@ -130,7 +136,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xxl,
     pointerEvents: 'box-none',
   },
-  notes: { flex: 1, alignItems: 'flex-start' },
+  notes: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+  clearOfCorner: { marginRight: SIZE.touch + SPACE.sm },
   note: {
     overflow: 'hidden',
     paddingHorizontal: SPACE.sm,

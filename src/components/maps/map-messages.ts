@@ -38,6 +38,7 @@ export interface Overlay {
 export interface PageSetup {
   pack: TilePack | null;
   dark: boolean;
+  language: string;
   /** No panning or zooming. */
   still: boolean;
   /** The height that a docked panel covers. */

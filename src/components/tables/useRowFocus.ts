@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 /** Focuses a row as it becomes current, which scrolls it into view, and again when its detail closes. */
@@ -8,6 +8,7 @@ export function useRowFocus(currentKey: string | undefined) {
   if (currentKey !== undefined && currentKey !== key) {
     setKey(currentKey);
   }
-  useEffect(() => ref.current?.focus(), [currentKey]);
+  // Early, so that a detail which wants the focus for itself can take it afterwards.
+  useLayoutEffect(() => ref.current?.focus(), [currentKey]);
   return { key, ref };
 }

@@ -10,7 +10,7 @@ import {
   OfflineBanner,
   Screen,
 } from '../../components';
-import { useFailureText, useNumbers, useToast } from '../../hooks';
+import { useNumbers, useOutcomeToast } from '../../hooks';
 import { useRuntime } from '../../redux';
 import type { SheetFile } from './useSheetFile';
 
@@ -22,16 +22,10 @@ export function ChooseSheet({ sheetFile }: ChooseSheetProps) {
   const { t } = useTranslation();
   const { api } = useRuntime();
   const numbers = useNumbers();
-  const toast = useToast();
-  const failureText = useFailureText();
+  const tell = useOutcomeToast();
 
   async function downloadTemplate() {
-    const { error } = await api.share(
-      'sheetTemplate',
-      {},
-      'doorproof-template.xlsx',
-    );
-    if (error) toast(failureText(error), 'failed');
+    tell(await api.share('sheetTemplate', {}, 'doorproof-template.xlsx'));
   }
 
   return (

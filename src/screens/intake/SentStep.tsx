@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../components';
@@ -6,6 +7,7 @@ import type { StepProps } from './StepFrame';
 
 export function SentStep({ intake: { entries }, onBack, onNext }: StepProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sent = entries.filter(entry => entry.standing === 'sent').length;
   const waiting = entries.filter(isWaiting).length;
   return (
@@ -19,8 +21,15 @@ export function SentStep({ intake: { entries }, onBack, onNext }: StepProps) {
           : t('intake.sent.all')
       }
     >
-      {waiting > 0 && (
+      {waiting > 0 ? (
         <Button label={t('intake.sent.resume')} onPress={onBack} />
+      ) : (
+        <Button
+          label={t('intake.sent.see')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })
+          }
+        />
       )}
       <Button
         kind="outline"

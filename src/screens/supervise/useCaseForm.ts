@@ -1,13 +1,8 @@
-import {
-  caseDetailsSchema,
-  pointOf,
-  type Case,
-  type PinPrecision,
-  type Point,
-} from '@doorproof/domain';
+import { caseDetailsSchema, pointOf, type Case } from '@doorproof/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PlacedPin } from '../../components/maps';
 import {
   useCheckedForm,
   useDates,
@@ -25,8 +20,6 @@ export interface CaseFormOptions {
   source: Case | undefined;
   editing: boolean;
 }
-
-type Pin = Point & { precision: PinPrecision };
 
 const BLANK = {
   customerName: '',
@@ -79,7 +72,7 @@ export function useCaseForm({ source, editing }: CaseFormOptions) {
     }
   }
 
-  function setPin({ lat, lon, precision }: Pin) {
+  function setPin({ lat, lon, precision }: PlacedPin) {
     const options = { shouldDirty: true, shouldValidate: true };
     form.setValue('addrLat', lat, options);
     form.setValue('addrLon', lon, options);

@@ -1,5 +1,6 @@
 import type { Workload } from '@doorproof/domain';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FormFailure, Loaded, Text } from '../../../components';
 import { useFailureText } from '../../../hooks';
@@ -9,7 +10,6 @@ import { Tally } from '../LookupStatus';
 import { StepFrame, type StepProps } from '../StepFrame';
 import { useAllocation, type AllocationChoices } from '../useAllocation';
 import { AllocationBoard } from './AllocationBoard';
-import { useState } from 'react';
 
 interface AllocateStepProps extends StepProps {
   choices: AllocationChoices;

@@ -10,9 +10,7 @@ export function MemberName({ name, series }: Member) {
   return (
     <Row style={styles.shrinks}>
       <View style={[styles.dot, { backgroundColor: colorOf(series) }]} />
-      <Text variant="label" style={styles.shrinks}>
-        {name}
-      </Text>
+      <Text variant="label">{name}</Text>
     </Row>
   );
 }

@@ -55,6 +55,7 @@ export function CellEditor({ row, reading, onTyped }: CellEditorProps) {
       value={text}
       error={problem && describeProblem(problem, terms)}
       autoFocus={index === faulty[0]?.index}
+      selectTextOnFocus={problem !== undefined}
       autoComplete="off"
       onChange={typed =>
         setCells(cells.map((cell, at) => (at === index ? typed : cell)))

@@ -1,6 +1,5 @@
 import { SHEET_FIELDS } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Dropdown, Text } from '../../../components';
 import { Table } from '../../../components/tables';
 import { useColumnName } from '../useColumnName';
@@ -46,19 +45,17 @@ export function ColumnTable({ reading }: ColumnTableProps) {
   );
 
   const chooser = ({ index }: SheetColumn) => (
-    <View style={styles.stretched}>
-      <Dropdown
-        labelHidden
-        label={nameOf(index)}
-        options={options}
-        value={mapping[index]}
-        onChange={use =>
-          reading.change({
-            mapping: mapping.map((now, at) => (at === index ? use : now)),
-          })
-        }
-      />
-    </View>
+    <Dropdown
+      labelHidden
+      label={nameOf(index)}
+      options={options}
+      value={mapping[index]}
+      onChange={use =>
+        reading.change({
+          mapping: mapping.map((now, at) => (at === index ? use : now)),
+        })
+      }
+    />
   );
 
   return (
@@ -78,5 +75,3 @@ export function ColumnTable({ reading }: ColumnTableProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({ stretched: { alignSelf: 'stretch' } });

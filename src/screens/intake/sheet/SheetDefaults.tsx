@@ -9,7 +9,7 @@ interface SheetDefaultsProps {
   reading: Reading;
 }
 
-const USUAL_DAYS = [1, 2];
+const USUAL_DAYS = [0, 1, 2];
 
 export function SheetDefaults({ reading }: SheetDefaultsProps) {
   const { t } = useTranslation();
