@@ -1,5 +1,20 @@
+const FILTERS = [
+  'outcome',
+  'client',
+  'assignee_id',
+  'created_at',
+  'status_changed_at',
+  'due_date',
+];
+
+/** Holds all that a list filters by, so that a list passes over other cases without reading them. */
+const listIndex = (name: string, ...order: string[]) => `
+create index ${name} on cases (${[...new Set(['org_id', ...order, 'id', 'status', ...FILTERS])].join(', ')})
+  include (flag_codes, search_text);`;
+
 export const cases = `
 create extension if not exists pg_trgm;
+create extension if not exists btree_gin;
 
 create function refuse_change() returns trigger language plpgsql as $$
 begin
@@ -42,20 +57,23 @@ create table cases (
   constraint cases_reference_key unique (org_id, reference)
 ) with (fillfactor = 90);
 
+-- An index alone can answer only for the rows that a vacuum has seen.
+alter table cases set (autovacuum_vacuum_scale_factor = 0.02);
+
 -- The planner must tell a common name, found by reading the newest cases, from a rare one.
 alter table cases alter search_text set statistics 1000;
 
-create index cases_by_age on cases (org_id, created_at, id);
+${listIndex('cases_by_age', 'created_at')}
 -- Any other list reads one run of an index for each status, so its order has the status first.
-create index cases_by_creation on cases (org_id, status, created_at, id);
-create index cases_by_status_change on cases (org_id, status, status_changed_at, id);
-create index cases_by_due_date on cases (org_id, status, due_date, id);
-create index cases_by_customer on cases (org_id, status, customer_name, id);
-create index cases_by_reference on cases (org_id, status, reference, id);
+${listIndex('cases_by_creation', 'status', 'created_at')}
+${listIndex('cases_by_status_change', 'status', 'status_changed_at')}
+${listIndex('cases_by_due_date', 'status', 'due_date')}
+${listIndex('cases_by_customer', 'status', 'customer_name')}
+${listIndex('cases_by_reference', 'status', 'reference')}
 create index cases_by_assignee on cases (assignee_id, status, created_at, id);
 create index cases_by_client on cases (org_id, client, status, created_at, id)
   where client is not null;
-create index cases_by_flag on cases using gin (flag_codes) with (fastupdate = off)
+create index cases_by_flag on cases using gin (status, flag_codes) with (fastupdate = off)
   where flag_codes <> '{}';
 create index cases_by_text on cases using gin (search_text gin_trgm_ops)
   with (gin_pending_list_limit = 512);

@@ -55,6 +55,17 @@ function containing(word: string): Expression<SqlBool> {
   }
 }
 
+/** Every reference has the same prefix, which would send the index through every case. */
+function matching(word: string): Expression<SqlBool> {
+  const [number] = /(?<=\D)\d{5,}/.exec(word) ?? [];
+  return number
+    ? where.and([
+        containing(number),
+        sql<boolean>`strpos(search_text, lower(${word})) > 0`,
+      ])
+    : containing(word);
+}
+
 function* conditionsOf(
   caller: Caller,
   filters: Filters,
@@ -63,7 +74,7 @@ function* conditionsOf(
     filters;
   yield where.and({ assigneeId, client, outcome });
   if (q) {
-    yield* q.split(/\s+/, MOST_WORDS).map(containing);
+    yield* q.split(/\s+/, MOST_WORDS).map(matching);
   }
   if (flag) {
     const codes = (flag === 'any' ? FLAG_CODES : [flag]).filter(code =>
@@ -109,7 +120,7 @@ function beyondCursor({ cursor, sort, order }: Search): Expression<SqlBool> {
 
 /** Splits a search into queries that an index can each answer in order. PostgreSQL merges them. */
 function runsOf(db: Db, caller: Caller, search: Search) {
-  const { q, to, sort, order, limit, status } = search;
+  const { to, sort, order, limit, status } = search;
   const matches = casesMatching(db, caller, search)
     .select(['id', sql.ref(sort).as('sortValue')])
     .where(beyondCursor(search))
@@ -121,7 +132,7 @@ function runsOf(db: Db, caller: Caller, search: Search) {
     .orderBy('id', order)
     .limit(limit + 1);
   const statuses = uniq(status ?? CASE_STATUSES);
-  const isOneRun = q || (!status && sort === 'createdAt');
+  const isOneRun = !status && sort === 'createdAt';
   return isOneRun
     ? [matches.where('status', 'in', statuses)]
     : statuses.map(one => matches.where('status', '=', one));
