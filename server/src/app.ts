@@ -21,6 +21,22 @@ interface Hosting {
   deskFolder?: string;
 }
 
+// The headers that only a page can use would be half of each phone's sync.
+const apiHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 export function createApp(
   container: Container,
   { front = [], deskFolder }: Hosting = {},
@@ -29,10 +45,10 @@ export function createApp(
   // No reply of the API may be cached, so hashing each one for an ETag would be wasted.
   app.set('etag', false);
   app.set('trust proxy', container.trustProxy ?? false);
-  app.use(helmet(), ...front);
+  app.use(apiHeaders, ...front);
   if (deskFolder) {
     app.get('/', (_request, response) => response.redirect('/desk/'));
-    app.use('/desk', deskRouter(deskFolder));
+    app.use('/desk', helmet(), deskRouter(deskFolder));
   }
   app.use(
     apiRouter(container, authenticator(container), {

@@ -31,10 +31,30 @@ const sumOf = <Item>(items: readonly Item[], value: (item: Item) => number) =>
 
 const squareGap = (a: Spot, b: Spot) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2;
 
-const leastBy = <Item>(items: readonly Item[], value: (item: Item) => number) =>
-  items.reduce((least, item) => (value(item) < value(least) ? item : least));
+function leastBy<Item>(items: readonly Item[], value: (item: Item) => number) {
+  let [leastAt, least] = [0, Infinity];
+  for (let at = 0; at < items.length; at++) {
+    const own = value(items[at]!);
+    if (own < least) {
+      leastAt = at;
+      least = own;
+    }
+  }
+  return items[leastAt]!;
+}
 
 const loadOf = (beat: Beat) => beat.open + beat.spots.length;
+
+/** Tops up the lightest loads, a level at a time. */
+function setQuotas(beats: Beat[], cases: number): void {
+  const levelOf = (beat: Beat) => beat.open + beat.quota;
+  for (let left = cases; left > 0;) {
+    const level = levelOf(leastBy(beats, levelOf));
+    const lightest = beats.filter(beat => levelOf(beat) === level);
+    lightest.slice(0, left).forEach(beat => beat.quota++);
+    left -= lightest.length;
+  }
+}
 
 /** The centre of the spots and of the cases that the beats already hold. */
 function centreOf(spots: Spot[], beats: Beat[]): Spot {
@@ -141,7 +161,7 @@ export function allocate(
     spots: [],
   }));
 
-  spots.forEach(() => leastBy(beats, beat => beat.open + beat.quota).quota++);
+  setQuotas(beats, spots.length);
   divide(
     [...spots],
     beats.filter(beat => beat.quota > 0),

@@ -26,5 +26,6 @@ export async function readWholeEvidence(
   for await (const piece of readEvidence(access, attachmentId)) {
     pieces.push(piece);
   }
-  return Buffer.concat(pieces);
+  // Most photos are one piece, and a copy of each would keep the garbage collector busy.
+  return pieces.length === 1 ? pieces[0]! : Buffer.concat(pieces);
 }

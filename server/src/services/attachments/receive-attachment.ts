@@ -1,4 +1,5 @@
 import { Refusal, type ApiReply, type ParsedRequest } from '@doorproof/domain';
+import { sql } from 'kysely';
 import type { Context } from '../../container';
 import { prepared, type Slots } from '../../db/prepared';
 import { recordSet } from '../../db/record-set';
@@ -38,6 +39,11 @@ const listedFile = prepared(
         'state',
         'executiveId',
       ])
+      .select(
+        sql<number>`(
+          select sum(size_bytes - received_bytes) from attachments
+          where verification_id = ${key.verificationId})`.as('visitLacksBytes'),
+      )
       .where('attachments.id', '=', key.id)
       .where('verifications.id', '=', key.verificationId),
 );
@@ -142,8 +148,9 @@ export async function receiveAttachment(
     checkedWith,
     mayEndVisit: false,
   };
-  const [appended = await appendLast(context, file, append)] =
-    await appendPieces(context.db, append);
+  const looksLast = endByte - form.offset === file.visitLacksBytes;
+  const [unlocked] = looksLast ? [] : await appendPieces(context.db, append);
+  const appended = unlocked ?? (await appendLast(context, file, append));
   if (appended) {
     return progressOf({ ...file, ...appended, receivedBytes: endByte });
   }

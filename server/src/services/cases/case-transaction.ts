@@ -1,5 +1,5 @@
 import { Refusal } from '@doorproof/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../../container';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -28,17 +28,31 @@ const updateCases = writeStatement(sql`
   on conflict (id) do update
   set (${columnList(CASE_COLUMNS)}) = (${columnList(CASE_COLUMNS, 'excluded.')})`);
 
+interface WantedCases {
+  orgId: string;
+  ids: readonly string[];
+}
+
 // Always in the same order, so that two bulk changes can't deadlock.
-export const lockCases = prepared(
-  (db, { orgId, ids }: Slots<{ orgId: string; ids: readonly string[] }>) =>
+const lockStatement = (
+  idAmong: (ids: Expression<unknown>) => Expression<string>,
+) =>
+  prepared((db, { orgId, ids }: Slots<WantedCases>) =>
     asCases(db.selectFrom('cases'))
       .select(['submittedAt', 'chainHead'])
-      .where('id', '=', sql<string>`any(${ids})`)
+      .where('id', '=', idAmong(ids))
       // Not `=`, which can tempt a plan made on an empty table into walking the organisation.
       .where('orgId', 'is not distinct from', orgId)
       .orderBy('id')
       .forNoKeyUpdate(),
-);
+  );
+
+// PostgreSQL plans `any` afresh for each list, which costs more than locking one case.
+const lockOne = lockStatement(ids => sql`(${ids}::uuid[])[1]`);
+const lockMany = lockStatement(ids => sql`any(${ids})`);
+
+export const lockCases = (trx: Db, wanted: WantedCases) =>
+  (wanted.ids.length === 1 ? lockOne : lockMany)(trx, wanted);
 
 async function save(
   trx: Db,

@@ -63,11 +63,14 @@ export async function voidCursors(db: Db): Promise<void> {
 interface Position {
   epoch: string;
   lastChange: number;
+  /** The last that concerns the caller as an executive. */
+  lastOwnChange: number;
 }
 
 const readPosition = prepared(
-  (_, { orgId }: Slots<{ orgId: string }>) => sql<Position>`
-    select epoch, coalesce(last_change, 0) as last_change
+  (_, { id, orgId }: Slots<{ id: string; orgId: string }>) => sql<Position>`
+    select epoch, coalesce(last_change, 0) as last_change,
+      (select coalesce(max(change_number), 0) from case_holders where user_id = ${id}) as last_own_change
     from sync_epoch left join case_counters on org_id = ${orgId}`,
 );
 
@@ -136,6 +139,11 @@ export async function pullCases(
   const after = since ? changeNumberIn(since, position) : 0;
   const span = { after, upTo: position.lastChange };
   const seesAll = supervises(caller.role);
+  const cursorAt = (change = span.upTo) => `${position.epoch}.${change}`;
+  // Most pulls end here, as every phone asks each minute.
+  if (!seesAll && position.lastOwnChange <= after) {
+    return { cases: [], removedIds: [], cursor: cursorAt(), more: false };
+  }
   const rows = seesAll
     ? await organisationChanges(db, { ...span, ownerId: caller.orgId })
     : await (since ? executiveChanges : executiveList)(db, {
@@ -154,7 +162,7 @@ export async function pullCases(
   return {
     cases: listed.map(row => caseFor(caller, row)),
     removedIds: seesAll ? [] : gone.map(row => row.id),
-    cursor: `${position.epoch}.${more ? page.at(-1)?.changeNumber : span.upTo}`,
+    cursor: more ? cursorAt(page.at(-1)?.changeNumber) : cursorAt(),
     more,
   };
 }

@@ -20,7 +20,7 @@ const DETAIL_CONTRAST = 12;
 const FEWEST_DETAILS = 30;
 
 // Stored buckets depend on these random directions, so the seed must never change.
-const DIRECTIONS = Int8Array.from(
+const DIRECTIONS = Int16Array.from(
   createHash('shake256', { outputLength: BUCKET_BITS * EDGES })
     .update('photo print 1')
     .digest(),
@@ -31,11 +31,14 @@ function cellAt(pixels: Uint8Array, index: number): number {
   const corner =
     (Math.floor(index / WIDTH) * WIDTH_PX + (index % WIDTH)) * CELL_PX;
   let sum = 0;
-  CELL_WEIGHTS.forEach((down, y) =>
-    CELL_WEIGHTS.forEach((across, x) => {
-      sum += down * across * pixels[corner + y * WIDTH_PX + x]!;
-    }),
-  );
+  for (let y = 0; y < CELL_WEIGHTS.length; y++) {
+    for (let x = 0; x < CELL_WEIGHTS.length; x++) {
+      sum +=
+        CELL_WEIGHTS[y]! *
+        CELL_WEIGHTS[x]! *
+        pixels[corner + y * WIDTH_PX + x]!;
+    }
+  }
   return Math.round(sum);
 }
 
@@ -91,7 +94,7 @@ function edgesOf(cells: Uint8Array): Int16Array {
   return edges;
 }
 
-function dot(edges: Int16Array, other: Int16Array | Int8Array): number {
+function dot(edges: Int16Array, other: Int16Array): number {
   let sum = 0;
   for (let index = 0; index < EDGES; index++) {
     sum += edges[index]! * other[index]!;
