@@ -5,7 +5,6 @@ import { check, LIMITS, MB, ROUTES, validateVisit } from '@doorproof/domain';
 import { flattenObject, range } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import { strFromU8, unzipSync } from 'fflate';
-import sharp from 'sharp';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { buildVisit, caseDetails, samplePhoto, sendFiles } from './support';
 import {

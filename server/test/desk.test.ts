@@ -4,8 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import express from 'express';
+import { pino } from 'pino';
 import { beforeAll, expect, test } from 'vitest';
 import { deskRouter } from '../src/http/desk';
+import { replyWithError } from '../src/http/error-replies';
 
 const BUILT = {
   'index.html': 'the desk',
@@ -25,6 +27,7 @@ beforeAll(async () => {
   }
   const server = express()
     .use('/desk', deskRouter(folder))
+    .use(replyWithError(pino({ level: 'silent' })))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   get = (address, headers) =>
@@ -70,6 +73,10 @@ test('a hashed asset comes compressed, and may be kept for good', async () => {
 test('a missing asset is not found, and a missing tile is only empty', async () => {
   expect((await get('/desk/assets/app-old.js')).status).toBe(404);
   expect((await get('/desk/map/14/1/1.pbf')).status).toBe(204);
+});
+
+test("a range past the end of a file is the request's fault, not the server's", async () => {
+  expect((await get('/desk/', { range: 'bytes=999-' })).status).toBe(400);
 });
 
 test('the map page is sandboxed, and only the desk may frame it', async () => {

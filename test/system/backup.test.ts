@@ -128,6 +128,7 @@ test.each(await readdir(FROZEN))(
     );
     await keepSending([executive], [visit]).done;
 
+    await executive.call('sendVerification', { body: facts.record });
     await expectIntact(site, admin, [facts, visit]);
     expect(String(await anonymous.call('evidenceKey'))).toBe(facts.sealKey);
   },

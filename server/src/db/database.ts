@@ -49,6 +49,7 @@ export function openDatabase(
     connectionTimeoutMillis: 10 * SECOND_MS,
     idleTimeoutMillis: 60 * SECOND_MS,
     keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, which its types omit.
     onConnect: client => timeoutMs && limitWaiting(client, timeoutMs),
     types,
   });

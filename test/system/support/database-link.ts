@@ -47,6 +47,9 @@ export async function linkTo(databaseUrl: string) {
     cut,
     /** Drops every byte and closes nothing, as a machine does that has lost its power. */
     silence: () => void (isSilent = true),
-    mend: () => void (isCut = isSilent = false),
+    mend() {
+      isCut = false;
+      isSilent = false;
+    },
   };
 }

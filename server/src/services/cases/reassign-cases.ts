@@ -1,6 +1,5 @@
 import {
   isOpen,
-  Refusal,
   type ApiReply,
   type Case,
   type ParsedRequest,
