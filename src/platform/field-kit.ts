@@ -34,7 +34,6 @@ export interface Permissions {
 
 /** Plaintext left by the camera or a picker. Whoever receives it discards it. */
 export interface LooseFile {
-  name: string | null;
   sizeBytes: number;
   read(position: number, length: number): Promise<Uint8Array>;
   discard(): Promise<void>;

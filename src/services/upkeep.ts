@@ -4,7 +4,6 @@ import type { Persistor } from 'redux-persist';
 import type { Platform } from '../platform';
 import type { AppState, AppStore } from '../redux/create-store';
 import { serverApi } from '../redux/queries/server-api';
-import { syncStatusChanged } from '../redux/slices/sync-status-slice';
 import type { Credentials } from './auth/credentials';
 import type { FieldServices } from './field-services';
 
@@ -68,7 +67,6 @@ export function startUpkeep({
 
   online.subscribe(isOnline => {
     const { onOnline, onOffline } = serverApi.internalActions;
-    store.dispatch(syncStatusChanged({ online: isOnline }));
     store.dispatch(isOnline ? onOnline() : onOffline());
     if (isOnline) {
       void field?.outbox.syncNow();
@@ -77,7 +75,6 @@ export function startUpkeep({
   foreground.subscribe(
     isOpen => void (isOpen ? makeRound() : field?.drafts.saveAgain()),
   );
-  store.dispatch(syncStatusChanged({ online: online.get() }));
   everyMinute();
 
   return {

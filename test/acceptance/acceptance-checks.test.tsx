@@ -92,6 +92,7 @@ it('4. Location mismatch', async () => {
     await tap(/Say why you were away from the address, in at least 20/);
     await type('Remarks', longer);
     await tap('Next');
+    await stage.wait(SECOND_MS);
   }
   await submitVisit();
 
@@ -183,7 +184,7 @@ it('8. Refer back', async () => {
   expectText(/^Kept from your earlier attempt/);
   await openTab('Outcome');
   await type('Remarks', 'Met her at home, on the second floor.');
-  await tap('Next');
+  await openTab('Review & submit');
   await submitVisit();
 
   expect(heading('Submitted')).toBeOnTheScreen();

@@ -18,6 +18,7 @@ import {
   pickFrom,
   signInWithACase,
   startVisit,
+  submitVisit,
   tap,
   type,
 } from './support';
@@ -137,8 +138,8 @@ describe('the wizard', () => {
     const { launch } = await inWizard('Outcome');
     await type('Remarks', 'Met the landlord');
     await launch();
-    await openCase();
-    await tap('Continue verification');
+    expectText('Your visit to Meera Nair is under way.');
+    await tap('Resume');
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue(
       'Met the landlord',
     );
@@ -156,6 +157,35 @@ describe('the wizard', () => {
     await pressBack();
     await tap('Continue verification');
     expect(screen.getByLabelText('Years at address')).toHaveDisplayValue('6');
+  });
+
+  it('does not take a double tap on Next for Submit', async () => {
+    const stage = await inWizard('Contact');
+    await fillInVisit(stage);
+    await openTab('Outcome');
+    await tap('Next');
+    await tap('Submit');
+    expect(stage.onServer().verifications).toEqual([]);
+
+    await stage.wait(SECOND_MS);
+    await tap('Submit');
+    expectText('Visit submitted');
+  });
+
+  it('keeps the camera open for a slow shot, and says when it has no position', async () => {
+    const { phone, clock, wait } = await inWizard('Photos');
+    expectText('No position yet');
+    await wait(SECOND_MS);
+    expectNoText('No position yet');
+
+    phone.camera.shoot = () =>
+      new Promise(taken => clock.after(SECOND_MS, () => taken(sampleJpeg())));
+    await tap('Take photo');
+    await tap('Next');
+    expect(tab('Photos')).toBeSelected();
+    await wait(SECOND_MS);
+    expect(tab('Documents')).toBeSelected();
+    expect(phone.storage.folder.size).toBe(1);
   });
 
   it('fails out loud when storage is full, and saves once there is room', async () => {
@@ -285,7 +315,7 @@ describe('the wizard', () => {
     await choose('Untraceable');
     expectText('Choose a reason.');
     await pickFrom('Reason', 'Door locked');
-    await tap('Next');
+    await openTab('Review & submit');
     await tap('Submit');
     expect(stage.onServer().verifications).toMatchObject([
       { outcome: 'untraceable', reasonCode: 'door_locked', personMet: null },
@@ -367,6 +397,17 @@ describe('Sync', () => {
     expect(
       stage.api.requests.filter(({ name }) => name === 'sendVerification'),
     ).toHaveLength(3);
+  });
+
+  it('says what to ask for when the server no longer has the case', async () => {
+    const stage = await inWizard('Contact');
+    await fillInVisit(stage);
+    stage.api.records.cases.clear();
+    stage.api.records.changes.epoch += 1;
+    await submitVisit();
+
+    await tap('See what to do');
+    expectText(/Ask your supervisor to assign it to you again/);
   });
 
   it('lets a file that cannot be read be replaced', async () => {

@@ -33,7 +33,6 @@ export function createFakeStorage() {
   function looseFile(bytes: Uint8Array): LooseFile {
     storage.loose.add(bytes);
     return {
-      name: null,
       sizeBytes: bytes.length,
       read: async (from, length) => bytes.subarray(from, from + length),
       discard: async () => void storage.loose.delete(bytes),

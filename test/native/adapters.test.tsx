@@ -140,6 +140,19 @@ describe('location', () => {
     },
   );
 
+  it('asks for one permission at a time', async () => {
+    let answer;
+    Permissions.requestMultiple.mockReturnValueOnce(
+      new Promise(resolve => (answer = resolve)),
+    );
+    const asked = ['camera', 'location'].map(field.permissions.request);
+    await waitFor(() => expect(Permissions.requestMultiple).toHaveBeenCalled());
+    expect(Permissions.requestMultiple).toHaveBeenCalledTimes(1);
+    answer({});
+    await Promise.all(asked);
+    expect(Permissions.requestMultiple).toHaveBeenCalledTimes(2);
+  });
+
   it("reads iOS's reduced accuracy as approximate", async () => {
     Platform.OS = 'ios';
     Permissions.checkLocationAccuracy.mockResolvedValueOnce('reduced');

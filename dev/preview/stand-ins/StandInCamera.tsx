@@ -29,7 +29,6 @@ async function photograph(
 
   return looseFile(
     await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }),
-    null,
   );
 }
 

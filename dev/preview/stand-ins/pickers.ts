@@ -2,8 +2,7 @@ import { askForFile } from '../../../desk/platform/ask-for-file';
 import type { LooseFile, Pickers } from '../../../src/platform';
 import { readRange } from './phone-storage';
 
-export const looseFile = (blob: Blob, name: string | null): LooseFile => ({
-  name,
+export const looseFile = (blob: Blob): LooseFile => ({
   sizeBytes: blob.size,
   read: (position, length) => readRange(blob, position, length),
   discard: async () => {},
@@ -11,7 +10,7 @@ export const looseFile = (blob: Blob, name: string | null): LooseFile => ({
 
 async function pick(...accept: string[]): Promise<LooseFile | null> {
   const file = await askForFile(accept);
-  return file && looseFile(file, file.name);
+  return file && looseFile(file);
 }
 
 export const pickers: Pickers = {

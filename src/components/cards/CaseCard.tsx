@@ -1,4 +1,4 @@
-import { awaitsVisit, type Case, type CaseStatus } from '@doorproof/domain';
+import { awaitsVisit, type Case } from '@doorproof/domain';
 import Building from 'lucide-react-native/icons/building-2';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
@@ -21,8 +21,6 @@ interface CaseCardProps {
     | 'dueDate'
     | 'status'
   >;
-  /** The status to show, when the phone knows better than the server. */
-  status?: CaseStatus;
   /** One more line, such as the assignee or the distance. */
   note?: string;
   selected?: boolean;
@@ -33,7 +31,6 @@ interface CaseCardProps {
 
 export function CaseCard({
   item,
-  status = item.status,
   note,
   selected,
   onPress,
@@ -41,6 +38,7 @@ export function CaseCard({
 }: CaseCardProps) {
   const terms = useTerms();
   const dates = useDates();
+  const { status } = item;
   const overdue = awaitsVisit(status) && item.dueDate < dates.today;
 
   return (

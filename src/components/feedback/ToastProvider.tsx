@@ -6,7 +6,8 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -49,7 +50,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={show}>
       {children}
-      <View
+      <KeyboardStickyView
         role="status"
         style={[styles.dock, { marginBottom: insets.bottom }]}
       >
@@ -64,7 +65,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
             </ThemeContext>
           </Animated.View>
         )}
-      </View>
+      </KeyboardStickyView>
     </ToastContext>
   );
 }

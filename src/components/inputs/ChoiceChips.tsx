@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useTheme } from '../../hooks';
+import { useTheme, useWide } from '../../hooks';
 import { RADIUS, SIZE, SPACE } from '../../themes';
 import { Touchable } from '../buttons';
 import { Icon } from '../icons';
@@ -34,6 +34,7 @@ export function ChoiceChips<const Value>({
   ...field
 }: ChoiceChipsProps<Value>) {
   const { colors } = useTheme();
+  const justified = !useWide() && !oneLine;
   const chips = (
     <Row wrap={!oneLine} role="radiogroup" aria-label={field.label}>
       {options.map(option => {
@@ -48,6 +49,7 @@ export function ChoiceChips<const Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.chip,
+              justified && styles.justified,
               chosen
                 ? {
                     backgroundColor: colors.primary,
@@ -96,4 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
+  // On a phone they pack as tightly as they can, then spread to fill each row.
+  justified: { flexGrow: 1, minWidth: SIZE.touch, paddingHorizontal: SPACE.sm },
 });

@@ -29,7 +29,7 @@ export function DateField({
     <FieldFrame {...field}>
       <DatePicker
         label={field.label}
-        value={chosen ? value : dates.today}
+        value={chosen ? value : ''}
         {...{ min, max, dark, onChange }}
       >
         <InputBox

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
     borderWidth: 1,
   },
-  compact: { minHeight: SIZE.touch },
+  compact: { minHeight: SIZE.touch, gap: SPACE.sm },
   active: { outlineStyle: 'solid', outlineWidth: 1 },
 });

@@ -38,7 +38,7 @@ export function Header({ title, actions, onBack }: HeaderProps) {
       <Text
         role="heading"
         variant={wide ? 'subtitle' : 'strong'}
-        numberOfLines={2}
+        numberOfLines={1}
         style={wide ? styles.wideTitle : styles.title}
       >
         {title}

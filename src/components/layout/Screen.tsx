@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme, useWide } from '../../hooks';
 import { SPACE, WIDTH } from '../../themes';
+import { Pinned } from '../text';
 import { Header, type HeaderProps } from './Header';
 
 interface ScreenProps extends Partial<HeaderProps> {
@@ -51,10 +52,12 @@ export function Screen({
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.page }]}>
       <View style={column}>
-        {title !== undefined && (
-          <Header title={title} actions={actions} onBack={onBack} />
-        )}
-        {top}
+        <Pinned>
+          {title !== undefined && (
+            <Header title={title} actions={actions} onBack={onBack} />
+          )}
+          {top}
+        </Pinned>
       </View>
       {scroll ? (
         <KeyboardAwareScrollView
@@ -82,9 +85,13 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: safeArea.paddingBottom }}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[column, styles.footer, { backgroundColor: colors.page }]}
+            style={[
+              column,
+              styles.footer,
+              { backgroundColor: colors.page, borderColor: colors.separator },
+            ]}
           >
-            {footer}
+            <Pinned>{footer}</Pinned>
           </View>
         </KeyboardStickyView>
       )}
@@ -115,5 +122,6 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -1,3 +1,4 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -12,6 +13,13 @@ interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
+const LargestScale = createContext<number | undefined>(undefined);
+
+/** Large text grows only so far in a part that never scrolls, or it would crowd out the rest. */
+export function Pinned({ children }: PropsWithChildren) {
+  return <LargestScale value={1.3}>{children}</LargestScale>;
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -22,6 +30,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={useContext(LargestScale)}
       style={[
         styles.text,
         TYPE[variant],

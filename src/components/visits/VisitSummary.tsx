@@ -7,7 +7,7 @@ import {
 } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
 import { useDates, useTerms } from '../../hooks';
-import type { Visit } from '../../services';
+import { filesOf, type Visit } from '../../services';
 import { Card } from '../cards';
 import { FlagChip } from '../chips';
 import { AnswersCard, EvidenceGrid } from '../evidence';
@@ -37,7 +37,7 @@ export function VisitSummary({ visit }: VisitSummaryProps) {
         <CapturedPosition visit={visit} />
       </Card>
       {FILE_KINDS.map(kind => {
-        const files = record.attachments.filter(file => file.kind === kind);
+        const files = filesOf(visit, kind);
         return (
           files.length > 0 && (
             <Card key={kind} title={t(`visit.step.${kind}s`)}>

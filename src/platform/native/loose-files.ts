@@ -24,14 +24,10 @@ export async function sweepLooseFiles(): Promise<void> {
   await Promise.allSettled(scratchFolders().map(sweep));
 }
 
-export async function looseFileAt(
-  pathOrUri: string,
-  name: string | null,
-): Promise<LooseFile> {
+export async function looseFileAt(pathOrUri: string): Promise<LooseFile> {
   const path = pathOrUri.replace(/^file:\/\//, '');
   const sizeBytes = (await fs.stat(path)).size;
   return {
-    name,
     sizeBytes,
     // Android rejects a read that starts at the end of the file.
     read: (position, length) =>

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Linking, Platform } from 'react-native';
 import {
   checkLocationAccuracy,
@@ -55,9 +56,12 @@ async function stateOf(
     : STATES[statuses[fine]];
 }
 
+// Android denies a request that comes while another's prompt is open.
+const prompt = new Mutex();
+
 export const permissions: Permissions = {
   check: name => stateOf(name, CHECKING),
-  request: name => stateOf(name, ASKING),
+  request: name => prompt.runExclusive(() => stateOf(name, ASKING)),
   // iOS lets an app open only its own page.
   openSettings: page =>
     page === 'location_switch' && Platform.OS === 'android'

@@ -28,14 +28,14 @@ async function pickImage(): Promise<LooseFile> {
     forceJpg: true,
     compressImageQuality: 0.9,
   });
-  const file = await looseFileAt(image.path, image.filename ?? null);
+  const file = await looseFileAt(image.path);
   // The picker makes several copies, and its path can be the user's own picture.
   // The sweep finds every copy and touches only the app's folders.
   return { ...file, discard: sweepLooseFiles };
 }
 
 async function pickFile(): Promise<LooseFile> {
-  const [{ uri, name }] = await pick({ type: [types.pdf, types.images] });
+  const [{ uri }] = await pick({ type: [types.pdf, types.images] });
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
@@ -43,7 +43,7 @@ async function pickFile(): Promise<LooseFile> {
   if (copy.status === 'error') {
     throw new Error('The picked file could not be copied');
   }
-  return looseFileAt(copy.localUri, name);
+  return looseFileAt(copy.localUri);
 }
 
 export const pickers: Pickers = {

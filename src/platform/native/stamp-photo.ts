@@ -27,7 +27,7 @@ export async function stampPhoto(
         },
       ],
     });
-    return await looseFileAt(stamped.uri, null);
+    return await looseFileAt(stamped.uri);
   } finally {
     await removeIfPresent(path);
   }

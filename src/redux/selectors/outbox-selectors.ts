@@ -71,6 +71,3 @@ export const selectOutbox = createSelector(
 /** Submitted visits that the server does not yet hold whole, the failed ones included. */
 export const selectUnsentCount = (state: AppState): number =>
   selectVisits(state).filter(isUnsent).length;
-
-export const selectDraftCount = (state: AppState): number =>
-  selectVisits(state).filter(visit => visit.stage === 'draft').length;

@@ -17,6 +17,16 @@ export const selectLatestVisits = createSelector(
   visits => new Map(visits.map(visit => [visit.case.id, visit])),
 );
 
+const selectDrafts = (state: AppState) =>
+  selectVisits(state).filter(visit => visit.stage === 'draft');
+
+export const selectDraftCount = (state: AppState): number =>
+  selectDrafts(state).length;
+
+/** The case of the draft that was begun last. */
+export const selectCaseUnderWay = (state: AppState) =>
+  selectDrafts(state).at(-1)?.case;
+
 /** The newest attempt at a case that the phone holds, at whatever stage. */
 export function selectVisitOfCase(
   state: AppState,

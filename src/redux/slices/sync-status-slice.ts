@@ -3,7 +3,6 @@ import type { ApiFailure } from '../../services/api/failure';
 import { sessionEnded } from './session-slice';
 
 interface SyncStatus {
-  online: boolean;
   pulling: boolean;
   /** The visit that is going out now. */
   sendingId: string | null;
@@ -15,7 +14,6 @@ interface SyncStatus {
 }
 
 const initialState: SyncStatus = {
-  online: true,
   pulling: false,
   sendingId: null,
   lastSyncAt: null,

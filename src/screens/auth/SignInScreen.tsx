@@ -15,15 +15,18 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { useCheckedForm } from '../../hooks';
+import { useCheckedForm, useShort } from '../../hooks';
 import { selectSession, useAppSelector, useRuntime } from '../../redux';
 import type { StackProps } from '../../types/routes';
 import { Welcome } from './Welcome';
+
+const SMALL_LOGO = 72;
 
 export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
   const { t } = useTranslation();
   const { session, platform } = useRuntime();
   const { endedBecause } = useAppSelector(selectSession);
+  const short = useShort();
   const [sendingCode, setSendingCode] = useState(false);
   const form = useCheckedForm({
     schema: ROUTES.login.body,
@@ -50,7 +53,7 @@ export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
   return (
     <Screen width="narrow" centred>
       <Welcome
-        picture={<Logo />}
+        picture={<Logo size={short ? SMALL_LOGO : undefined} />}
         title={t('common.appName')}
         message={t('auth.tagline')}
       />

@@ -6,17 +6,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Banner,
   Column,
   EmptyState,
   ErrorState,
   IconButton,
   LoadingState,
-  OfflineBanner,
   Screen,
   SearchField,
 } from '../../components';
-import { useFailureText, useOnline } from '../../hooks';
+import { useOnline } from '../../hooks';
 import {
   selectHasPulled,
   selectShownCases,
@@ -28,7 +26,8 @@ import type { ApiFailure } from '../../services';
 import { SPACE } from '../../themes';
 import { CaseListRow } from './CaseListRow';
 import { CaseOrderChoice } from './CaseOrderChoice';
-import { FailedVisits, RefusedVisits } from './OutboxNotices';
+import { Notices } from './Notices';
+import { RefusedVisits } from './RefusedVisits';
 import { useCaseOrder } from './useCaseOrder';
 import { useCaseRows, type CaseRow } from './useCaseRows';
 import { Workload } from './Workload';
@@ -89,13 +88,13 @@ const STAY_PUT = { disabled: true };
 
 function CaseList({ failure, refreshing, onRefresh }: Refresh) {
   const { t } = useTranslation();
-  const failureText = useFailureText();
-  const online = useOnline();
   const cases = useAppSelector(selectShownCases);
   const [query, setQuery] = useState('');
   const order = useCaseOrder();
   const rows = useCaseRows(cases, query, order.from);
   const lack = cases.length === 0 ? 'empty' : 'noMatch';
+  // A search puts the rest away, so that its results show above the keyboard.
+  const browsing = query === '' || cases.length === 0;
 
   return (
     <FlashList
@@ -110,24 +109,16 @@ function CaseList({ failure, refreshing, onRefresh }: Refresh) {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column gap="md">
-          <OfflineBanner message={t('cases.offline')} />
-          {online && failure && (
-            <Banner
-              tone="amber"
-              title={t('cases.stale')}
-              message={failureText(failure)}
-            />
-          )}
-          <FailedVisits />
+          {browsing && <Notices failure={failure} />}
           {cases.length > 0 && (
             <>
-              <Workload cases={cases} />
+              {browsing && <Workload cases={cases} />}
               <SearchField
                 label={t('cases.search')}
                 value={query}
                 onChange={setQuery}
               />
-              <CaseOrderChoice {...order} />
+              {browsing && <CaseOrderChoice {...order} />}
             </>
           )}
         </Column>

@@ -5,7 +5,7 @@ import {
   type CaseStatus,
   type Point,
 } from '@doorproof/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { groupByStatus } from '../../redux';
 import { searchCases } from './case-search';
 
@@ -36,10 +36,10 @@ function rowsOf(cases: readonly Case[], from: Point | null): CaseRow[] {
 /** The cases that match, under their headings. Given a point, the nearest come first. */
 export function useCaseRows(
   cases: readonly Case[],
-  typed: string,
+  query: string,
   from: Point | null,
 ): CaseRow[] {
-  const query = useDeferredValue(typed);
+  // Not deferred: FlashList keeps the rows of a render that React abandons, and then crashes.
   return useMemo(
     () => rowsOf(searchCases(cases, query), from),
     [cases, query, from],

@@ -9,7 +9,7 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { useDates, useFailureText } from '../../hooks';
+import { useDates, useFailureText, useOnline } from '../../hooks';
 import {
   selectDamagedCount,
   selectOutbox,
@@ -26,8 +26,8 @@ export function SyncScreen() {
   const { outbox } = useField();
   const items = useAppSelector(selectOutbox);
   const damaged = useAppSelector(selectDamagedCount);
-  const { online, pulling, lastSyncAt, pullFailure } =
-    useAppSelector(selectSyncStatus);
+  const online = useOnline();
+  const { pulling, lastSyncAt, pullFailure } = useAppSelector(selectSyncStatus);
 
   return (
     <Screen

@@ -26,6 +26,7 @@ export function Wizard({ draft, onLeave }: WizardProps) {
   const Step = STEP_VIEWS[draft.step];
 
   // The GPS warms up from the first step, and a capture carries on behind the later ones.
+  useEffect(() => void position.askPermission(), [position]);
   useEffect(() => position.follow(), [position]);
   useEffect(() => capture.cancel, [capture]);
 

@@ -1,9 +1,10 @@
-import { isLocationSettled } from '@doorproof/domain';
+import { isLocationSettled, type VisitStep } from '@doorproof/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldError, IconButton, Row } from '../../components';
 import { useAttempt } from '../../components/visits';
+import { usePlatform } from '../../hooks';
 import { selectLocationBlocker, useAppSelector, useField } from '../../redux';
 import type { StepProps } from './steps';
 
@@ -12,15 +13,28 @@ interface WizardFooterProps extends StepProps {
   onUnready: () => void;
 }
 
+const DOUBLE_TAP_MS = 500;
+
 export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
   const { t } = useTranslation();
   const { drafts } = useField();
+  const { clock } = usePlatform();
   const { attempt, busy } = useAttempt();
   const blocker = useAppSelector(selectLocationBlocker);
   const [unready, setUnready] = useState(false);
+  const [justArrived, setJustArrived] = useState(false);
   const { current, previous, next, problems, goTo } = steps;
   const awaitsFix =
     current === 'location' && !blocker && !isLocationSettled(draft.record);
+
+  // Submit takes the place of Next, where a double tap would skip the review.
+  function goOn(step: VisitStep) {
+    goTo(step);
+    if (step === 'review') {
+      setJustArrived(true);
+      clock.after(DOUBLE_TAP_MS, () => setJustArrived(false));
+    }
+  }
 
   function submit() {
     if (problems.length > 0) {
@@ -54,14 +68,14 @@ export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
             grow
             label={t('common.next')}
             disabled={awaitsFix}
-            onPress={() => goTo(next)}
+            onPress={() => goOn(next)}
           />
         ) : (
           <Button
             grow
             label={t('visit.submit')}
             busy={busy}
-            disabled={blocker === 'denied'}
+            disabled={justArrived || blocker === 'denied'}
             onPress={submit}
           />
         )}

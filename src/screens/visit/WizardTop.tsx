@@ -1,8 +1,9 @@
 import { VISIT_STEPS } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner, Column, Row, Text } from '../../components';
-import { useAnnouncement } from '../../hooks';
+import { useAnnouncement, useShort, useTheme } from '../../hooks';
 import { selectSaveState, useAppSelector, useField } from '../../redux';
 import { SPACE } from '../../themes';
 import type { StepProps } from './steps';
@@ -10,14 +11,21 @@ import { StepStrip } from './StepStrip';
 
 export function WizardTop({ draft, steps }: StepProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const short = useShort();
+  const typing = useKeyboardState(keyboard => keyboard.isVisible);
   const { drafts } = useField();
   const saveState = useAppSelector(state => selectSaveState(state, draft.id));
   const failed = saveState === 'failed';
   const name = t(`visit.step.${steps.current}`);
   useAnnouncement(name);
 
+  // Between this and the keyboard, a small phone has no room for the field.
+  if (short && typing && !failed) {
+    return null;
+  }
   return (
-    <Column gap="xs" style={styles.top}>
+    <Column gap="xs" style={[styles.top, { borderColor: colors.separator }]}>
       <StepStrip steps={steps} />
       <Row wrap align="baseline">
         <Text role="heading" aria-level={2} variant="heading">
@@ -45,6 +53,10 @@ export function WizardTop({ draft, steps }: StepProps) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  top: {
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   position: { flexGrow: 1 },
 });

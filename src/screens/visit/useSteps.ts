@@ -1,8 +1,8 @@
 import { validateVisit, VISIT_STEPS, type VisitStep } from '@doorproof/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useField } from '../../redux';
-import { problemsOf, type Visit } from '../../services';
+import { filesOf, problemsOf, type Visit } from '../../services';
 
 export type StepMark = 'done' | 'error' | null;
 
@@ -13,8 +13,7 @@ const isContactAnswered = ({ record, case: site }: Visit) =>
     site,
   ).every(({ step }) => step !== 'contact');
 
-const hasDocuments = ({ record }: Visit) =>
-  record.attachments.some(({ kind }) => kind === 'document');
+const hasDocuments = (draft: Visit) => filesOf(draft, 'document').length > 0;
 
 /** Where the executive is in the wizard, and how each step stands. */
 export function useSteps(draft: Visit) {
@@ -23,14 +22,17 @@ export function useSteps(draft: Visit) {
   const index = VISIT_STEPS.indexOf(draft.step);
   const previous = VISIT_STEPS[index - 1];
   const [furthest, setFurthest] = useState(index);
+  const adding = useRef<Promise<unknown>>(Promise.resolve());
   const problems = problemsOf(draft);
 
   // A step shows its errors only once the executive has gone past it.
   const isPassed = (step: VisitStep) => VISIT_STEPS.indexOf(step) < furthest;
 
   function goTo(step: VisitStep) {
-    setFurthest(Math.max(furthest, VISIT_STEPS.indexOf(step)));
-    drafts.goTo(draft.id, step);
+    void adding.current.then(() => {
+      setFurthest(reached => Math.max(reached, VISIT_STEPS.indexOf(step)));
+      drafts.goTo(draft.id, step);
+    });
   }
 
   function markOf(step: VisitStep): StepMark {
@@ -58,6 +60,8 @@ export function useSteps(draft: Visit) {
     problems: problems.filter(({ step }) => isPassed(step)),
     goTo,
     markOf,
+    /** Leaving sooner would close the camera on its shot, or let Submit overtake the file. */
+    stayFor: <Result>(file: Promise<Result>) => (adding.current = file),
   };
 }
 

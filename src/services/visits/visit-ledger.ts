@@ -1,3 +1,4 @@
+import { BLANK_ANSWERS } from '@doorproof/domain';
 import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 import type { EvidenceFolder, OpenStore } from '../../platform';
@@ -78,7 +79,9 @@ export function createVisitLedger(
     )) {
       const { data } = storedSchema.safeParse(parseJson(text));
       if (data) {
-        visits.push(data.visit);
+        // An update of the app can add a question.
+        const record = { ...BLANK_ANSWERS, ...data.visit.record };
+        visits.push({ ...data.visit, record });
       } else {
         damaged += 1;
       }

@@ -42,6 +42,9 @@ export interface Visit {
   deliveredAt: number | null;
 }
 
+export const filesOf = ({ record }: Visit, kind: VisitFile['kind']) =>
+  record.attachments.filter(file => file.kind === kind);
+
 export const isWhole = (file: VisitFile): boolean =>
   file.receivedBytes >= file.sizeBytes;
 

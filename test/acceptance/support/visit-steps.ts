@@ -43,6 +43,7 @@ export async function fillInVisit(
   await choose('Positive');
   await type('Remarks', remarks);
   await tap('Next');
+  await wait(SECOND_MS);
 }
 
 export async function submitVisit() {

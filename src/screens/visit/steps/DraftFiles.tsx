@@ -13,6 +13,7 @@ import { heldFile, useAttempt } from '../../../components/visits';
 import { useConfirm } from '../../../hooks';
 import { useField } from '../../../redux';
 import type { VisitFile } from '../../../services';
+import { SIZE, SPACE } from '../../../themes';
 
 interface DraftFilesProps {
   visitId: string;
@@ -45,7 +46,7 @@ export function DraftFiles({ visitId, files, renderInput }: DraftFilesProps) {
   }
 
   const rows = held.map((file, index) => (
-    <Row key={file.id}>
+    <Row key={file.id} style={styles.row}>
       <EvidenceThumb
         file={file}
         label={t('review.file.open', { name: nameOf(file) })}
@@ -77,5 +78,6 @@ export function DraftFiles({ visitId, files, renderInput }: DraftFilesProps) {
 }
 
 const styles = StyleSheet.create({
-  thumb: { width: 64, height: 64 },
+  row: { marginRight: -SPACE.md },
+  thumb: { width: SIZE.input, height: SIZE.input },
 });

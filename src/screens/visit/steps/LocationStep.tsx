@@ -81,5 +81,9 @@ function Searching({ attempt, secondsLeft, accuracyM }: CaptureProgress) {
 
 const styles = StyleSheet.create({
   dock: { flexGrow: 0, maxHeight: '70%' },
-  panel: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  panel: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
 });

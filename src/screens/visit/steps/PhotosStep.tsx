@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Column, Text, TextField } from '../../../components';
 import { useAttempt } from '../../../components/visits';
 import { useField } from '../../../redux';
+import { filesOf } from '../../../services';
 import { DraftFiles } from './DraftFiles';
 import type { StepProps } from './step-props';
 import { Viewfinder } from './Viewfinder';
@@ -11,9 +12,7 @@ export function PhotosStep({ draft, steps }: StepProps) {
   const { t } = useTranslation();
   const { attachments } = useField();
   const { attempt, busy } = useAttempt();
-  const photos = draft.record.attachments.filter(
-    ({ kind }) => kind === 'photo',
-  );
+  const photos = filesOf(draft, 'photo');
   const { min, max } = LIMITS.photo;
   const taken = photos.length;
 
@@ -25,7 +24,7 @@ export function PhotosStep({ draft, steps }: StepProps) {
             shutterLabel={t('visit.photos.take')}
             busy={busy}
             onShutter={camera =>
-              attempt(attachments.takePhoto(draft.id, camera))
+              attempt(steps.stayFor(attachments.takePhoto(draft.id, camera)))
             }
           />
           <Text

@@ -1,12 +1,18 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Banner, Icon, Touchable } from '../../../components';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Banner, Chip, Icon, Touchable } from '../../../components';
 import { usePlatform, useTheme } from '../../../hooks';
 import type { CameraHandle } from '../../../platform';
-import { useField } from '../../../redux';
+import { selectFix, useAppSelector, useField } from '../../../redux';
 import { RADIUS, SPACE } from '../../../themes';
 import { useCameraPermission } from './useCameraPermission';
 
@@ -28,6 +34,7 @@ export function Viewfinder({ shutterLabel, busy, onShutter }: ViewfinderProps) {
   const { CameraView, permissions } = useField().kit;
   const permission = useCameraPermission();
   const active = useSyncExternalStore(foreground.subscribe, foreground.get);
+  const located = useAppSelector(state => selectFix(state) !== null);
   const camera = useRef<CameraHandle>(null);
   const [phase, setPhase] = useState<'starting' | 'ready' | 'failed'>(
     'starting',
@@ -79,6 +86,15 @@ export function Viewfinder({ shutterLabel, busy, onShutter }: ViewfinderProps) {
           />
         )}
       </View>
+      {!located && (
+        <View style={[styles.notice, { backgroundColor: colors.page }]}>
+          <Chip
+            icon={LocateOff}
+            tone="amber"
+            label={t('visit.camera.noPosition')}
+          />
+        </View>
+      )}
       <Touchable
         aria-label={shutterLabel}
         aria-busy={busy}
@@ -89,7 +105,11 @@ export function Viewfinder({ shutterLabel, busy, onShutter }: ViewfinderProps) {
           { backgroundColor: colors.primary, borderColor: colors.onPrimary },
         ]}
       >
-        <Icon icon={Camera} tone="onPrimary" size={SPACE.huge} />
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors.onPrimary} />
+        ) : (
+          <Icon icon={Camera} tone="onPrimary" size={SPACE.huge} />
+        )}
       </Touchable>
     </View>
   );
@@ -102,6 +122,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.md,
   },
+  notice: { position: 'absolute', top: SPACE.sm, borderRadius: RADIUS.xs },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,
