@@ -156,10 +156,12 @@ describe('Users', () => {
     const cases = Array.from({ length: LIMITS.page.max + 1 }, () =>
       api.addCase(executive),
     );
+    api.call(executive, 'pullCases', { query: { unsent: 2 } });
     await openUsers(stage);
     await tap(new RegExp(executive.name));
     await tap('Deactivate account');
     expectText('More than 200 open cases');
+    expectText(/held 2 unsent visits/);
     await pickFrom('Give them to', heir.name);
     await tap('Deactivate');
 

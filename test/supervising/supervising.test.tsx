@@ -364,7 +364,7 @@ describe('At the desk', () => {
 
   test('moves the due date of every matching case, past those that are listed', async () => {
     const { atDesk, api, executive, stored } = setUp();
-    const cases = Array.from({ length: LIMITS.page.usual + 3 }, () =>
+    const cases = Array.from({ length: LIMITS.page.max + 3 }, () =>
       api.addCase(executive, { dueDate: '2020-01-01' }),
     );
     await atDesk();
@@ -372,7 +372,7 @@ describe('At the desk', () => {
     await tap('Select all listed', 'checkbox');
     await tap('Select all that match');
     await tap('Move due date');
-    await tap('Move 53 dates');
+    await tap('Move 203 dates');
 
     expect(cases.map(item => stored(item).dueDate)).not.toContain('2020-01-01');
   });
@@ -402,7 +402,7 @@ describe('At the desk', () => {
     expect(screen.getByRole('heading', { name: 'Photo 1' })).toBeVisible();
   });
 
-  test("Today's figures lead to the cases that they count", async () => {
+  test("Today's figures lead to the cases that they count, whatever was searched for before", async () => {
     const { atDesk, api, executive } = setUp();
     api.addCase(executive, {
       customerName: 'Late Customer',
@@ -417,7 +417,11 @@ describe('At the desk', () => {
       within(screen.getByLabelText('Field executives')).getByText('Never'),
     ).toBeVisible();
 
+    await openTab('Cases');
+    await type('Search cases', 'Later');
+    await openTab('Today');
     await tap('Overdue: 1');
+    expect(screen.getByLabelText('Search cases')).toHaveDisplayValue('');
     expect(screen.getByText('Late Customer')).toBeVisible();
     expect(screen.queryByText('Later Customer')).toBeNull();
     await tap('Clear filters');

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSize, useTheme } from '../../hooks';
 import { RADIUS, SIZE } from '../../themes';
 import { Checkbox } from '../inputs';
@@ -48,7 +48,9 @@ export function Table<Item, SortKey extends string = never>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, onLayout } = useSize();
-  const fitted = fitColumns(columns, width - (selection ? SIZE.touch : 0));
+  const { fontScale } = useWindowDimensions();
+  const room = width - (selection ? SIZE.touch : 0);
+  const fitted = fitColumns(columns, room / fontScale);
 
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => {

@@ -61,7 +61,6 @@ function useColumns(): Column[] {
     figure(t('reports.flags'), executive => count(flagsOf(executive)), {
       sortKey: 'flags',
       width: 80,
-      optional: false,
     }),
     ...(['mismatch', 'onTime', 'turnaround'] as const).map(rate =>
       figure(t(`reports.${rate}`), executive => ratesOf(executive)[rate], {

@@ -71,7 +71,7 @@ export function ReportsScreen({ route, navigation }: TabProps<'Reports'>) {
             ) : (
               <>
                 <StaleBanner query={report} />
-                <Row spread>
+                <Row spread wrap>
                   <Text variant="strong">
                     {dates.range(range.from, range.to)}
                   </Text>

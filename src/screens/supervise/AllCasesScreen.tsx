@@ -17,7 +17,7 @@ import {
   CaseMarks,
   WorkloadCard,
 } from '../../components/case-lists';
-import { useKeys, useWide, type Pages } from '../../hooks';
+import { useKeys, useWide } from '../../hooks';
 import { useGetTodayQuery } from '../../redux/queries/case-queries';
 import type { TabProps } from '../../types/routes';
 import { CaseTable } from './CaseTable';
@@ -77,7 +77,7 @@ export function AllCasesScreen({ route, navigation }: TabProps<'Cases'>) {
           {wide ? (
             <CaseTable listing={listing} openId={openId} onOpen={open} />
           ) : (
-            <CaseCards search={search} onOpen={open} />
+            <CaseCards listing={listing} onOpen={open} />
           )}
         </PagedList>
       </Screen>
@@ -86,17 +86,20 @@ export function AllCasesScreen({ route, navigation }: TabProps<'Cases'>) {
 }
 
 function CaseCards({
-  search,
+  listing,
   onOpen,
 }: {
-  search: Pages<Case>;
+  listing: CaseListing;
   onOpen: (item: Case) => void;
 }) {
   const { data: today } = useGetTodayQuery({});
   return (
     <CardList
-      pages={search}
-      header={today && <WorkloadCard today={today} />}
+      pages={listing.search}
+      // With the keyboard open, the figures would leave no room for the matches.
+      header={
+        today && !listing.text ? <WorkloadCard today={today} /> : undefined
+      }
       renderCard={item => (
         <CaseCard
           item={item}

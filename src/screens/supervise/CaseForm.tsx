@@ -27,7 +27,7 @@ interface CaseFormProps extends CaseFormOptions {
 }
 
 const COLUMN_WIDTH = 360;
-const PHONE_WIDTH = 200;
+const HALF_WIDTH = 240;
 
 export function CaseForm({ title, ...options }: CaseFormProps) {
   const { t } = useTranslation();
@@ -80,7 +80,7 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
         </Column>
         <Column basis={COLUMN_WIDTH}>
           <Row wrap gap="lg" align="flex-start">
-            <Column basis={PHONE_WIDTH}>
+            <Column basis={HALF_WIDTH}>
               <FormText
                 {...text}
                 name="customerPhone"
@@ -89,23 +89,25 @@ export function CaseForm({ title, ...options }: CaseFormProps) {
                 inputMode="tel"
               />
             </Column>
-            <FormChoice
-              control={control}
-              name="visitType"
-              label={t('field.visitType')}
-              options={[
-                {
-                  value: 'residence',
-                  icon: House,
-                  label: terms('visitType.residence'),
-                },
-                {
-                  value: 'office',
-                  icon: Building,
-                  label: terms('visitType.office'),
-                },
-              ]}
-            />
+            <Column basis={HALF_WIDTH}>
+              <FormChoice
+                control={control}
+                name="visitType"
+                label={t('field.visitType')}
+                options={[
+                  {
+                    value: 'residence',
+                    icon: House,
+                    label: terms('visitType.residence'),
+                  },
+                  {
+                    value: 'office',
+                    icon: Building,
+                    label: terms('visitType.office'),
+                  },
+                ]}
+              />
+            </Column>
           </Row>
         </Column>
       </Row>

@@ -33,10 +33,20 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
   const active = facets.filter(({ value }) => value);
   useKeys({ '/': () => searchBox.current?.focus() });
 
+  const chooserOf = (facet: Facet) => (
+    <Dropdown
+      key={facet.label}
+      {...facet}
+      labelHidden
+      placeholder={facet.label}
+      onChange={listing.change}
+    />
+  );
+
   return (
     <Column>
       <Row wrap={roomy}>
-        <Column basis={180}>
+        <Column basis={170}>
           <SearchField
             ref={searchBox}
             label={t('desk.cases.search')}
@@ -46,13 +56,8 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
         </Column>
         {roomy ? (
           facets.map(facet => (
-            <Column key={facet.label} style={styles.facet}>
-              <Dropdown
-                {...facet}
-                labelHidden
-                placeholder={facet.label}
-                onChange={listing.change}
-              />
+            <Column key={facet.label} basis={128} style={styles.facet}>
+              {chooserOf(facet)}
             </Column>
           ))
         ) : (
@@ -82,15 +87,7 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
           cancelLabel={t('desk.filter.done')}
           onClose={() => setFiltering(false)}
         >
-          {facets.map(facet => (
-            <Dropdown
-              key={facet.label}
-              {...facet}
-              labelHidden
-              placeholder={facet.label}
-              onChange={listing.change}
-            />
-          ))}
+          {facets.map(chooserOf)}
         </Dialog>
       )}
     </Column>
@@ -98,5 +95,5 @@ export function CaseToolbar({ listing, roomy }: CaseToolbarProps) {
 }
 
 const styles = StyleSheet.create({
-  facet: { flexGrow: 1, minWidth: 124, maxWidth: 220 },
+  facet: { maxWidth: 220 },
 });

@@ -1,6 +1,6 @@
-import { ANY_OPEN } from '@doorproof/domain';
+import { ANY_OPEN, LIMITS } from '@doorproof/domain';
 import { useState } from 'react';
-import { useCaseSearch, useDates, useDebounced } from '../../hooks';
+import { useCaseSearch, useDates, useDebounced, useWide } from '../../hooks';
 import type { CaseFilters, TabProps } from '../../types/routes';
 
 /**
@@ -9,10 +9,17 @@ import type { CaseFilters, TabProps } from '../../types/routes';
  */
 export function useCaseListing({ route, navigation }: TabProps<'Cases'>) {
   const dates = useDates();
-  const [text, setText] = useState('');
-  const q = useDebounced(text.trim());
+  const wide = useWide();
   const { open: _open, ...filters } = route.params ?? {};
   const { due, ...plain } = filters;
+
+  // A count elsewhere links here with its own filters, and old text would hide some of its cases.
+  const [typed, setTyped] = useState({ text: '', under: '' });
+  const text = typed.under === JSON.stringify(filters) ? typed.text : '';
+  const setText = (next: string, changes?: CaseFilters) =>
+    setTyped({ text: next, under: JSON.stringify({ ...filters, ...changes }) });
+  const settled = useDebounced(text.trim());
+  const q = text && settled;
 
   const dueRanges = {
     overdue: { dueTo: dates.fromToday(-1) },
@@ -23,6 +30,7 @@ export function useCaseListing({ route, navigation }: TabProps<'Cases'>) {
     ...plain,
     ...(due && { ...dueRanges[due], status: plain.status ?? ANY_OPEN }),
     ...(q && { q }),
+    limit: wide ? LIMITS.page.max : LIMITS.page.usual,
   });
   const { sort: _sort, order: _order, ...limits } = filters;
 
@@ -32,7 +40,10 @@ export function useCaseListing({ route, navigation }: TabProps<'Cases'>) {
     setText,
     filters,
     narrowed: q !== '' || Object.values(limits).some(Boolean),
-    change: (changes: CaseFilters) => navigation.setParams(changes),
+    change(changes: CaseFilters) {
+      setText(text, changes);
+      navigation.setParams(changes);
+    },
     clear() {
       setText('');
       navigation.replaceParams({});

@@ -3,8 +3,9 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Dialog, FormDropdown, FormFailure } from '../../components';
+import { Banner, Dialog, FormDropdown, FormFailure } from '../../components';
 import { useCheckedForm, useExecutiveChoices, useToast } from '../../hooks';
+import { useGetTodayQuery } from '../../redux/queries/case-queries';
 import {
   useHandOverMutation,
   useUpdateUserMutation,
@@ -39,6 +40,9 @@ export function LeaverDialog({
   const [handOver] = useHandOverMutation();
   const { id, name } = user;
   const deactivating = step === 'deactivate';
+  const { data: today } = useGetTodayQuery({});
+  const unsent =
+    today?.executives.find(one => one.id === id)?.unsentVisits ?? 0;
 
   const form = useCheckedForm({
     schema: SCHEMAS[step],
@@ -78,6 +82,9 @@ export function LeaverDialog({
       busy={form.busy}
       onClose={onClose}
     >
+      {unsent > 0 && (
+        <Banner tone="amber" message={t('users.unsent', { count: unsent })} />
+      )}
       <OpenCaseList open={open} load={load} />
       {open.items.length > 0 && (
         <FormDropdown
