@@ -111,6 +111,24 @@ describe('looking up an address', () => {
     expect(await best(written)).toMatchObject({ precision });
   });
 
+  it('weighs names that only resemble, or that other addresses mention', async () => {
+    await storeRegion(
+      server.db,
+      'hills',
+      mapped(
+        [10, 70, { place: 'suburb', name: 'Sector 71' }],
+        [10.05, 70, { shop: 'mall', name: 'Emporiums' }],
+        [10.1, 70, { highway: 'bus_stop', name: 'Sector 72 & 4' }],
+        [10.15, 70, { 'addr:housenumber': 'C180, Phase 88' }],
+        [10.2, 70, { building: 'yes', postal_code: '999123' }],
+      ),
+    );
+    expect((await best('Emporium, Sector 71')).lat).toBeCloseTo(10);
+    expect(await lookUp('Sector 724')).toEqual([]);
+    expect((await best('Phase 88')).lat).toBeCloseTo(10.15);
+    expect((await best('999123')).lat).toBeCloseTo(10.2);
+  });
+
   it('completes a word that is still being typed', async () => {
     expect((await best('Govindp')).label).toBe('Govindpura, Nandigarh');
   });
@@ -205,9 +223,11 @@ describe('importing a region', () => {
   });
 
   it('refuses each kind of file in place of the other', async () => {
-    await expect(importPlaces(server.db, files.postcodes)).rejects.toThrow(
-      'not an OpenStreetMap extract',
-    );
+    for (const path of [files.postcodes, folder]) {
+      await expect(importPlaces(server.db, path)).rejects.toThrow(
+        'not an OpenStreetMap extract',
+      );
+    }
     await expect(importPostcodes(server.db, files.extract)).rejects.toThrow(
       'not the All India Pincode Directory',
     );

@@ -54,8 +54,9 @@ function guard(parse: () => void, done: TransformCallback) {
 }
 
 async function requireSignature(handle: FileHandle, file: string) {
-  const { buffer } = await handle.read(Buffer.alloc(32), 0, 32, 0);
-  if (!buffer.includes(SIGNATURE)) {
+  const start = Buffer.alloc(32);
+  if ((await handle.stat()).isFile()) await handle.read(start, 0, 32, 0);
+  if (!start.includes(SIGNATURE)) {
     throw new ExtractError(
       `${file} is not an OpenStreetMap extract in .osm.pbf format.`,
     );

@@ -32,7 +32,7 @@ function localityOf({ name, lat, lon }: PostOffice): NewPlace {
     doorNumber: null,
     lat,
     lon,
-    radiusM: 800,
+    radiusM: 500,
     prominence: HEARSAY,
   };
 }

@@ -39,25 +39,35 @@ const WIDEST_LANDMARK_M = 500;
 
 const LOCALITY_MENTION = nature('locality', 350, HEARSAY);
 const CITY_MENTION = nature('city', 2000, HEARSAY);
+const POSTCODE_MENTION = nature('postcode', 500, HEARSAY);
 
 /** An address on the map also shows roughly where the places that it names are. */
 const MENTIONS: Record<string, Nature> = {
   'addr:full': LOCALITY_MENTION,
+  address: LOCALITY_MENTION,
+  // Mappers put a whole address in any of these.
+  'addr:housenumber': LOCALITY_MENTION,
+  'addr:housename': LOCALITY_MENTION,
+  'addr:landmark': LOCALITY_MENTION,
   'addr:street': LOCALITY_MENTION,
   'addr:place': LOCALITY_MENTION,
   'addr:neighbourhood': LOCALITY_MENTION,
   'addr:suburb': LOCALITY_MENTION,
   'addr:village': LOCALITY_MENTION,
+  'addr:hamlet': LOCALITY_MENTION,
+  'addr:town': CITY_MENTION,
+  'addr:subdistrict': CITY_MENTION,
   'addr:city': CITY_MENTION,
   'addr:district': CITY_MENTION,
   'addr:state': nature('city', 10_000, HEARSAY),
-  'addr:postcode': nature('postcode', 700, HEARSAY),
+  'addr:postcode': POSTCODE_MENTION,
+  postal_code: POSTCODE_MENTION,
 };
 
 const NAME_TAG = /^((alt|old|short|official|loc)_)?name(:[a-z]{2}|_\d)?$/;
 
 export const isPlace = (tags: Tags): boolean =>
-  Object.keys(tags).some(key => key === 'name' || key.startsWith('addr:'));
+  Object.keys(tags).some(key => key === 'name' || key in MENTIONS);
 
 /** Null for what no address is written by, such as a river, a railway or a state. */
 function natureOf({ tags, geometry }: OsmFeature, reachM: number) {

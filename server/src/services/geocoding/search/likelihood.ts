@@ -10,9 +10,13 @@ const ANYWHERE_M = 30_000;
 const UNMAPPED = 0.5;
 const DISTRICT_ODDS = 100;
 const NEAR_M = 150;
-// A place whose name only shares a word with the address stands for its neighbourhood.
-const VAGUE_M = 300;
+// A place that the address does not name as a spot stands for its neighbourhood.
+const VAGUE_M = 400;
 const NEAR_SHARE = 0.7;
+// A number is matched exactly, so it is seldom matched by chance.
+const NUMBERED_SHARE = 1.4;
+// Most shops, schools and temples are not on the map, so the one that is may be a namesake.
+const LANDMARK_TRUST = 0.2;
 
 // A phrase heavier than this is several names without their commas.
 const HEAVIEST_NAME = 2;
@@ -45,6 +49,10 @@ const hillAt = (
   radiiPerLon: metresPerDegreeOfLongitude(lat) / radiusM,
 });
 
+const trustIn = ({ place, words, quality }: Clue) =>
+  (place.kind === 'landmark' ? LANDMARK_TRUST : 1) *
+  (words[0]?.type === 'numbered' ? 1 : quality);
+
 function hillsOf(clues: Clue[]): Hill[] {
   const total = UNMAPPED + sumBy(clues, beliefIn);
   return clues.map(clue => {
@@ -52,7 +60,7 @@ function hillsOf(clues: Clue[]): Hill[] {
     return hillAt(
       clue.place,
       reachOf(clue),
-      (beliefIn(clue) / total) * sharpness,
+      (beliefIn(clue) / total) * trustIn(clue) * sharpness,
     );
   });
 }
@@ -77,6 +85,7 @@ function heightAt(point: Point, hills: Hill[]): number {
 }
 
 function shareOf(word: Word, phrase: Phrase): number {
+  if (word.type === 'numbered' && !phrase.near) return NUMBERED_SHARE;
   const named = phrase.words.filter(({ type }) => type !== 'number');
   const whole = Math.max(1, Math.min(weightOf(named), HEAVIEST_NAME));
   return (word.weight / whole) * (phrase.near ? NEAR_SHARE : 1);

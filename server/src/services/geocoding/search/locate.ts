@@ -128,9 +128,17 @@ const areaAround = (point: Point, clues: Clue[]) =>
   bestAround(point, clues, 'postcode') ??
   bestAround(point, clues, 'city');
 
+/** The middle of a door's own locality is no rival to the door. */
+const holdsDoor = ({ place, named }: Candidate, door: KnownPlace) =>
+  door.kind === 'building' &&
+  !named &&
+  haversineM(place, door) <= AGREEING_RADII * place.radiusM;
+
 function isSure(best: Candidate, all: Candidate[]): boolean {
   const oddsOf = ({ score }: Candidate) => Math.exp(score - best.score);
-  const close = all.filter(({ place }) => isClose(place, best.place));
+  const close = all.filter(
+    other => isClose(other.place, best.place) || holdsDoor(other, best.place),
+  );
   return sumBy(close, oddsOf) / sumBy(all, oddsOf) >= SURE;
 }
 

@@ -51,8 +51,11 @@ function wordOf(text: string): Word {
 export const weightOf = (words: readonly Word[]): number =>
   words.reduce((sum, word) => sum + word.weight, 0);
 
+/** Runs words together, but not numbers: "Sector 12 & 4" is not Sector 124. */
 export const joined = (words: readonly Word[]): string =>
-  words.map(word => word.text).join('');
+  words
+    .map(({ text, type }) => (type === 'number' ? `-${text}` : text))
+    .join('');
 
 const standsAlone = ({ type }: Word) =>
   type === 'numbered' || type === 'postcode';
