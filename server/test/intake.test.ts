@@ -43,6 +43,14 @@ const csv = (grid, delimiter = ',') =>
 const sheetOf = (...changes) => csv(gridOf(...changes));
 const workbookOf = grid => writeExcelFile(grid).toBuffer();
 
+/** A workbook with a change to the XML of one of its tabs. */
+async function alteredWorkbook(content, from, to, tab = 1) {
+  const parts = unzipSync(await workbookOf(content));
+  const name = `xl/worksheets/sheet${tab}.xml`;
+  const xml = strFromU8(parts[name]).replace(from, to);
+  return zipSync({ ...parts, [name]: strToU8(xml) });
+}
+
 const preview = (content, form = {}, user = agency.supervisor) =>
   user.call('previewSheet', { form, file: Buffer.from(content) });
 const rowsOf = async (...asked) => (await preview(...asked)).rows;
@@ -200,6 +208,46 @@ describe('reading a sheet', () => {
     expect(await rowsOf(workbook, { tab: 'West' })).toHaveLength(2);
   });
 
+  it.each([
+    ['000000', 451, '000451'],
+    ['000\\-0000;@', 451, '000-0451'],
+    ['\\P\\L00000', 451, 'PL00451'],
+    ['0#####', 451, '0451'],
+    ['#,##0.00', 4510, '4510'],
+    ['000000', 45.1, '45.1'],
+  ])(
+    'keeps the zeros, and no more, that the format %s gives %d',
+    async (format, value, clientReference) => {
+      const cell = { value, format };
+      const rows = await rowsOf(
+        await workbookOf(gridOf({ 'Application No': cell, Pincode: 489001 })),
+      );
+      expect(rows[0].case).toEqual({ ...ASHAS_CASE, clientReference });
+    },
+  );
+
+  it("leaves out and counts a tab's hidden rows, unless asked for them", async () => {
+    const data = gridOf({}, {}, {});
+    const workbook = await alteredWorkbook(
+      ['East', 'West'].map(sheet => ({ sheet, data })),
+      '<row r="3"',
+      '$& hidden="1"',
+      2,
+    );
+    const all = {
+      hiddenRows: 0,
+      rows: [{ line: 2 }, { line: 3 }, { line: 4 }],
+    };
+    expect(await preview(workbook, { tab: 'West' })).toMatchObject({
+      hiddenRows: 1,
+      rows: [{ line: 2 }, { line: 4 }],
+    });
+    expect(await preview(workbook, { tab: 'East' })).toMatchObject(all);
+    expect(
+      await preview(workbook, { tab: 'West', hidden: 'include' }),
+    ).toMatchObject(all);
+  });
+
   it('knows every heading of its own template', async () => {
     const [headings] = await readSheet(
       await agency.supervisor.call('sheetTemplate'),
@@ -232,14 +280,9 @@ describe('reading a sheet', () => {
 });
 
 describe('refusing a file', () => {
-  async function withCellAt(row, column) {
-    const parts = unzipSync(await workbookOf(gridOf({})));
-    const name = 'xl/worksheets/sheet1.xml';
+  function withCellAt(row, column) {
     const stray = `<row r="${row}"><c r="${column}${row}"><v>1</v></c></row></sheetData>`;
-    return zipSync({
-      ...parts,
-      [name]: strToU8(strFromU8(parts[name]).replace('</sheetData>', stray)),
-    });
+    return alteredWorkbook(gridOf({}), '</sheetData>', stray);
   }
 
   it.each([
@@ -336,6 +379,45 @@ describe('duplicates', () => {
       '',
     ]);
     expect(codesOf(await rowsOf(again))).toEqual(['', '']);
+  });
+
+  it('says that a case was cancelled, and lets it go out again only once', async () => {
+    const { supervisor, executive } = await server.addAgency();
+    const read = async () => (await rowsOf(sheetOf({}), {}, supervisor))[0];
+    const send = row =>
+      supervisor.call('createCases', {
+        body: {
+          cases: [
+            {
+              ...row.case,
+              addrLat: DOOR.lat,
+              addrLon: DOOR.lon,
+              assigneeId: executive.id,
+            },
+          ],
+        },
+      });
+    const references = new Set();
+
+    for (let round = 0; round < 3; round++) {
+      const row = await read();
+      await send(row);
+      await send(row);
+      const [{ code, values }, ...others] = (await read()).problems;
+      expect([code, others]).toEqual(['case_exists', []]);
+      expect(await supervisor.call('listWorkloads')).toMatchObject({
+        executives: [{ open: 1 }],
+      });
+      references.add(values.reference);
+
+      await supervisor.call('changeCases', {
+        body: { action: 'cancel', caseIds: [row.case.id], note: 'Withdrawn' },
+      });
+      expect((await read()).problems).toMatchObject([
+        { code: 'case_cancelled', values },
+      ]);
+    }
+    expect(references.size).toBe(3);
   });
 
   it('finds a case that was typed in, and a line that is repeated', async () => {

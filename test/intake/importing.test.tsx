@@ -1,6 +1,9 @@
 import { Refusal } from '@doorproof/domain';
 import { screen } from '@testing-library/react-native';
-import { readLine } from '../../server/src/services/intake/read-line';
+import {
+  problemAt,
+  readLine,
+} from '../../server/src/services/intake/read-line';
 import {
   choose,
   createStage,
@@ -38,7 +41,12 @@ function read({ lines = LINES, mapping = GUESSED, ...settings }) {
 async function openImport() {
   const stage = createStage();
   const { api } = stage;
-  api.override('previewSheet', () => ({ ...read({}), tab: '', tabs: [''] }));
+  api.override('previewSheet', () => ({
+    ...read({}),
+    tab: '',
+    tabs: [''],
+    hiddenRows: 0,
+  }));
   api.override('previewLines', ({ body }) => read(body));
   api.override('rememberMapping', () => undefined);
   api.override('listWorkloads', () => ({
@@ -77,6 +85,9 @@ it('takes a sheet to the executives, and keeps back the row that is not ready', 
   });
   await tap('Check the cases');
 
+  await tap('Leave this line out');
+  expect(screen.queryByText('Ravi Nair')).toBeNull();
+  await tap('Bring back 1 line');
   await type('Reach on (column B)', '5512345679');
   await tap('Save line');
   await choose('Doubtful pins (1)');
@@ -105,6 +116,50 @@ it('takes a sheet to the executives, and keeps back the row that is not ready', 
     { customerName: 'Ravi Nair', customerPhone: '5512345679' },
     { customerName: 'Usha Gill', pinPrecision: 'postcode' },
   ]);
+});
+
+it('says that rows were hidden, and includes them when asked', async () => {
+  const stage = await openImport();
+  stage.api.override('previewSheet', ({ form }) => {
+    const lines = form.hidden ? LINES : LINES.slice(0, 1);
+    const hiddenRows = LINES.length - lines.length;
+    return { ...read({ lines }), tab: 'East', tabs: ['East'], hiddenRows };
+  });
+  await tap('Choose a file');
+  expect(screen.getByText(/3 rows are hidden/)).toBeOnTheScreen();
+  await tap('Include');
+  expect(screen.getByText('This sheet holds 4 cases.')).toBeOnTheScreen();
+  expect(screen.queryByText(/hidden/)).toBeNull();
+});
+
+it('keeps back a case that was cancelled, until it is taken as a new one', async () => {
+  const stage = await openImport();
+  const reading = read({
+    lines: LINES.slice(0, 1),
+    mapping: GUESSED.with(1, 'customerPhone'),
+    dateOrder: 'dmy',
+  });
+  reading.rows[0].problems.push(
+    problemAt({
+      field: 'row',
+      code: 'case_cancelled',
+      values: { reference: 'DP-7' },
+    }),
+  );
+  stage.api.override('previewSheet', () => ({
+    ...reading,
+    tab: '',
+    tabs: [''],
+    hiddenRows: 0,
+  }));
+  await tap('Choose a file');
+  await tap('Check the cases');
+  expect(screen.getByText(/DP-7, and was cancelled/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Allocate 0 cases' }),
+  ).toBeDisabled();
+  await tap('Take it as a new case');
+  expect(screen.getByRole('button', { name: 'Allocate 1 case' })).toBeEnabled();
 });
 
 it('says why a file was refused', async () => {

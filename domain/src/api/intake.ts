@@ -79,7 +79,9 @@ export type CellProblem = z.infer<typeof cellProblemSchema>;
 const sheetRowSchema = sheetLineSchema.extend({
   case: newCaseSchema
     .partial()
-    .describe('What could be read. The same case always gets the same id'),
+    .describe(
+      'What could be read. The same case gets the same id, until it is cancelled',
+    ),
   problems: z.array(cellProblemSchema),
 });
 /** One case. A line that asks for both visits gives two rows. */
@@ -124,11 +126,18 @@ export const INTAKE_ROUTES = {
         .optional()
         .describe('What each column holds, or `unused`, joined by commas'),
       tab: z.string().optional().describe('Which tab of a workbook to read'),
+      hidden: z
+        .literal('include')
+        .optional()
+        .describe('Read hidden and filtered-out rows too'),
     }),
     maxBytes: SHEET_LIMITS.bytes,
     reply: sheetReadingSchema.extend({
       tab: z.string(),
       tabs: z.array(z.string()),
+      hiddenRows: count.describe(
+        'Hidden or filtered-out rows that were left out',
+      ),
     }),
   },
   previewLines: {

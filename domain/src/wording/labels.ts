@@ -96,7 +96,7 @@ export const LABELS = {
     building: 'Building',
     landmark: 'Landmark',
     street: 'Street',
-    locality: 'Centre of the locality',
+    locality: 'Roughly in the locality',
     postcode: 'Centre of the postcode',
     city: 'Centre of the city',
     visited: 'Door from an earlier visit',

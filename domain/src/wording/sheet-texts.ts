@@ -15,6 +15,7 @@ export const SHEET_TEXTS = {
     'This row has more cells than there are headings. A comma may have split a cell in two.',
   row_repeated: 'This is the same case as line {{line}}.',
   case_exists: 'This case is already here, as {{reference}}.',
+  case_cancelled: 'This case was here as {{reference}}, and was cancelled.',
   cell_error: 'The spreadsheet left the error {{text}} here. Type the value.',
   number_ruined:
     'A spreadsheet turned this number into {{text}} and lost digits. Type it in full.',

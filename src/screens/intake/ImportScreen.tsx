@@ -7,7 +7,7 @@ export function ImportScreen() {
   const { opened } = sheetFile;
   return opened ? (
     <SheetSteps
-      key={opened.preview.tab}
+      key={`${opened.preview.tab} ${opened.preview.hiddenRows}`}
       opened={opened}
       sheetFile={sheetFile}
     />

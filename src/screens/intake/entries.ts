@@ -10,6 +10,7 @@ import type { PlacedPin } from '../../components/maps';
 /** In the order in which they want the supervisor's attention. */
 export const STANDINGS = [
   'problem',
+  'cancelled',
   'unplaced',
   'doubtful',
   'locating',
@@ -55,6 +56,9 @@ const isDuplicate = ({ problems }: SheetRow) =>
     ({ code }) => code === 'case_exists' || code === 'row_repeated',
   );
 
+const wasCancelled = ({ problems }: SheetRow) =>
+  problems.length === 1 && problems[0]?.code === 'case_cancelled';
+
 function placed(
   row: SheetRow,
   { matches, settled }: Progress,
@@ -82,6 +86,7 @@ export function entriesOf(
     const { id = entry.key } = row.case;
     if (progress.sent.has(entry.key)) entry.standing = 'sent';
     else if (isDuplicate(row) || seen.has(id)) entry.standing = 'duplicate';
+    else if (wasCancelled(row)) entry.standing = 'cancelled';
     else if (row.problems.length > 0) entry.standing = 'problem';
     seen.add(id);
     return entry;

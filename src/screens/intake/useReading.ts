@@ -4,7 +4,7 @@ import type {
   SheetRow,
   SheetSettings,
 } from '@doorproof/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDebounced } from '../../hooks';
 import { useRuntime } from '../../redux';
 import type { ApiFailure } from '../../services';
@@ -20,8 +20,13 @@ export function useReading(first: SheetReading) {
   const [settings, setSettings] = useState<SheetSettings>({});
   const [applied, setApplied] = useState(settings);
   const [failure, setFailure] = useState<ApiFailure>();
+  const [leftOut, setLeftOut] = useState<ReadonlySet<number>>(new Set());
   const wanted = useDebounced(settings);
   const { headings, mapping, dateOrder } = reading;
+  const kept = useMemo(
+    () => reading.rows.filter(row => !leftOut.has(row.line)),
+    [reading.rows, leftOut],
+  );
 
   const readAll = useEffectEvent(() =>
     api.call('previewLines', {
@@ -59,8 +64,20 @@ export function useReading(first: SheetReading) {
     return result;
   }
 
+  /** Lets rows whose only fault is a cancelled case go out as new cases. */
+  function revive(rows: readonly SheetRow[]) {
+    const chosen = new Set(rows);
+    setReading(now => ({
+      ...now,
+      rows: now.rows.map(row =>
+        chosen.has(row) ? { ...row, problems: [] } : row,
+      ),
+    }));
+  }
+
   return {
     ...reading,
+    rows: kept,
     settings,
     /** The rows don't show the latest settings yet. */
     stale: settings !== applied,
@@ -68,7 +85,10 @@ export function useReading(first: SheetReading) {
     change: (changes: SheetSettings) =>
       setSettings(now => ({ ...now, ...changes })),
     correct,
-    leaveOut: (line: number) => replaceLine(line, []),
+    revive,
+    linesLeftOut: leftOut.size,
+    leaveOut: (line: number) => setLeftOut(now => new Set(now).add(line)),
+    bringBack: () => setLeftOut(new Set()),
   };
 }
 

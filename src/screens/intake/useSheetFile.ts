@@ -5,6 +5,12 @@ import { useFailureText, usePlatform, useRefusedFields } from '../../hooks';
 import type { ChosenFile } from '../../platform';
 import { useRuntime } from '../../redux';
 
+/** Which part of a workbook to read. */
+interface Portion {
+  tab?: string;
+  hidden?: 'include';
+}
+
 export interface OpenedSheet {
   file: ChosenFile;
   preview: ReplyOf<typeof ROUTES.previewSheet>;
@@ -24,12 +30,12 @@ export function useSheetFile() {
   const [failure, setFailure] = useState<string>();
 
   /** Resolves to what went wrong, if anything. */
-  async function upload(file: ChosenFile, tab?: string) {
+  async function upload(file: ChosenFile, form: Portion) {
     if (file.sizeBytes > SHEET_LIMITS.bytes) {
       return t('intake.choose.tooLarge', { max: SHEET_LIMITS.bytes / MB });
     }
     const { data, error } = await api.call('previewSheet', {
-      form: { tab },
+      form,
       file: { name: file.name, bytes: await file.read() },
     });
     if (error) {
@@ -38,10 +44,10 @@ export function useSheetFile() {
     setOpened({ file, preview: data });
   }
 
-  async function open(file: ChosenFile, tab?: string) {
+  async function open(file: ChosenFile, portion: Portion = {}) {
     setBusy(true);
     setFailure(
-      await upload(file, tab).catch(() => t('intake.choose.unreadable')),
+      await upload(file, portion).catch(() => t('intake.choose.unreadable')),
     );
     setBusy(false);
   }

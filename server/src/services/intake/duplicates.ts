@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { CASE_STATUSES, type Case, type SheetRow } from '@doorproof/domain';
+import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../container';
 import { problemAt } from './read-line';
@@ -12,6 +13,7 @@ const IDENTITY = [
   'address',
 ] as const;
 type Identity = Partial<Pick<Case, (typeof IDENTITY)[number]>>;
+type Existing = Identity & Pick<Case, 'id' | 'reference' | 'status'>;
 
 const plainly = (text?: string | null) =>
   text
@@ -19,28 +21,28 @@ const plainly = (text?: string | null) =>
     .match(/[\p{L}\p{M}]+|\p{N}+/gu)
     ?.join(' ');
 
+const uuidOf = (text: string) =>
+  createHash('sha256')
+    .update(text)
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+
 /**
  * The same case always gets the same id, a version 8 UUID. The primary key then keeps out
  * a second copy, even when two supervisors send the same sheet at once.
  */
-function idOf(orgId: string, details: Identity): string {
-  return createHash('sha256')
-    .update(
-      [orgId, ...IDENTITY.map(field => plainly(details[field]))].join('\n'),
-    )
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
+const idOf = (orgId: string, details: Identity) =>
+  uuidOf([orgId, ...IDENTITY.map(field => plainly(details[field]))].join('\n'));
 
-/** The references of those that exist, by id. A case that was typed in is found by its details. */
+/** Those that exist, by id. A case that was typed in is found by its details. */
 async function findExisting(
   { db, caller }: Context,
   cases: SheetRow['case'][],
 ) {
   const each = (field: 'id' | 'customerName' | 'address') =>
     cases.map(details => details[field]);
-  const columns = sql`id, reference, client, client_reference, customer_name, visit_type, address`;
-  const { rows } = await sql<Identity & Pick<Case, 'id' | 'reference'>>`
+  const columns = sql`id, reference, status, client, client_reference, customer_name, visit_type, address`;
+  const { rows } = await sql<Existing>`
     select ${columns} from cases where id = any(${each('id')})
     union all
     select ${columns}
@@ -48,12 +50,39 @@ async function findExisting(
     join cases on customer_name = sheet.name and lower(address) = lower(sheet.place)
     where org_id = ${caller.orgId} and status = any(${CASE_STATUSES})
   `.execute(db);
+  // The last of a key wins, so a live case hides a cancelled one.
   return new Map(
-    rows.flatMap(found => [
-      [found.id, found.reference],
-      [idOf(caller.orgId, found), found.reference],
-    ]),
+    partition(rows, ({ status }) => status === 'cancelled')
+      .flat()
+      .flatMap(found => [
+        [found.id, found],
+        [idOf(caller.orgId, found), found],
+      ]),
   );
+}
+
+/** A cancelled case's successor takes an id made from its id, so it too is made only once. */
+async function markExisting(
+  context: Context,
+  rowsById: Map<string, SheetRow>,
+): Promise<void> {
+  if (rowsById.size === 0) return;
+  const cases = [...rowsById.values()].map(row => row.case);
+  const successors = new Map<string, SheetRow>();
+  for (const [id, { reference, status }] of await findExisting(
+    context,
+    cases,
+  )) {
+    const row = rowsById.get(id);
+    if (!row) continue;
+    const code = status === 'cancelled' ? 'case_cancelled' : 'case_exists';
+    row.problems = [
+      ...row.problems.filter(problem => problem.code !== 'case_cancelled'),
+      problemAt({ field: 'row', code, values: { reference } }),
+    ];
+    if (status === 'cancelled') successors.set((row.case.id = uuidOf(id)), row);
+  }
+  await markExisting(context, successors);
 }
 
 /** Gives each case its id, and a problem if the organisation or an earlier line already has it. */
@@ -79,15 +108,5 @@ export async function markDuplicates(
         }),
       );
   }
-  const existing = await findExisting(
-    context,
-    [...firsts.values()].map(row => row.case),
-  );
-  for (const [id, reference] of existing) {
-    firsts
-      .get(id)
-      ?.problems.push(
-        problemAt({ field: 'row', code: 'case_exists', values: { reference } }),
-      );
-  }
+  await markExisting(context, firsts);
 }

@@ -2,6 +2,7 @@ import {
   LIMITS,
   Refusal,
   SHEET_LIMITS,
+  type ParsedRequest,
   type SheetLine,
 } from '@doorproof/domain';
 import { dropRightWhile, isEqual, maxBy } from 'es-toolkit';
@@ -15,6 +16,7 @@ interface Sheet {
   tabs: string[];
   headings: string[];
   lines: SheetLine[];
+  hiddenRows: number;
 }
 
 const OLD_OFFICE_FILE = '\xd0\xcf\x11\xe0';
@@ -28,7 +30,7 @@ async function readTabs(bytes: Buffer): Promise<Tab[]> {
   if (start === OLD_OFFICE_FILE) throw badSheet('sheet_old_or_locked');
   if (/^(%PDF|\x89PNG|\xff\xd8|<)/.test(start))
     throw badSheet('sheet_unreadable');
-  return [{ name: '', grid: readCsv(bytes) }];
+  return [{ name: '', grid: readCsv(bytes), hiddenLines: () => new Set() }];
 }
 
 const isTotal = (cells: string[]) =>
@@ -53,7 +55,7 @@ function linesBelow(headingLine: number, grid: string[][]): SheetLine[] {
 /** Finds the table in a CSV or Excel file: on the tab asked for, or the one with the best headings. */
 export async function openSheet(
   bytes: Buffer,
-  askedTab?: string,
+  { tab: askedTab, hidden }: ParsedRequest<'previewSheet'>['form'],
 ): Promise<Sheet> {
   const tabs = (await readTabs(bytes))
     .filter(({ grid }) => grid.some(cells => !cells.every(isBlank)))
@@ -70,12 +72,15 @@ export async function openSheet(
   if (lines.length > LIMITS.importRows) throw tooManyRows();
   if (lines.some(({ cells }) => cells.length > SHEET_LIMITS.columns))
     throw tooManyColumns();
+  const leftOut = hidden === 'include' ? new Set() : tab.hiddenLines();
+  const shown = lines.filter(({ line }) => !leftOut.has(line));
   return {
     tab: tab.name,
     tabs: tabs.map(({ name }) => name),
     headings: tab.found.headings
       .slice(0, SHEET_LIMITS.columns)
       .map(heading => heading.trim()),
-    lines,
+    lines: shown,
+    hiddenRows: lines.length - shown.length,
   };
 }

@@ -81,10 +81,10 @@ export async function previewSheet(
   settings: ParsedRequest<'previewSheet'>['form'],
   chunks: AsyncIterable<Buffer>,
 ): Promise<ApiReply<'previewSheet'>> {
-  const { tab, tabs, ...table } = await openSheet(
+  const { tab, tabs, hiddenRows, ...table } = await openSheet(
     await buffer(chunks),
-    settings.tab,
+    settings,
   );
   const reading = await previewLines(context, { ...settings, ...table });
-  return { ...reading, tab, tabs };
+  return { ...reading, tab, tabs, hiddenRows };
 }

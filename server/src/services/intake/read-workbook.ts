@@ -1,5 +1,5 @@
 import { columnLetter, Refusal, SHEET_LIMITS } from '@doorproof/domain';
-import { range } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import {
@@ -9,15 +9,21 @@ import {
   tooManyColumns,
   tooManyRows,
 } from './refusals';
+import {
+  hiddenLinesOf,
+  LARGEST_EXACT,
+  paddingFormats,
+  withPaddingAsText,
+  type Parts,
+} from './workbook-formatting';
 
 export interface Tab {
   name: string;
   grid: string[][];
+  hiddenLines(): Set<number>;
 }
 
 const PACKED_STEP = 8192;
-// A spreadsheet keeps 15 digits, and writes zeros for the rest.
-const LARGEST_EXACT = 1e15;
 const COLUMNS = new Map(
   range(SHEET_LIMITS.columns).map(index => [columnLetter(index), index + 1]),
 );
@@ -27,7 +33,7 @@ const EMPTY_ROW = /<row [^<>]*(\/>|><\/row>)/g;
 const POSITION = /(?:\s|(?<!xmlns):)r\s*=\s*["']([A-Z]*)([^"']*)/g;
 
 /** Counts the bytes as they come out, since a zip's own word for its size can be false. */
-function unpack(bytes: Buffer): Map<string, Uint8Array[]> {
+function unpack(bytes: Buffer): Parts {
   const parts = new Map<string, Uint8Array[]>();
   let size = 0;
   const zip = new Unzip(entry => {
@@ -49,7 +55,12 @@ function unpack(bytes: Buffer): Map<string, Uint8Array[]> {
     );
     if (size > SHEET_LIMITS.unpackedBytes) throw tooLargeUnpacked();
   }
-  return parts;
+  return Object.fromEntries(
+    [...parts].map(([name, chunks]) => [
+      name,
+      Buffer.concat(chunks).toString(),
+    ]),
+  );
 }
 
 function cellsSpanned(xml: string): number {
@@ -64,18 +75,17 @@ function cellsSpanned(xml: string): number {
 }
 
 /** The reader fills in every cell up to the farthest, so it only gets a workbook of a safe size. */
-function vetted(bytes: Buffer): Uint8Array {
-  const parts: Record<string, Uint8Array> = {};
+function vetted(parts: Parts): Uint8Array {
+  const formats = paddingFormats(parts);
   let cells = 0;
-  for (const [name, chunks] of unpack(bytes)) {
-    const part = (parts[name] = Buffer.concat(chunks));
-    if (!part.includes('sheetData')) continue;
-    const xml = part.toString().replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
+  const files = mapValues(parts, part => {
+    if (!part.includes('sheetData')) return Buffer.from(part);
+    const xml = part.replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
     cells += cellsSpanned(xml);
     if (cells > MOST_LINES * SHEET_LIMITS.columns) throw tooLargeUnpacked();
-    parts[name] = Buffer.from(xml);
-  }
-  return zipSync(parts, { level: 0 });
+    return Buffer.from(withPaddingAsText(xml, formats));
+  });
+  return zipSync(files, { level: 0 });
 }
 
 function numberText(stored: string): string {
@@ -94,12 +104,14 @@ function cellText(value: unknown): string {
 
 export async function readWorkbook(bytes: Buffer): Promise<Tab[]> {
   try {
-    const tabs = await readExcelFile(vetted(bytes), {
+    const parts = unpack(bytes);
+    const tabs = await readExcelFile(vetted(parts), {
       parseNumber: numberText,
     });
     return tabs.map(({ sheet, data }) => ({
       name: sheet,
       grid: data.map(row => row.map(cellText)),
+      hiddenLines: () => hiddenLinesOf(parts, sheet),
     }));
   } catch (error) {
     throw error instanceof Refusal ? error : badSheet('sheet_unreadable');

@@ -1,7 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ChoiceChips, Column, Row } from '../../../components';
+import {
+  Button,
+  ChoiceChips,
+  Column,
+  LinkButton,
+  Row,
+} from '../../../components';
 import {
   useConfirm,
   useDiscardQuestion,
@@ -53,6 +59,8 @@ export function RowsStep({ intake, onBack, onNext }: StepProps) {
   // The map would be drawn afresh for each batch of addresses, so it waits for the last.
   const showsMap = wide && !groups.has('locating');
   const doubtful = groups.get('doubtful');
+  const { linesLeftOut, bringBack, revive } = intake.reading;
+  const revivable = current ? [current] : listed;
   const ready = groups.get('ready')?.length ?? 0;
 
   async function unlessTyped(go: () => unknown) {
@@ -90,6 +98,19 @@ export function RowsStep({ intake, onBack, onNext }: StepProps) {
             }
           />
         </Column>
+        {linesLeftOut > 0 && (
+          <LinkButton
+            label={t('intake.rows.leftOut', { count: linesLeftOut })}
+            onPress={() => unlessTyped(bringBack)}
+          />
+        )}
+        {standing === 'cancelled' && (
+          <Button
+            compact
+            label={t('intake.rows.revive', { count: revivable.length })}
+            onPress={() => revive(revivable.map(({ row }) => row))}
+          />
+        )}
         {standing === 'doubtful' && doubtful && (
           <Button
             compact

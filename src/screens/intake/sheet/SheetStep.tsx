@@ -60,7 +60,7 @@ export function SheetStep({
   const { t } = useTranslation();
   const failureText = useFailureText();
   const { reading } = intake;
-  const { tab, tabs } = opened.preview;
+  const { tab, tabs, hiddenRows } = opened.preview;
   const lack = firstLack(reading);
 
   return (
@@ -90,6 +90,17 @@ export function SheetStep({
           }}
         />
       )}
+      {hiddenRows > 0 && (
+        <Banner
+          tone="amber"
+          message={t('intake.sheet.hidden', { count: hiddenRows })}
+          action={{
+            label: t('intake.sheet.includeHidden'),
+            onPress: () =>
+              sheetFile.open(opened.file, { tab, hidden: 'include' }),
+          }}
+        />
+      )}
       <ScrollView>
         <Row wrap gap="lg" align="flex-start">
           <Column basis={320} gap="md">
@@ -103,7 +114,9 @@ export function SheetStep({
                   hint={t('intake.sheet.tabHint', { count: tabs.length })}
                   options={tabs.map(name => ({ value: name, label: name }))}
                   value={tab}
-                  onChange={name => void sheetFile.open(opened.file, name)}
+                  onChange={name =>
+                    void sheetFile.open(opened.file, { tab: name })
+                  }
                 />
               )}
               <FormFailure message={sheetFile.failure} />
