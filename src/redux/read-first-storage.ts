@@ -18,8 +18,13 @@ export function createReadFirstStorage() {
     async setItem(key: string, text: string) {
       // redux-persist calls this from inside a reducer, where nothing may read the state.
       await Promise.resolve();
-      // A slice is written whole, so a failure leaves an older copy that the next pull catches up.
-      await Promise.allSettled([slots.get(key)?.home.setItem(key, text)]);
+      const slot = slots.get(key);
+      // At each start, it asks to write back all that it has just read.
+      if (slot && slot.text !== text) {
+        slot.text = text;
+        // A slice is written whole, so a failure leaves an older copy that the next pull catches up.
+        await slot.home.setItem(key, text).catch(() => (slot.text = null));
+      }
     },
     removeItem: async (key: string) => slots.get(key)?.home.removeItem(key),
   };

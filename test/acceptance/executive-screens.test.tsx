@@ -333,6 +333,15 @@ describe('the wizard', () => {
     expect(phone.gps.watching).toBe(false);
   });
 
+  it('withdraws its question when the sign-in ends, so that nobody else discards the draft', async () => {
+    const { executive, phone } = await inWizard('Contact');
+    await tap('Discard draft');
+    executive.active = false;
+    await happen(phone.backgroundTurn);
+    expect(button('Sign in')).toBeOnTheScreen();
+    expect(button('Discard')).toBeNull();
+  });
+
   it('shows the visit read-only when the server answers Submit with 409', async () => {
     const stage = await inWizard('Contact');
     await fillInVisit(stage);

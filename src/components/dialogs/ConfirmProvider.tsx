@@ -1,5 +1,11 @@
-import { useCallback, useState, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { ConfirmContext, type Question } from '../../hooks';
+import { selectUser, useAppSelector } from '../../redux';
 import { Dialog } from './Dialog';
 
 interface OpenQuestion {
@@ -14,6 +20,10 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
       new Promise<boolean>(resolve => setOpen({ question, resolve })),
     [],
   );
+
+  // A question put to one user is not for the next to answer.
+  const userId = useAppSelector(state => selectUser(state)?.id);
+  useEffect(() => setOpen(undefined), [userId]);
 
   function answer(agreed: boolean) {
     setOpen(undefined);

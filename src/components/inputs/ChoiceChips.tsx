@@ -62,7 +62,7 @@ export function ChoiceChips<const Value>({
             ]}
           >
             {option.icon && <Icon icon={option.icon} tone={tone} />}
-            <Text variant="label" tone={tone}>
+            <Text variant="label" tone={tone} centred>
               {option.label}
             </Text>
           </Touchable>

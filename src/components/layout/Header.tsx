@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   wideBar: { minHeight: 72, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  side: { flexGrow: 1, minWidth: SIZE.touch },
+  side: { flexGrow: 1, flexBasis: SIZE.touch, minWidth: SIZE.touch },
   title: { textAlign: 'center' },
   wideTitle: { flexGrow: 1 },
   actions: {

@@ -16,15 +16,26 @@ import {
   selectSyncStatus,
   useAppSelector,
   useField,
+  type OutboxItem,
 } from '../../redux';
 import { OutboxCard } from './OutboxCard';
+
+// Sending and waiting rank alike, so that no card jumps as its turn comes.
+const RANKS: Record<OutboxItem['state'], number> = {
+  failed: 0,
+  sending: 1,
+  waiting: 1,
+  delivered: 2,
+};
 
 export function SyncScreen() {
   const { t } = useTranslation();
   const dates = useDates();
   const failureText = useFailureText();
   const { outbox } = useField();
-  const items = useAppSelector(selectOutbox);
+  const items = [...useAppSelector(selectOutbox)].sort(
+    (one, other) => RANKS[one.state] - RANKS[other.state],
+  );
   const damaged = useAppSelector(selectDamagedCount);
   const online = useOnline();
   const { pulling, lastSyncAt, pullFailure } = useAppSelector(selectSyncStatus);

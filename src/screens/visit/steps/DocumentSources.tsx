@@ -35,7 +35,7 @@ export function DocumentSources({
           style={[styles.tile, { flexBasis }]}
         >
           <Icon icon={icon} tone="green" size={SPACE.xxl} />
-          <Text variant="caption" centred>
+          <Text variant="caption" centred style={styles.label}>
             {label}
           </Text>
         </Card>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.md,
   },
+  label: { alignSelf: 'stretch' },
 });
