@@ -226,6 +226,17 @@ describe('reading a sheet', () => {
     },
   );
 
+  it("names a workbook's cell that holds an error", async () => {
+    const workbook = await alteredWorkbook(
+      gridOf({}),
+      /<c r="F2".*?<\/c>/,
+      '<c r="F2" t="e"><v>#REF!</v></c>',
+    );
+    expect((await rowsOf(workbook))[0].problems).toMatchObject([
+      { column: 'City', code: 'cell_error' },
+    ]);
+  });
+
   it("leaves out and counts a tab's hidden rows, unless asked for them", async () => {
     const data = gridOf({}, {}, {});
     const workbook = await alteredWorkbook(

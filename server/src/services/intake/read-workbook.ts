@@ -30,6 +30,8 @@ const COLUMNS = new Map(
 
 const EMPTY_CELL = /<c\b[^<>]*(\/>|><\/c>)/g;
 const EMPTY_ROW = /<row [^<>]*(\/>|><\/row>)/g;
+// The reader would give #REF! as an empty cell.
+const ERROR_CELL = /(<(?:\w+:)?c\b[^<>]*\st=["'])e(?=["'])/g;
 const POSITION = /(?:\s|(?<!xmlns):)r\s*=\s*["']([A-Z]*)([^"']*)/g;
 
 /** Counts the bytes as they come out, since a zip's own word for its size can be false. */
@@ -80,7 +82,10 @@ function vetted(parts: Parts): Uint8Array {
   let cells = 0;
   const files = mapValues(parts, part => {
     if (!part.includes('sheetData')) return Buffer.from(part);
-    const xml = part.replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
+    const xml = part
+      .replace(EMPTY_CELL, '')
+      .replace(EMPTY_ROW, '')
+      .replace(ERROR_CELL, '$1str');
     cells += cellsSpanned(xml);
     if (cells > MOST_LINES * SHEET_LIMITS.columns) throw tooLargeUnpacked();
     return Buffer.from(withPaddingAsText(xml, formats));
