@@ -27,7 +27,7 @@ export function CaseFileBody({ file }: CaseFileBodyProps) {
       <Row wrap gap="lg" align="flex-start">
         <Column gap="lg" basis={COLUMN_WIDTH}>
           <CaseDetailsCard item={file.case} />
-          <OtherCaseActions item={file.case} />
+          <OtherCaseActions key={file.case.id} item={file.case} />
         </Column>
         <Column basis={COLUMN_WIDTH}>
           <HistoryCard events={file.events} />

@@ -26,20 +26,22 @@ export function CaseFileView({
 }: CaseFileViewProps) {
   const { t } = useTranslation();
   const { desk } = usePlatform();
-  const body = useRef<View>(null);
+  const top = useRef<View>(null);
   const query = useCaseFile(caseId);
   const file = query.currentData;
   const awaitingReview =
     file?.case.status === 'submitted' && latestAttempt(file);
 
-  // The keys then scroll the case, and Tab need not walk a whole list to reach it.
-  useEffect(() => desk && body.current?.focus(), [desk]);
+  // Each case then starts at its top, keys scroll it, and Tab need not walk a whole list to reach it.
+  useEffect(() => top.current?.focus(), [caseId]);
 
   return (
     <Screen
       width="full"
       title={file?.case.customerName ?? t('common.case')}
       actions={headerActions}
+      // At the desk the focus scrolls instead, which spares the map from loading again.
+      scrollKey={desk ? undefined : caseId}
       onRefresh={query.refetch}
       footer={
         file &&
@@ -51,18 +53,17 @@ export function CaseFileView({
             onDecided={onDecided}
           />
         ) : (
-          <MainCaseAction item={file.case} />
+          <MainCaseAction key={caseId} item={file.case} />
         ))
       }
     >
+      {desk && <View key={caseId} ref={top} tabIndex={-1} style={styles.top} />}
       {file && <StaleBanner query={query} />}
-      <View ref={body} tabIndex={-1} style={styles.body}>
-        <Loaded query={query}>
-          {loaded => <CaseFileBody file={loaded} />}
-        </Loaded>
-      </View>
+      <Loaded query={query}>{loaded => <CaseFileBody file={loaded} />}</Loaded>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ body: { flexGrow: 1, outlineWidth: 0 } });
+const styles = StyleSheet.create({
+  top: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0 },
+});

@@ -38,7 +38,6 @@ export function CasePane({
     <>
       <Column grow role="region" aria-label={t('common.case')}>
         <CaseFileView
-          key={caseId}
           caseId={caseId}
           onDecided={onDecided}
           headerActions={

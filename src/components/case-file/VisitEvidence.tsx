@@ -30,6 +30,7 @@ export function VisitEvidence({ file, visit }: VisitEvidenceProps) {
       <Column gap="lg" basis={COLUMN_WIDTH}>
         <MapPanel address={address} fix={fixOf(visit)} />
         <VisitFiles
+          key={visit.id}
           attachments={visit.attachments}
           carriedIds={changes?.carriedFileIds}
           shortcut={
@@ -38,7 +39,7 @@ export function VisitEvidence({ file, visit }: VisitEvidenceProps) {
         />
       </Column>
       <Column gap="md" basis={COLUMN_WIDTH}>
-        <FlagList visit={visit} address={address} />
+        <FlagList key={visit.id} visit={visit} address={address} />
         <AnswersCard answers={visit} earlier={earlier} />
         <CaptureCard visit={visit} fixCarriedOver={changes?.fixCarriedOver} />
       </Column>

@@ -1,7 +1,7 @@
 import { OPEN_STATUSES, type Case, type CaseStatus } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Row, Text, Touchable } from '../../components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text, Touchable } from '../../components';
 import { useTerms, useTheme } from '../../hooks';
 import { SPACE, STATUS_TONES, WIDTH } from '../../themes';
 
@@ -24,7 +24,11 @@ export function StatusLegend({ cases, only, onChange }: StatusLegendProps) {
   })).filter(({ number }) => number > 0);
 
   return (
-    <Row wrap gap="xs" align="stretch" style={styles.strip}>
+    <ScrollView
+      horizontal
+      style={styles.strip}
+      contentContainerStyle={styles.entries}
+    >
       {tallies.map(({ status, number, chosen }) => (
         <Touchable
           key={status}
@@ -48,20 +52,22 @@ export function StatusLegend({ cases, only, onChange }: StatusLegendProps) {
           </Text>
         </Touchable>
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
+    flexGrow: 0,
     width: '100%',
     maxWidth: WIDTH.readable,
     alignSelf: 'center',
-    paddingHorizontal: SPACE.xs,
   },
+  entries: { flexGrow: 1 },
   entry: {
     flexGrow: 1,
     alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
     paddingBottom: SPACE.xs,
     borderBottomWidth: 2,
   },
