@@ -3,9 +3,7 @@ import { DOOR, northOf, startTestServer } from '../../server/test/support';
 import { launchChromium, openDevDesk, openPhone } from './support';
 import { tourOf } from './support/tour';
 
-// Text that is still fading in would be measured at the wrong contrast.
-const STILL = { reducedMotion: 'reduce' };
-const SMALL_PHONE = { ...STILL, viewport: { width: 320, height: 568 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const SHEET = [
   'Name,Mobile,Type,Address,Due Date,Latitude,Longitude',
   `Leela Varma,9800000021,RV,4 Neem Lane,14-Feb-2099,${DOOR.lat},${DOOR.lon}`,
@@ -159,7 +157,7 @@ it.concurrent(
 
 it.concurrent('the desk is accessible', async ({ expect }) => {
   const { admin, executive } = await busyAgency();
-  const desk = await openDevDesk(browser, server.url, STILL);
+  const desk = await openDevDesk(browser, server.url);
   const tour = await tourOf(desk, expect);
   await tour.signIn(admin);
   await tour.inspectScreen('users.title');

@@ -30,6 +30,15 @@ function gesturesOn(page, t) {
   };
 }
 
+/** Text that is still fading in would be measured at the wrong contrast. A spinner never ends. */
+const motionHasEnded = () =>
+  document
+    .getAnimations()
+    .every(
+      ({ effect, playState }) =>
+        playState !== 'running' || effect.getTiming().iterations === Infinity,
+    );
+
 async function switchTheme(page) {
   const [wasDark, ink] = await page.evaluate(() => [
     matchMedia('(prefers-color-scheme: dark)').matches,
@@ -53,6 +62,7 @@ export async function tourOf({ page }, expect) {
   /** Once the screen has loaded, axe looks at it in both themes. */
   async function inspect(screen) {
     await control('progressbar', 'common.loading').waitFor({ state: 'hidden' });
+    await page.waitForFunction(motionHasEnded);
     const faults = await accessFaults(page);
     await switchTheme(page);
     faults.push(...(await accessFaults(page, { runOnly: 'color-contrast' })));
