@@ -246,17 +246,18 @@ describe('a request', () => {
     },
   );
 
-  test('with an endless list inside a list is refused without a look at its items', async ({
-    agency,
-  }) => {
-    const lines = [{ line: 2, cells: Array(50_000).fill(0) }];
-    expectFaultyFields(
-      await agency.supervisor.send('previewLines', {
-        body: { headings: [], lines },
-      }),
-      'lines.0.cells',
-    );
-  });
+  test.for([200, 50_000])(
+    'with %i faulty cells in a row gets one problem for them all',
+    async (count, { agency }) => {
+      const lines = [{ line: 2, cells: Array(count).fill(0) }];
+      expectFaultyFields(
+        await agency.supervisor.send('previewLines', {
+          body: { headings: [], lines },
+        }),
+        'lines.0.cells',
+      );
+    },
+  );
 
   test('with an endless file is refused as soon as it passes the limit', async ({
     agency,

@@ -19,7 +19,7 @@ const device = {
 const typedPassword = z.string().min(1).max(LIMITS.password.max);
 const refreshToken = z.string().min(1).max(500);
 
-export const newPasswordSchema = typedPassword.refine(
+const newPasswordSchema = typedPassword.refine(
   value => [...value].length >= LIMITS.password.min,
   failsAs('too_short', { min: LIMITS.password.min }),
 );

@@ -60,9 +60,23 @@ const sheetSettingsSchema = z.object({
 });
 export type SheetSettings = z.infer<typeof sheetSettingsSchema>;
 
+// One problem for a row, since one for each of a sheet's two million cells would take a gigabyte.
+const cellsSchema = z
+  .custom<string[]>(
+    cells =>
+      Array.isArray(cells) &&
+      cells.length <= SHEET_LIMITS.columns &&
+      cells.every(cell => typeof cell === 'string'),
+  )
+  .meta({
+    type: 'array',
+    items: { type: 'string' },
+    maxItems: SHEET_LIMITS.columns,
+  });
+
 const sheetLineSchema = z.object({
   line: count.describe('The number that a spreadsheet shows beside the row'),
-  cells: z.array(z.string()).max(SHEET_LIMITS.columns),
+  cells: cellsSchema,
 });
 export type SheetLine = z.infer<typeof sheetLineSchema>;
 

@@ -16,7 +16,7 @@ export const PIN_PRECISIONS = [
 export type PinPrecision = (typeof PIN_PRECISIONS)[number];
 
 /** These pins mark the centre of an area, which can be far from the door. */
-export const APPROXIMATE_PRECISIONS: readonly PinPrecision[] = [
+const APPROXIMATE_PRECISIONS: readonly PinPrecision[] = [
   'locality',
   'postcode',
   'city',

@@ -51,7 +51,7 @@ const OF_THE_HOME = /^(residence|residential|resi|res|home|current|present)/;
 const OF_THE_OFFICE = /^(office|off|business|work|company|employer)/;
 
 /** "Mobile No." and "mobile_number" are both `mobile`. */
-export const headingKey = (heading: string): string =>
+const headingKey = (heading: string): string =>
   heading
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
