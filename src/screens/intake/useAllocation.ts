@@ -26,26 +26,38 @@ export function useAllocationChoices() {
 
 export type AllocationChoices = ReturnType<typeof useAllocationChoices>;
 
+function byExecutive<Item>(
+  items: Item[],
+  idOf: (item: Item) => string | undefined,
+) {
+  const groups = new Map<string | undefined, Item[]>();
+  for (const item of items) {
+    const group = groups.get(idOf(item)) ?? [];
+    group.push(item);
+    groups.set(idOf(item), group);
+  }
+  return ({ id }: Workload) => groups.get(id) ?? [];
+}
+
 /** The cases that the sheet itself gives an executive count like their open ones. */
-function withNamedCases(executive: Workload, ready: ReadyEntry[]): Workload {
-  return ready
-    .filter(({ row }) => row.case.assigneeId === executive.id)
-    .reduce(({ open, centre, ...who }, { pin }) => {
-      const mean = (axis: 'lat' | 'lon') =>
-        ((centre ?? pin)[axis] * open + pin[axis]) / (open + 1);
-      return {
-        ...who,
-        open: open + 1,
-        centre: { lat: mean('lat'), lon: mean('lon') },
-      };
-    }, executive);
+function withNamedCases(executive: Workload, named: ReadyEntry[]): Workload {
+  return named.reduce(({ open, centre, ...who }, { pin }) => {
+    const mean = (axis: 'lat' | 'lon') =>
+      ((centre ?? pin)[axis] * open + pin[axis]) / (open + 1);
+    return {
+      ...who,
+      open: open + 1,
+      centre: { lat: mean('lat'), lon: mean('lon') },
+    };
+  }, executive);
 }
 
 function suggest(ready: ReadyEntry[], team: Workload[]) {
   const unnamed = ready.filter(({ row }) => !row.case.assigneeId);
+  const namedFor = byExecutive(ready, ({ row }) => row.case.assigneeId);
   const ids = allocate(
     unnamed.map(entry => entry.pin),
-    team.map(executive => withNamedCases(executive, ready)),
+    team.map(executive => withNamedCases(executive, namedFor(executive))),
   );
   return new Map(unnamed.map((entry, at) => [entry.key, ids[at]]));
 }
@@ -74,11 +86,11 @@ export function useAllocation(
         suggested.get(entry.key);
       return assigneeId ? [{ ...entry, assigneeId }] : [];
     });
+    const givenTo = byExecutive(assignments, entry => entry.assigneeId);
     const team = executives.map((executive, series): Member => ({
       ...executive,
       series,
-      added: assignments.filter(entry => entry.assigneeId === executive.id)
-        .length,
+      added: givenTo(executive).length,
     }));
     return { assignments, team };
   }, [ready, executives, suggested, moved]);
