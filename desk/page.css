@@ -47,3 +47,9 @@ body {
   opacity: 0;
   cursor: pointer;
 }
+
+/* A covered screen keeps its layout. Without one, FlashList finds that every row fits, and draws them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
