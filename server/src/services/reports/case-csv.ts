@@ -1,23 +1,32 @@
-import Papa from 'papaparse';
+import { csvFormatValue, dsvFormat } from 'd3-dsv';
 import { EXPORT_COLUMNS, type ExportCell } from './export-columns';
 import type { ExportRow } from './export-rows';
 
-const FORMAT: Papa.UnparseConfig = {
-  escapeFormulae: /^[=+\-@\t\r＝＋－＠]/,
-  // Some spreadsheets also split at a semicolon or a tab.
-  quotes: cell => typeof cell === 'string' && /[;\t]/.test(cell),
-};
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+const OTHER_SEPARATOR = /[;\t]/;
 
-const linesOf = (rows: ExportCell[][]) => `${Papa.unparse(rows, FORMAT)}\r\n`;
+function fieldOf(cell: ExportCell): string {
+  if (typeof cell !== 'string') {
+    return String(cell ?? '');
+  }
+  const text = FORMULA_START.test(cell) ? `'${cell}` : cell;
+  // Some spreadsheets also split at these, which could leave a formula at the start of a cell.
+  const separator = OTHER_SEPARATOR.exec(text)?.[0];
+  return separator
+    ? dsvFormat(separator).formatValue(text)
+    : csvFormatValue(text);
+}
+
+const lineOf = (cells: ExportCell[]) => `${cells.map(fieldOf).join(',')}\r\n`;
 
 export async function* caseCsv(
   batches: AsyncIterable<ExportRow[]>,
 ): AsyncIterable<string> {
-  yield (
-    Papa.BYTE_ORDER_MARK +
-    linesOf([EXPORT_COLUMNS.map(({ heading }) => heading)])
-  );
+  yield BYTE_ORDER_MARK + lineOf(EXPORT_COLUMNS.map(({ heading }) => heading));
   for await (const rows of batches) {
-    yield linesOf(rows.map(row => EXPORT_COLUMNS.map(({ cell }) => cell(row))));
+    yield rows
+      .map(row => lineOf(EXPORT_COLUMNS.map(({ cell }) => cell(row))))
+      .join('');
   }
 }

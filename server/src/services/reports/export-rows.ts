@@ -6,7 +6,6 @@ import {
   type Verification,
 } from '@doorproof/domain';
 import { sql, type Nullable } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Context } from '../../container';
 import { prepared, type Slots } from '../../db/prepared';
 import type { CaseQuery } from '../cases/case-scope';
@@ -51,7 +50,7 @@ export interface ExportRow
 
 const ID_BYTES = 16;
 // Small enough that other requests get a turn every few milliseconds.
-const BATCH_BYTES = 200 * ID_BYTES;
+const BATCH_BYTES = 100 * ID_BYTES;
 
 /**
  * The cases' ids, packed end to end. With these settled first, each case is
@@ -95,33 +94,47 @@ const columnsOf = (table: string, fields: readonly string[]) =>
     fields.map(field => [field, sql.ref(`${table}.${field}`)]),
   );
 
-// Node reads a row several times faster as one JSON value than as 37 columns.
-const readRows = prepared(
+const localTime = (column: string) =>
+  sql`to_char(${sql.ref(column)} at time zone time_zone, 'YYYY-MM-DD HH24:MI')`;
+
+const SOURCES = {
+  ...columnsOf('cases', CASE_FIELDS),
+  ...columnsOf('verifications', VISIT_FIELDS),
+  executive: sql`(select name from users where users.id = assignee_id)`,
+  created: localTime('cases.createdAt'),
+  submitted: localTime('cases.submittedAt'),
+  statusChanged: localTime('cases.statusChangedAt'),
+  turnaroundMs: sql`turnaround_ms(created_at, cases.submitted_at)`,
+  onTime: sql`is_on_time(cases.submitted_at, due_date, time_zone)`,
+};
+const FIELDS = Object.keys(SOURCES);
+
+// A row is written and read several times faster as one JSON array than as 37 columns.
+const readValues = prepared(
   (db, { ids, timeZone }: Slots<{ ids: string[]; timeZone: string }>) => {
-    const localTime = (column: string) =>
-      sql`to_char(${sql.ref(column)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
-    const row = jsonBuildObject({
-      ...columnsOf('cases', CASE_FIELDS),
-      ...columnsOf('verifications', VISIT_FIELDS),
-      executive: sql`(select name from users where users.id = assignee_id)`,
-      created: localTime('cases.createdAt'),
-      submitted: localTime('cases.submittedAt'),
-      statusChanged: localTime('cases.statusChangedAt'),
-      turnaroundMs: sql`turnaround_ms(created_at, cases.submitted_at)`,
-      onTime: sql`is_on_time(cases.submitted_at, due_date, ${timeZone})`,
-    });
-    const wanted = sql<{
-      id: string;
-      place: number;
-    }>`unnest(${ids}::uuid[]) with ordinality`;
+    // The inner select hides the array's length, which would have each batch planned afresh.
+    const wanted = sql<{ id: string; place: number }>`(
+      select *, ${timeZone}::text as time_zone
+      from unnest((select ${ids}::uuid[])) with ordinality as listed (id, place))`;
     return db
-      .selectFrom(wanted.as<'wanted'>(sql`wanted (id, place)`))
+      .selectFrom(wanted.as('wanted'))
       .innerJoin('cases', 'cases.id', 'wanted.id')
       .leftJoin('verifications', 'verifications.id', 'latestVerificationId')
-      .select(row.$castTo<ExportRow>().as('row'))
+      .select(
+        sql<
+          unknown[]
+        >`json_build_array(${sql.join(Object.values(SOURCES))})`.as('values'),
+      )
       .orderBy('place');
   },
 );
+
+function rowOf({ values }: { values: unknown[] }): ExportRow {
+  // Filling an object that has all its keys is far quicker than adding them one by one.
+  const row: Record<string, unknown> = { ...SOURCES };
+  FIELDS.forEach((field, at) => (row[field] = values[at]));
+  return row as Record<keyof ExportRow, unknown> as ExportRow;
+}
 
 /** The cases, oldest first. Refuses more than `most`. */
 export async function exportBatches(
@@ -131,8 +144,8 @@ export async function exportBatches(
 ): Promise<AsyncIterable<ExportRow[]>> {
   const { db, caller } = context;
   async function readBatch(ids: string[]) {
-    const rows = await readRows(db, { ids, timeZone: caller.timeZone });
-    return rows.map(({ row }) => row);
+    const rows = await readValues(db, { ids, timeZone: caller.timeZone });
+    return rows.map(rowOf);
   }
   const batches = unpackBatches(await packIds(context, cases, most));
   // The database reads the next batches while this one is written out.
