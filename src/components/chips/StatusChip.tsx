@@ -8,6 +8,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
 import Undo from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { useTerms } from '../../hooks';
 import { STATUS_TONES } from '../../themes';
 import { Chip } from './Chip';
@@ -27,7 +28,9 @@ const ICONS: Record<CaseStatus, LucideIcon> = {
   cancelled: Ban,
 };
 
-export function StatusChip({ status }: StatusChipProps) {
+export const StatusChip = memo(function DrawnStatus({
+  status,
+}: StatusChipProps) {
   const terms = useTerms();
   return (
     <Chip
@@ -36,4 +39,4 @@ export function StatusChip({ status }: StatusChipProps) {
       label={terms(`status.${status}`)}
     />
   );
-}
+});

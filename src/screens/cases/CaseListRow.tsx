@@ -1,7 +1,9 @@
 import { describeDistance } from '@doorproof/domain';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { CaseCard, FlagChip, Section, Text } from '../../components';
 import { useTerms } from '../../hooks';
 import { SPACE } from '../../themes';
@@ -11,7 +13,11 @@ interface CaseListRowProps {
   row: CaseRow;
 }
 
-export function CaseListRow({ row }: CaseListRowProps) {
+// Each letter of a search makes the rows afresh, though most stay as they were.
+const isSameRow = (one: CaseListRowProps, other: CaseListRowProps) =>
+  shallowEqual(one.row, other.row);
+
+export const CaseListRow = memo(function ListedRow({ row }: CaseListRowProps) {
   const { t } = useTranslation();
   const terms = useTerms();
   const navigation = useNavigation();
@@ -47,7 +53,7 @@ export function CaseListRow({ row }: CaseListRowProps) {
       </CaseCard>
     </View>
   );
-}
+}, isSameRow);
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACE.xl },

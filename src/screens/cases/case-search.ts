@@ -6,8 +6,19 @@ const NEARNESS = { threshold: 0.3, ignoreLocation: true };
 const wordsIn = (text: string): string[] =>
   text.toLowerCase().match(/\S+/g) ?? [];
 
-const wordsOf = ({ customerName, reference, clientReference }: Case) =>
-  wordsIn([customerName, reference, clientReference].join(' '));
+// Each keystroke goes through every case, so their words are found only once.
+const knownWords = new WeakMap<Case, string[]>();
+
+function wordsOf(item: Case): string[] {
+  let words = knownWords.get(item);
+  if (!words) {
+    words = wordsIn(
+      [item.customerName, item.reference, item.clientReference].join(' '),
+    );
+    knownWords.set(item, words);
+  }
+  return words;
+}
 
 /** Near matches count only when nothing matches as typed, as each reference is near the next. */
 function narrow(cases: readonly Case[], typed: string): readonly Case[] {

@@ -8,12 +8,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Send from 'lucide-react-native/icons/send';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '../../components';
 import { useTheme } from '../../hooks';
 import { RADIUS, SIZE, SPACE } from '../../themes';
-import type { Steps } from './useSteps';
+import type { StepMark, Steps } from './useSteps';
 
 interface StepStripProps {
   steps: Steps;
@@ -32,6 +33,33 @@ const MARKS = {
   done: { icon: CircleCheck, tone: 'green' },
   error: { icon: CircleAlert, tone: 'red' },
 } as const;
+
+interface StepFaceProps {
+  step: VisitStep;
+  mark: StepMark;
+  current: boolean;
+}
+
+const StepFace = memo(function Face({ step, mark, current }: StepFaceProps) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View
+        style={[
+          styles.disc,
+          { backgroundColor: current ? colors.primary : colors.input },
+        ]}
+      >
+        <Icon icon={STEP_ICONS[step]} tone={current ? 'onPrimary' : 'muted'} />
+      </View>
+      {mark && (
+        <View style={[styles.mark, { backgroundColor: colors.page }]}>
+          <Icon {...MARKS[mark]} size={SPACE.lg} />
+        </View>
+      )}
+    </>
+  );
+});
 
 export function StepStrip({ steps }: StepStripProps) {
   const { t } = useTranslation();
@@ -52,22 +80,7 @@ export function StepStrip({ steps }: StepStripProps) {
             onPress={() => steps.goTo(step)}
             style={styles.target}
           >
-            <View
-              style={[
-                styles.disc,
-                { backgroundColor: current ? colors.primary : colors.input },
-              ]}
-            >
-              <Icon
-                icon={STEP_ICONS[step]}
-                tone={current ? 'onPrimary' : 'muted'}
-              />
-            </View>
-            {mark && (
-              <View style={[styles.mark, { backgroundColor: colors.page }]}>
-                <Icon {...MARKS[mark]} size={SPACE.lg} />
-              </View>
-            )}
+            <StepFace step={step} mark={mark} current={current} />
           </Touchable>
         );
       })}

@@ -1,7 +1,7 @@
 import { LIMITS, OWNERSHIPS, type Answers } from '@doorproof/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ChoiceChips, TextField } from '../../../components';
 import { useTerms } from '../../../hooks';
 import type { BoundAnswer } from './useAnswers';
@@ -11,7 +11,11 @@ interface NameInputProps extends BoundAnswer<string | null> {
   optional?: boolean;
 }
 
-export function NameInput({ value, onChange, ...field }: NameInputProps) {
+export const NameInput = memo(function Name({
+  value,
+  onChange,
+  ...field
+}: NameInputProps) {
   return (
     <TextField
       {...field}
@@ -23,30 +27,34 @@ export function NameInput({ value, onChange, ...field }: NameInputProps) {
       autoCorrect={false}
     />
   );
-}
+});
 
-export function YesNoInput(field: BoundAnswer<boolean | null>) {
+export const YesNoInput = memo(function YesNo(
+  field: BoundAnswer<boolean | null>,
+) {
   const terms = useTerms();
   const options = [
     { value: true, label: terms('choice.yes') },
     { value: false, label: terms('choice.no') },
   ];
   return <ChoiceChips {...field} options={options} />;
-}
+});
 
-export function OwnershipInput(field: BoundAnswer<Answers['ownership']>) {
+export const OwnershipInput = memo(function Ownership(
+  field: BoundAnswer<Answers['ownership']>,
+) {
   const terms = useTerms();
   const options = OWNERSHIPS.map(value => ({
     value,
     label: terms(`ownership.${value}`),
   }));
   return <ChoiceChips {...field} options={options} />;
-}
+});
 
 // Some keypads offer a comma for the decimal point.
 const YEARS_SO_FAR = /^\d{0,4}([.,]\d{0,2})?$/;
 
-export function YearsInput({
+export const YearsInput = memo(function Years({
   value,
   onChange,
   ...field
@@ -70,4 +78,4 @@ export function YearsInput({
       onChange={type}
     />
   );
-}
+});

@@ -1,4 +1,6 @@
 import { messagesByField, type Answers } from '@doorproof/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { useTerms } from '../../../hooks';
 import { useField } from '../../../redux';
 import type { StepProps } from './step-props';
@@ -16,6 +18,15 @@ export function useAnswers({ draft, steps }: StepProps) {
   const terms = useTerms();
   const { drafts } = useField();
   const errors = messagesByField(steps.problems, terms);
+  // Each field keeps its function, so that a keystroke draws only its own input again.
+  const changerOf = useMemo(
+    () =>
+      weakMapMemoize(
+        (field: keyof Answers) => (value: unknown) =>
+          drafts.edit(draft.id, { [field]: value }),
+      ),
+    [drafts, draft.id],
+  );
 
   return <Field extends keyof Answers>(
     field: Field,
@@ -23,6 +34,6 @@ export function useAnswers({ draft, steps }: StepProps) {
     label: terms(`answer.${field}`),
     value: draft.record[field],
     error: errors[field],
-    onChange: value => drafts.edit(draft.id, { [field]: value }),
+    onChange: changerOf(field),
   });
 }
