@@ -107,6 +107,7 @@ export function Table<Item, SortKey extends string = never>({
         // FlashList recycles its rows, which would scramble their order for the Tab key.
         <FlatList
           ref={list}
+          role="rowgroup"
           // Keys need something to focus before they can scroll.
           tabIndex={onOpen || selection ? undefined : 0}
           data={rows}
