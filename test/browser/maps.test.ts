@@ -153,6 +153,11 @@ describe('the pin of a new case', () => {
     expect(haversineM(await pin(), house)).toBeLessThan(15);
     expect(await address.inputValue()).toBe(written);
     expect(await page.getByText('only approximate').count()).toBe(0);
+    // The scale shows that the map has followed the pin, which it does a moment later.
+    await frame
+      .contentFrame()
+      .getByText(/^(50|100) m$/)
+      .waitFor();
   });
 
   test('moves with a tap, and with a drag', async () => {
