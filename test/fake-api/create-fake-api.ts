@@ -122,4 +122,3 @@ export function createFakeApi({ clock = systemClock }: { clock?: Clock } = {}) {
     },
   };
 }
-export type FakeApi = ReturnType<typeof createFakeApi>;

@@ -1,2 +1,2 @@
-export { createFakeApi, type FakeApi } from './create-fake-api';
+export { createFakeApi } from './create-fake-api';
 export * from './samples';
