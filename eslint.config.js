@@ -47,7 +47,12 @@ export default defineConfig(
   typedBy('tsconfig.json', ['.']),
   typedBy('server/tsconfig.json', ['server']),
   typedBy('tsconfig.tools.json', ['scripts', 'bench', 'dev']),
-  typedBy('tsconfig.web.json', ['desk', 'map-page', 'dev/preview']),
+  typedBy('tsconfig.web.json', [
+    'desk',
+    'map-page',
+    'dev/preview',
+    'bench/browser/workday',
+  ]),
   {
     // Node has these and Hermes does not, so no test would notice them.
     files: ['App.tsx', 'src/**', 'domain/src/**'],

@@ -401,7 +401,7 @@ describe('search', () => {
       {
         customerName: 'Rajesh Kumar Sharma',
         reference: '100%_X',
-        clientReference: 'LN-774',
+        clientReference: 'LN-77412',
         customerPhone: '+91 98765 43210',
       },
       {},
@@ -413,10 +413,12 @@ describe('search', () => {
       'ku',
       'k',
       'ln-774',
+      'Ln-77412',
       '9876543210',
     ]) {
       expect(await search(agency.supervisor, { q }), q).toEqual([wanted.id]);
     }
+    expect(await search(agency.supervisor, { q: 'dp-77412' })).toEqual([]);
   });
 
   test('filters by status, assignee, client, outcome, flag and due date', async ({

@@ -1,5 +1,5 @@
 import { DAY_MS, type SheetSettings } from '@doorproof/domain';
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 export type DateOrder = NonNullable<SheetSettings['dateOrder']>;
 
