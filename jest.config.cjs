@@ -3,6 +3,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.tsx'],
+  // On a fresh clone, each further worker would compile all of React Native again.
+  maxWorkers: 1,
   testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const project = (name, timeout, options) => ({
@@ -6,6 +7,8 @@ const project = (name, timeout, options) => ({
 
 export default defineConfig({
   test: {
+    // Vitest would use one of two cores, and too many workers run PostgreSQL out of connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       project('node', 60_000, {
         include: ['{domain/test,server/test,test}/**/*.test.ts'],
