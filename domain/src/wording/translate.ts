@@ -30,7 +30,9 @@ const TEXT_BY_KEY = new Map(
   ),
 );
 
-export const english: Translate = (key, values = {}) =>
-  (TEXT_BY_KEY.get(key) ?? key).replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
-    String(values[name]),
-  );
+export const english: Translate = (key, values) => {
+  const text = TEXT_BY_KEY.get(key) ?? key;
+  return values
+    ? text.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name]))
+    : text;
+};
