@@ -64,8 +64,19 @@ async function claim(name: string): Promise<boolean> {
   return state?.marked === true;
 }
 
+export interface DevDatabase {
+  url: string;
+  folder: string;
+  seeded: boolean;
+  markSeeded(): Promise<void>;
+}
+
 /** The development database and its folder. Both are emptied unless an earlier seed ran to its end. */
-export async function prepareDevDatabase({ reset }: { reset: boolean }) {
+export async function prepareDevDatabase({
+  reset,
+}: {
+  reset: boolean;
+}): Promise<DevDatabase> {
   const name = await reach();
   const url = databaseUrl(name);
   const folder = resolve('.dev', name);

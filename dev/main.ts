@@ -13,13 +13,14 @@ import { upgradeDatabase } from '../server/src/db/upgrade';
 import { startWorker } from '../server/src/jobs/worker';
 import { folderStore } from '../server/src/services/media/folder-store';
 import { OperatorError } from '../server/src/settings/operator-error';
-import { prepareDevDatabase } from './dev-database';
+import { prepareDevDatabase, type DevDatabase } from './dev-database';
 import { livePages } from './live-pages';
 import { LOGINS, TEST_PASSWORD } from './logins';
 import { createMailbox } from './mailbox';
 import { sampleSheet, saveSheet } from './sample-sheet';
 import { seedAgency } from './seed/agency';
 import { loadRegion, mapFolderIn } from './seed/region';
+import type { Town } from './town';
 
 const devSecret = (name: string) => createHash('sha256').update(name).digest();
 
@@ -37,6 +38,20 @@ ${Object.values(LOGINS)
   .map(({ email, about }) => `  ${email.padEnd(26)}${about}`)
   .join('\n')}
 `;
+
+async function fill(
+  container: Container,
+  database: DevDatabase,
+): Promise<Town> {
+  await upgradeDatabase(container);
+  const town = await loadRegion(container.db, database.folder);
+  if (!database.seeded) {
+    await seedAgency(container, town);
+    await database.markSeeded();
+    console.log('The sample agency is ready.');
+  }
+  return town;
+}
 
 async function start({ reset }: { reset: boolean }): Promise<void> {
   const database = await prepareDevDatabase({ reset });
@@ -56,32 +71,27 @@ async function start({ reset }: { reset: boolean }): Promise<void> {
 
   const app = express();
   const server = createServer(app);
-  // First, so that Vite prepares the app's libraries while the seed runs.
   app.use(await livePages(server, container.mapFolder));
-
-  await upgradeDatabase(container);
-  const town = await loadRegion(container.db, database.folder);
-  if (!database.seeded) {
-    console.log('Making the sample agency…');
-    await seedAgency(container, town);
-    await database.markSeeded();
-  }
-  startWorker(container);
-
-  app.get('/dev/mailbox', (_, response) => void response.json(mailbox.letters));
-  app.get('/dev/sample-sheet.xlsx', async (_, response) => {
-    const file = join(database.folder, 'sample-sheet.xlsx');
-    await saveSheet(sampleSheet(town, { untidy: true }), file);
-    response.attachment().sendFile(file, { dotfiles: 'allow' });
-  });
-  app.use(createApp(container));
-
   await once(server.listen(port, '127.0.0.1'), 'listening').catch(() => {
     throw new OperatorError(
       `Port ${port} cannot be used. Set PORT to another.`,
     );
   });
   console.log(welcome(container.publicUrl));
+
+  // The pages load while the first seed runs, and the API's callers wait for it.
+  const town = fill(container, database);
+  app.use((_request, _response, next) => town.then(() => next()));
+  app.get('/dev/mailbox', (_, response) => void response.json(mailbox.letters));
+  app.get('/dev/sample-sheet.xlsx', async (_, response) => {
+    const file = join(database.folder, 'sample-sheet.xlsx');
+    await saveSheet(sampleSheet(await town, { untidy: true }), file);
+    response.attachment().sendFile(file, { dotfiles: 'allow' });
+  });
+  app.use(createApp(container));
+
+  await town;
+  startWorker(container);
 }
 
 const { values } = parseArgs({
