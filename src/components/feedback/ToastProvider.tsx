@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     left: SPACE.lg,
     right: SPACE.lg,
     // Clear of the tab bar, and of a button at the foot.
-    bottom: SIZE.button + SPACE.huge,
+    bottom: SIZE.tabBar + SIZE.button + SPACE.huge,
     alignItems: 'center',
     pointerEvents: 'none',
   },
