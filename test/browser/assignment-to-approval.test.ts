@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { DOOR, startTestServer } from '../../server/test/support';
+import { caseDetails, DOOR, startTestServer } from '../../server/test/support';
 import { launchChromium, openPhone } from './support';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, hasTouch: true };
@@ -119,4 +119,26 @@ it('takes a case from assignment, through a visit in airplane mode, to approval'
   await executive.tap('Refresh');
   await executive.sees('No cases assigned');
   expect([...executive.complaints, ...supervisor.complaints]).toEqual([]);
+});
+
+it('keeps a long list whole while a search is typed and cleared', async () => {
+  const agency = await server.addAgency();
+  const cases = Array.from({ length: 40 }, (_, index) =>
+    caseDetails(agency.executive, {
+      customerName: index === 39 ? 'Zubin Wadia' : `Meera Nair ${index}`,
+    }),
+  );
+  await agency.supervisor.call('createCases', { body: { cases } });
+  const { page, sees } = await phoneOf(agency.executive);
+  const search = page.getByPlaceholder('Search name or reference');
+  const others = page.getByRole('button', { name: /Meera Nair/ }).first();
+
+  for (const typed of ['zubin', 'wadya']) {
+    await search.pressSequentially(typed);
+    await sees(/Zubin Wadia/, 'button');
+    await others.waitFor({ state: 'hidden' });
+    await search.clear();
+    await others.waitFor();
+  }
+  expect(await search.isVisible()).toBe(true);
 });

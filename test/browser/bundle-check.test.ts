@@ -71,13 +71,11 @@ async function verdict() {
 }
 
 async function choose(bytes) {
-  await page
-    .getByLabel('Choose a file')
-    .setInputFiles({
-      name: 'evidence.zip',
-      mimeType: 'application/zip',
-      buffer: bytes,
-    });
+  await page.getByLabel('Choose a file').setInputFiles({
+    name: 'evidence.zip',
+    mimeType: 'application/zip',
+    buffer: bytes,
+  });
   return verdict();
 }
 

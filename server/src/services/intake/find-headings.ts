@@ -21,13 +21,11 @@ function meritOf(cells: string[]): number {
 }
 
 export function findHeadings(grid: string[][]) {
-  const rows = grid
-    .slice(0, TITLE_LINES)
-    .map((headings, index) => ({
-      headings,
-      line: index + 1,
-      merit: meritOf(headings),
-    }));
+  const rows = grid.slice(0, TITLE_LINES).map((headings, index) => ({
+    headings,
+    line: index + 1,
+    merit: meritOf(headings),
+  }));
   return maxBy(
     rows.filter(row => row.merit > 0),
     row => row.merit,

@@ -65,14 +65,12 @@ function* featuresInView(
     ) {
       yield {
         name: String(feature.properties.name ?? ''),
-        lines: feature
-          .loadGeometry()
-          .map(line =>
-            line.map(spot => ({
-              x: x + spot.x * scale,
-              y: y + spot.y * scale,
-            })),
-          ),
+        lines: feature.loadGeometry().map(line =>
+          line.map(spot => ({
+            x: x + spot.x * scale,
+            y: y + spot.y * scale,
+          })),
+        ),
       };
     }
   }
