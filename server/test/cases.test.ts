@@ -477,8 +477,8 @@ describe('search', () => {
       const ascending = idsOf(
         created.toSorted((a, b) => (a[sort] + a.id < b[sort] + b.id ? -1 : 1)),
       );
-      for (const order of ['asc', 'desc']) {
-        const query = { sort, order, limit: 4 };
+      for (const [order, from] of [['asc'], ['desc'], ['asc', '2000-01-01']]) {
+        const query = { sort, order, from, limit: 4 };
         const { cases, cursor } = await agency.supervisor.call('searchCases', {
           query,
         });

@@ -66,7 +66,7 @@ alter table cases alter search_text set statistics 1000;
 ${listIndex('cases_by_age', 'created_at')}
 -- Any other list reads one run of an index for each status, so its order has the status first.
 ${listIndex('cases_by_creation', 'status', 'created_at')}
-${listIndex('cases_by_status_change', 'status', 'status_changed_at')}
+${listIndex('cases_by_status_change', 'status', 'status_changed_at', 'id', 'reference')}
 ${listIndex('cases_by_due_date', 'status', 'due_date')}
 ${listIndex('cases_by_customer', 'status', 'customer_name')}
 ${listIndex('cases_by_reference', 'status', 'reference')}

@@ -26,6 +26,8 @@ type Filters = Omit<Search, 'status' | 'sort' | 'order' | 'cursor' | 'limit'>;
 
 const MOST_WORDS = 8;
 
+const AGE_SORTS: Search['sort'][] = ['createdAt', 'dueDate', 'reference'];
+
 const SORT_VALUES = {
   createdAt: fields.instant,
   statusChangedAt: fields.instant,
@@ -120,22 +122,29 @@ function beyondCursor({ cursor, sort, order }: Search): Expression<SqlBool> {
 
 /** Splits a search into queries that an index can each answer in order. PostgreSQL merges them. */
 function runsOf(db: Db, caller: Caller, search: Search) {
-  const { to, sort, order, limit, status } = search;
+  const { from, to, sort, order, limit, status } = search;
   const matches = casesMatching(db, caller, search)
     .select(['id', sql.ref(sort).as('sortValue')])
     .where(beyondCursor(search))
     // This follows from `to`, and lets a list of an old month begin at that month.
     .where(
       to ? where('createdAt', '<', midnight(caller, to, 1)) : where.lit(true),
-    )
-    .orderBy(sort, order)
-    .orderBy('id', order)
-    .limit(limit + 1);
+    );
+  // In these orders an index begins with all that came before `from`, so the range is read and
+  // then sorted. The offset keeps PostgreSQL from merging the two steps again.
+  const sortsRange = from && order === 'asc' && AGE_SORTS.includes(sort);
+  const inOrder = (run: typeof matches) =>
+    db
+      .selectFrom((sortsRange ? run.offset(sql.lit(0)) : run).as('run'))
+      .selectAll()
+      .orderBy('sortValue', order)
+      .orderBy('id', order)
+      .limit(limit + 1);
   const statuses = uniq(status ?? CASE_STATUSES);
-  const isOneRun = !status && sort === 'createdAt';
+  const isOneRun = !status && !sortsRange && sort === 'createdAt';
   return isOneRun
-    ? [matches.where('status', 'in', statuses)]
-    : statuses.map(one => matches.where('status', '=', one));
+    ? [inOrder(matches.where('status', 'in', statuses))]
+    : statuses.map(one => inOrder(matches.where('status', '=', one)));
 }
 
 export async function searchCases(
