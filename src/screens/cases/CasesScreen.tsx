@@ -85,6 +85,8 @@ const renderRow: ListRenderItem<CaseRow> = ({ item }) => (
 
 // FlashList would otherwise follow a case to its new place when the order changes.
 const STAY_PUT = { disabled: true };
+// As on a phone. In a browser FlashList would draw twice as far beyond the screen.
+const DRAW_AHEAD = 250;
 
 function CaseList({ failure, refreshing, onRefresh }: Refresh) {
   const { t } = useTranslation();
@@ -104,6 +106,7 @@ function CaseList({ failure, refreshing, onRefresh }: Refresh) {
       getItemType={row => row.type}
       refreshing={refreshing}
       onRefresh={onRefresh}
+      drawDistance={DRAW_AHEAD}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}

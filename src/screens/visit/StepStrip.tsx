@@ -34,16 +34,30 @@ const MARKS = {
   error: { icon: CircleAlert, tone: 'red' },
 } as const;
 
-interface StepFaceProps {
+interface StepTabProps {
   step: VisitStep;
   mark: StepMark;
   current: boolean;
+  onPress: (step: VisitStep) => void;
 }
 
-const StepFace = memo(function Face({ step, mark, current }: StepFaceProps) {
+const StepTab = memo(function Tab({
+  step,
+  mark,
+  current,
+  onPress,
+}: StepTabProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const name = t(`visit.step.${step}`);
   return (
-    <>
+    <Touchable
+      role="tab"
+      aria-label={mark ? t(`visit.mark.${mark}`, { step: name }) : name}
+      aria-selected={current}
+      onPress={() => onPress(step)}
+      style={styles.target}
+    >
       <View
         style={[
           styles.disc,
@@ -57,7 +71,7 @@ const StepFace = memo(function Face({ step, mark, current }: StepFaceProps) {
           <Icon {...MARKS[mark]} size={SPACE.lg} />
         </View>
       )}
-    </>
+    </Touchable>
   );
 });
 
@@ -67,23 +81,15 @@ export function StepStrip({ steps }: StepStripProps) {
   return (
     <View role="tablist" aria-label={t('visit.steps')} style={styles.strip}>
       <View style={[styles.thread, { backgroundColor: colors.separator }]} />
-      {VISIT_STEPS.map(step => {
-        const name = t(`visit.step.${step}`);
-        const mark = steps.markOf(step);
-        const current = step === steps.current;
-        return (
-          <Touchable
-            key={step}
-            role="tab"
-            aria-label={mark ? t(`visit.mark.${mark}`, { step: name }) : name}
-            aria-selected={current}
-            onPress={() => steps.goTo(step)}
-            style={styles.target}
-          >
-            <StepFace step={step} mark={mark} current={current} />
-          </Touchable>
-        );
-      })}
+      {VISIT_STEPS.map(step => (
+        <StepTab
+          key={step}
+          step={step}
+          mark={steps.markOf(step)}
+          current={step === steps.current}
+          onPress={steps.goTo}
+        />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { validateVisit, VISIT_STEPS, type VisitStep } from '@doorproof/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useField } from '../../redux';
 import { filesOf, problemsOf, type Visit } from '../../services';
 
@@ -28,12 +28,15 @@ export function useSteps(draft: Visit) {
   // A step shows its errors only once the executive has gone past it.
   const isPassed = (step: VisitStep) => VISIT_STEPS.indexOf(step) < furthest;
 
-  function goTo(step: VisitStep) {
-    void adding.current.then(() => {
-      setFurthest(reached => Math.max(reached, VISIT_STEPS.indexOf(step)));
-      drafts.goTo(draft.id, step);
-    });
-  }
+  const goTo = useCallback(
+    (step: VisitStep) => {
+      void adding.current.then(() => {
+        setFurthest(reached => Math.max(reached, VISIT_STEPS.indexOf(step)));
+        drafts.goTo(draft.id, step);
+      });
+    },
+    [drafts, draft.id],
+  );
 
   function markOf(step: VisitStep): StepMark {
     if (problems.some(problem => problem.step === step)) {

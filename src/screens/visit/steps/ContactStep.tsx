@@ -9,7 +9,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton, Text } from '../../../components';
 import { useConfirm } from '../../../hooks';
@@ -74,13 +74,19 @@ function ContactQuestions({ draft, steps }: StepProps) {
   );
 
   // Self fills in the customer's name, and another relation takes it out again.
-  function chooseRelation(relation: string | null) {
-    const filledIn =
-      record.relation === SELF && record.personMet === customerName;
-    const typed = filledIn ? null : record.personMet;
-    const personMet = typed ?? (relation === SELF ? customerName : null);
-    drafts.edit(draft.id, { relation, personMet });
-  }
+  const nameIsTyped =
+    record.personMet !== null &&
+    !(record.relation === SELF && record.personMet === customerName);
+  const chooseRelation = useCallback(
+    (relation: string | null) => {
+      const personMet = relation === SELF ? customerName : null;
+      drafts.edit(
+        draft.id,
+        nameIsTyped ? { relation } : { relation, personMet },
+      );
+    },
+    [drafts, draft.id, customerName, nameIsTyped],
+  );
 
   const inputs: Record<ContactField, ReactNode> = {
     relation: (

@@ -1,6 +1,6 @@
 import type { VisitType } from '@doorproof/domain';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../../components';
 import { useTerms } from '../../../hooks';
@@ -20,7 +20,10 @@ const USUAL = {
 } as const;
 
 /** The usual relations take one tap, and any other is typed. */
-export function RelationInput({ visitType, ...field }: RelationInputProps) {
+export const RelationInput = memo(function Relation({
+  visitType,
+  ...field
+}: RelationInputProps) {
   const { t } = useTranslation();
   const terms = useTerms();
   const usual = USUAL[visitType];
@@ -57,4 +60,4 @@ export function RelationInput({ visitType, ...field }: RelationInputProps) {
       )}
     </>
   );
-}
+});
