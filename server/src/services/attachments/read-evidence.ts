@@ -18,14 +18,20 @@ export async function* readEvidence(
   yield* readPieces(access, await piecesOf(access.db, { id: attachmentId }));
 }
 
-export async function readWholeEvidence(
+export async function joinPieces(
   access: MediaAccess,
-  attachmentId: string,
+  pieces: readonly Piece[],
 ): Promise<Buffer> {
-  const pieces: Buffer[] = [];
-  for await (const piece of readEvidence(access, attachmentId)) {
-    pieces.push(piece);
+  const parts: Buffer[] = [];
+  for await (const part of readPieces(access, pieces)) {
+    parts.push(part);
   }
   // Most photos are one piece, and a copy of each would keep the garbage collector busy.
-  return pieces.length === 1 ? pieces[0]! : Buffer.concat(pieces);
+  return parts.length === 1 ? parts[0]! : Buffer.concat(parts);
 }
+
+export const readWholeEvidence = async (
+  access: MediaAccess,
+  attachmentId: string,
+): Promise<Buffer> =>
+  joinPieces(access, await piecesOf(access.db, { id: attachmentId }));

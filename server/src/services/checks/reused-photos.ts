@@ -1,9 +1,9 @@
-import type { Verification } from '@doorproof/domain';
+import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { insertRecordSet, recordSet } from '../../db/record-set';
-import { readWholeEvidence } from '../attachments/read-evidence';
+import { joinPieces } from '../attachments/read-evidence';
 import type { MediaAccess } from '../media/encrypted-objects';
 import type { Finding } from './finding';
 import { bucketsOf, likeness, miniatureOf } from './photo-print';
@@ -12,37 +12,73 @@ import { THRESHOLDS } from './thresholds';
 // Bounds the work for a picture that has been used thousands of times.
 const MOST_CANDIDATES = 500;
 
+interface Print {
+  attachmentId: string;
+  miniature: Buffer;
+  buckets: ReturnType<typeof bucketsOf>;
+}
+
+const photoPiecesOf = prepared(
+  (db, { verificationId }: Slots<{ verificationId: string }>) =>
+    db
+      .selectFrom('attachments')
+      .innerJoinLateral(
+        eb =>
+          eb
+            .selectFrom('attachmentPieces')
+            .select(['startByte', 'objectKey'])
+            .whereRef('attachmentId', '=', 'attachments.id')
+            .orderBy('startByte')
+            .as('pieces'),
+        join => join.onTrue(),
+      )
+      .select(['id', 'startByte', 'objectKey'])
+      .where('verificationId', '=', verificationId)
+      .where('kind', '=', sql.lit('photo'))
+      .orderBy('position')
+      .orderBy('startByte'),
+);
+
 const savePrints = prepared(
   (_, { prints }: Slots<{ prints: string }>) => sql`
     ${insertRecordSet('photoPrints', ['attachmentId', 'orgId', 'bucket', 'miniature'], prints)}
     on conflict do nothing`,
 );
 
-const printsIn = prepared(
-  (db, { orgId, buckets }: Slots<{ orgId: string; buckets: number[] }>) =>
-    db
-      .selectFrom('photoPrints')
-      .select(['attachmentId', 'miniature'])
-      .where('bucket', '=', sql<number>`any(${buckets})`)
-      .where('orgId', '=', orgId)
-      .limit(sql.lit(MOST_CANDIDATES)),
+const candidatesFor = prepared(
+  (_, { orgId, sought }: Slots<{ orgId: string; sought: string }>) => sql<{
+    soughtId: string;
+    attachmentId: string;
+    miniature: Buffer;
+  }>`
+    select sought.attachment_id as sought_id, candidate.*
+    from json_to_recordset(${sought}) as sought (attachment_id uuid, buckets integer[]), lateral (
+      select attachment_id, miniature from photo_prints
+      where bucket = any(sought.buckets) and org_id = ${orgId} and attachment_id <> sought.attachment_id
+      limit ${sql.lit(MOST_CANDIDATES)}
+    ) as candidate`,
 );
 
-/** The ids of the organisation's photos that show the same picture. */
-export async function findSamePicture(
+/** Pairs each print with the organisation's other photos that show the same picture. */
+export async function findSamePictures(
   db: Db,
   orgId: string,
-  miniature: Buffer,
-): Promise<string[]> {
-  const candidates = await printsIn(db, {
-    orgId,
-    buckets: bucketsOf(miniature),
-  });
-  return candidates
-    .filter(
-      print => likeness(miniature, print.miniature) >= THRESHOLDS.photoLikeness,
-    )
-    .map(print => print.attachmentId);
+  prints: readonly Print[],
+): Promise<{ attachmentId: string; otherIds: string[] }[]> {
+  const sought = recordSet(
+    prints.map(({ attachmentId, buckets }) => ({ attachmentId, buckets })),
+  );
+  const candidates = await candidatesFor(db, { orgId, sought });
+  return prints.map(({ attachmentId, miniature }) => ({
+    attachmentId,
+    otherIds: candidates
+      .filter(
+        other =>
+          other.soughtId === attachmentId &&
+          likeness(miniature, other.miniature) >= THRESHOLDS.photoLikeness,
+      )
+      .map(other => other.attachmentId),
+  }));
 }
 
 const usesOf = (db: Db, attachmentIds: string[]) =>
@@ -100,38 +136,43 @@ function* findingsAmong(
   }
 }
 
+async function printsOf(access: MediaAccess, verificationId: string) {
+  const photos = groupBy(
+    await photoPiecesOf(access.db, { verificationId }),
+    piece => piece.id,
+  );
+  const prints: Print[] = [];
+  for (const [attachmentId, pieces] of Object.entries(photos)) {
+    const miniature = await miniatureOf(await joinPieces(access, pieces));
+    if (miniature) {
+      prints.push({ attachmentId, miniature, buckets: bucketsOf(miniature) });
+    }
+  }
+  return prints;
+}
+
 export async function findReusedPhotos(
   access: MediaAccess,
   orgId: string,
-  visit: Verification,
+  verificationId: string,
 ): Promise<Finding[]> {
   const { db } = access;
-  const prints = [];
-  for (const { id } of visit.attachments.filter(
-    file => file.kind === 'photo',
-  )) {
-    const miniature = await miniatureOf(await readWholeEvidence(access, id));
-    if (miniature) {
-      prints.push({
-        attachmentId: id,
-        orgId,
-        bucket: bucketsOf(miniature)[0],
-        miniature,
-      });
-    }
-  }
+  const prints = await printsOf(access, verificationId);
+  const rows = prints.map(({ buckets: [bucket], ...print }) => ({
+    ...print,
+    orgId,
+    bucket,
+  }));
   // Saved before the search, so that of two visits checked at once at least one finds the other.
-  await savePrints(db, { prints: recordSet(prints) });
+  await savePrints(db, { prints: recordSet(rows) });
 
   const findings: Finding[] = [];
-  for (const { attachmentId, miniature } of prints) {
-    const others = (await findSamePicture(db, orgId, miniature)).filter(
-      id => id !== attachmentId,
-    );
-    if (others.length > 0) {
+  const matches = await findSamePictures(db, orgId, prints);
+  for (const { attachmentId, otherIds } of matches) {
+    if (otherIds.length > 0) {
       findings.push(
         ...findingsAmong(
-          await usesOf(db, [attachmentId, ...others]),
+          await usesOf(db, [attachmentId, ...otherIds]),
           attachmentId,
         ),
       );

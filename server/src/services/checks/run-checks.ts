@@ -1,5 +1,5 @@
 import type { Flag } from '@doorproof/domain';
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -59,7 +59,7 @@ async function saveFindings(
   const touched = [checked, ...findings];
   const cases = await lockCases(trx, {
     orgId: checked.orgId,
-    ids: touched.map(visit => visit.caseId),
+    ids: uniq(touched.map(visit => visit.caseId)),
   });
   const visits = await readFlags(trx, {
     ids: touched.map(visit => visit.verificationId),
@@ -108,7 +108,7 @@ export async function runChecks(
     throw new Error(`The visit ${verificationId} is missing`);
   }
   const findings = [
-    ...(await findReusedPhotos(access, orgId, visit)),
+    ...(await findReusedPhotos(access, orgId, verificationId)),
     ...(await checkWhereabouts(access.db, verificationId)),
     ...conductFlags(visit, records.slice(0, index)).map(flag => ({
       caseId,
