@@ -284,6 +284,16 @@ describe('input', () => {
     ).toMatchObject({ field, code });
   });
 
+  test('is not asked for 0 or more where 0 is refused', () => {
+    const { gpsAccuracyM, failedCaptures } = ROUTES.sendVerification.body.shape;
+    expect(check(gpsAccuracyM, 0).problems).toMatchObject([
+      { code: 'invalid' },
+    ]);
+    expect(check(failedCaptures, -1).problems).toMatchObject([
+      { code: 'too_small', values: { min: 0 } },
+    ]);
+  });
+
   test('loses what a database cannot store, and keeps the rest', () => {
     expect(fields.text(5).parse(' क\0\ud800🙂\nb ')).toBe('क🙂\nb');
   });

@@ -196,6 +196,15 @@ describe('importing a region', () => {
     });
   });
 
+  it('knows a postcode that is mapped as a locality', async () => {
+    await storeRegion(
+      server.db,
+      'plains',
+      mapped([20, 20, { 'addr:suburb': '771234' }]),
+    );
+    expect((await best('771234')).precision).toBe('postcode');
+  });
+
   it('serves the old places until the new are whole', async () => {
     await storeRegion(
       server.db,

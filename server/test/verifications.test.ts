@@ -466,6 +466,26 @@ test('a thumbnail is upright, and is made only once', async ({ agency }) => {
   expect(put).toHaveBeenCalledTimes(writesBefore + 1);
 });
 
+test('a file that the store has lost is refused as damaged, and logged', async ({
+  agency,
+}) => {
+  const { record } = await agency.submitVisit(await agency.addCase());
+  const remoteHandle = record.attachments[0].id;
+  const { objectKey } = await server.db
+    .selectFrom('attachmentPieces')
+    .select('objectKey')
+    .where('attachmentId', '=', remoteHandle)
+    .executeTakeFirstOrThrow();
+  await rm(join(server.mediaDir, objectKey));
+  const logged = vi.spyOn(server.container.logger, 'error').mockClear();
+  expectRefusal(
+    await agency.supervisor.send('getAttachment', { params: { remoteHandle } }),
+    422,
+    'evidence_damaged',
+  );
+  expect(logged).toHaveBeenCalledOnce();
+});
+
 test('a route answers 503 when its database connection is cut, and then recovers', async ({
   agency,
 }) => {

@@ -43,7 +43,7 @@ function explainIssue(issue: z.core.$ZodIssue): Omit<Problem, 'field'> {
     }
     return { code: issue.origin === 'string' ? 'too_long' : 'too_big', values };
   }
-  if (issue.code === 'too_small') {
+  if (issue.code === 'too_small' && issue.inclusive) {
     return issue.origin === 'array'
       ? { code: 'required' }
       : { code: 'too_small', values: { min: Number(issue.minimum) } };

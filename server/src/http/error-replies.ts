@@ -2,6 +2,7 @@ import { Refusal } from '@doorproof/domain';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { codeOf, isDatabaseOutage, traceOf } from '../db/failures';
+import { DamagedObjectError } from '../services/media/encrypted-objects';
 import { MediaStoreError } from '../services/media/media-store';
 import { sendJson } from './replies';
 
@@ -14,6 +15,9 @@ export const replyNotFound: RequestHandler = () => {
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (error instanceof DamagedObjectError) {
+    return new Refusal('evidence_damaged');
   }
   // Express marks what is the request's own fault, such as a broken escape or an impossible range.
   if (
@@ -34,7 +38,7 @@ export const replyWithError =
     const refusal = refusalFor(error);
     const code = codeOf(error);
     const readerLeft = code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (refusal !== error && refusal.status >= 500 && !readerLeft) {
+    if (refusal !== error && refusal.code !== 'bad_request' && !readerLeft) {
       const stack = traceOf(error);
       logger.error({ method, path, code, stack }, 'A request failed');
     }

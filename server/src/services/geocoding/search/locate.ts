@@ -1,7 +1,7 @@
 import { haversineM, LIMITS, type Point } from '@doorproof/domain';
 import { capitalize, maxBy, sumBy, uniqBy } from 'es-toolkit';
 import { DOOR_BY_LOCALITY, type PlaceKind } from '../places';
-
+import { wordsOfStandardName } from '../text/parse-address';
 import { bestFit, GOOD_FIT, type Clue } from './clues';
 import type { Leads } from './gather';
 import type { KnownPlace } from './gazetteer';
@@ -128,6 +128,12 @@ const areaAround = (point: Point, clues: Clue[]) =>
   bestAround(point, clues, 'postcode') ??
   bestAround(point, clues, 'city');
 
+/** Some mappers give a postcode as the name of a locality. */
+const precisionOf = ({ kind, name }: KnownPlace): PlaceKind =>
+  wordsOfStandardName(name).every(word => word.type === 'postcode')
+    ? 'postcode'
+    : kind;
+
 /** The middle of a door's own locality is no rival to the door. */
 const holdsDoor = ({ place, named }: Candidate, door: KnownPlace) =>
   door.kind === 'building' &&
@@ -160,7 +166,7 @@ function guessAt(
   return {
     ...middleOfOdds(score, best.place, area.radiusM),
     label: area.label,
-    precision: area.kind,
+    precision: precisionOf(area),
   };
 }
 
