@@ -382,6 +382,40 @@ describe('storage', () => {
     expect(app.draftOf(door)).toEqual(before);
   });
 
+  test('a draft can be discarded while it is full, and its start still reaches the server', async () => {
+    const { app, api, door, phone, clock } = await signedInExecutive();
+    phone.online.set(false);
+    const id = await app.fill(door);
+    phone.storage.full = true;
+
+    expect(await app.field.drafts.discard(id)).toBeNull();
+    expect(app.draftOf(door)).toBeUndefined();
+    expect(phone.storage.folder.size).toBe(0);
+    expect(phone.storage.store.has(`visit:${id}`)).toBe(false);
+
+    phone.storage.full = false;
+    await clock.advance(MINUTE_MS);
+    await app.restart();
+    phone.online.set(true);
+    await settle();
+    expect(api.caseFile(door).case.status).toBe('in_progress');
+  });
+
+  test('a submitted visit cannot be discarded while it is full', async () => {
+    const { app, door, phone } = await signedInExecutive();
+    phone.online.set(false);
+    const id = await app.fill(door);
+    await app.submit(door);
+    const { record } = app.visitOf(door);
+    phone.storage.full = true;
+
+    await app.field.drafts.discard(id);
+    await app.restart();
+
+    expect(app.visitOf(door)).toMatchObject({ stage: 'queued', record });
+    expect(phone.storage.folder.size).toBe(record.attachments.length);
+  });
+
   test('words typed while it was full are stored once there is room', async () => {
     const { app, door, phone, clock } = await signedInExecutive();
     const id = await app.start(door);

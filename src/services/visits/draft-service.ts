@@ -138,15 +138,16 @@ export function createDraftService(
       }),
     );
 
-  /** Deletes a draft, or a failed visit that nothing else can help. */
-  const discard = (visitId: string) =>
-    mishapOfSaving(
-      ledger.commit(visitId, visit =>
-        visit.stage === 'draft' || remedyFor(visit) === 'discard'
-          ? discarded(visit)
-          : visit,
-      ),
+  /** Deletes a draft, or a failed visit that nothing else can help, even on a full phone. */
+  function discard(visitId: string): Promise<Mishap | null> {
+    const change = (visit: Visit) =>
+      visit.stage === 'draft' || remedyFor(visit) === 'discard'
+        ? discarded(visit)
+        : visit;
+    return mishapOfSaving(
+      ledger.commit(visitId, change).catch(() => ledger.shed(visitId, change)),
     );
+  }
 
   return {
     start,

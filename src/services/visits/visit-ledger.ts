@@ -122,6 +122,20 @@ export function createVisitLedger(
       await release(fileNamesOf(before));
     });
 
+  /** For a change that empties a visit, when there is no room to store it: deletes first, and stores what is left next. */
+  async function shed(id: string, change: Change): Promise<void> {
+    await turn.runExclusive(async () => {
+      const before = get(id);
+      const visit = before && change(before);
+      if (visit && visit !== before) {
+        await storage.removeItem(KEY_PREFIX + id);
+        dispatch(visitChanged({ visit, saveState: 'saving' }));
+        await release(fileNamesOf(before));
+      }
+    });
+    await save(id);
+  }
+
   const add = (create: (sequence: number) => Visit | undefined) =>
     turn.runExclusive(async () => {
       const visit = create(
@@ -150,7 +164,7 @@ export function createVisitLedger(
     );
   }
 
-  return { get, load, add, note, commit, removeWhere, release, flush };
+  return { get, load, add, note, commit, shed, removeWhere, release, flush };
 }
 
 export type VisitLedger = ReturnType<typeof createVisitLedger>;
