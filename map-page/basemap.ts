@@ -12,6 +12,10 @@ type Archive = PmtilesSource['p'];
 export function createBasemap(map: LeafletMap) {
   const group = layerGroup().addTo(map);
   const waiting = new Map<string, ((base64: string | null) => void)[]>();
+  // A tile is painted once, so its names can't wait for a font as a caption does.
+  const fontsLoaded = Promise.allSettled(
+    Array.from(document.fonts, face => face.load()),
+  );
 
   const request = (key: string) =>
     new Promise<string | null>(resolve => {
@@ -27,6 +31,7 @@ export function createBasemap(map: LeafletMap) {
       async getZxy(z, x, y) {
         const key = [z, x, y].join('/');
         const base64 = keys.has(key) ? await request(key) : null;
+        await fontsLoaded;
         return base64
           ? { data: toByteArray(base64).slice().buffer }
           : undefined;

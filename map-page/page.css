@@ -26,7 +26,7 @@ body.dark {
 }
 
 #map {
-  font-family: 'Noto Sans', system-ui, sans-serif;
+  font-family: 'Noto Sans', 'Noto Sans Devanagari', system-ui, sans-serif;
   -webkit-tap-highlight-color: transparent;
   outline-offset: -2px;
 }

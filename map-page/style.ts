@@ -37,7 +37,7 @@ const DETAILS = [
 ] as const;
 
 const font = (weight: number, size: number) =>
-  `${weight} ${size}px "Noto Sans", system-ui, sans-serif`;
+  `${weight} ${size}px "Noto Sans", "Noto Sans Devanagari", system-ui, sans-serif`;
 
 const widthByZoom = (widths: number[], extra = 0) =>
   exp(

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
 
@@ -22,14 +23,33 @@ async function bundle() {
   };
 }
 
+/** A computer may have no font for Hindi, so the page carries the one that the server prints with. */
+async function devanagariFace(): Promise<string> {
+  const server = createRequire(new URL('../server/', import.meta.url));
+  const file = server.resolve(
+    '@expo-google-fonts/noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf',
+  );
+  return `@font-face {
+  font-family: 'Noto Sans Devanagari';
+  font-weight: 400 700;
+  unicode-range: U+900-97F, U+200C-200D;
+  src: url(data:font/ttf;base64,${await readFile(file, 'base64')});
+}`;
+}
+
 /** Writes page.html: the whole map page in one file, whose policy allows it no request. */
-export async function buildMapPage(folder: string): Promise<void> {
+export async function buildMapPage(
+  folder: string,
+  { withFont = true } = {},
+): Promise<void> {
   const { script, style } = await bundle();
+  const font = withFont ? await devanagariFace() : '';
   const policy = [
     "default-src 'none'",
     "base-uri 'none'",
     "form-action 'none'",
     'img-src data:',
+    'font-src data:',
     "style-src 'unsafe-inline'",
     `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
   ].join('; ');
@@ -42,7 +62,7 @@ export async function buildMapPage(folder: string): Promise<void> {
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Map</title>
-<style>${style}</style>
+<style>${style}${font}</style>
 <div id="map"></div>
 <script>${script}</script>
 </html>

@@ -14,7 +14,8 @@ for (const [name, weight] of Object.entries(WEIGHTS)) {
   );
 }
 
-await buildMapPage('assets/map');
+// Android and iOS have Devanagari of their own.
+await buildMapPage('assets/map', { withFont: false });
 
 // Not a postinstall script, which would fail in the server-only install.
 await execa({

@@ -68,6 +68,16 @@ describe("an executive's Map tab", () => {
     expect(mapRequests).toEqual(['/desk/map/page.html']);
   });
 
+  test('brings its own font for Hindi', async () => {
+    const loaded = await map.locator('#map').evaluate(async element => {
+      const { font } = getComputedStyle(element);
+      const faces = await document.fonts.load(font, 'पता');
+      return faces.map(face => face.status);
+    });
+    expect(loaded).toEqual(['loaded']);
+    expect(mapRequests).toEqual(['/desk/map/page.html']);
+  });
+
   test('shows a name as text', async () => {
     await map
       .getByRole('button', { name: `${MARKUP}, Referred back` })
