@@ -1,6 +1,7 @@
 import { DAY_MS, LIMITS, Refusal } from '@doorproof/domain';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   choose,
   createStage,
@@ -194,6 +195,16 @@ describe('Reports', () => {
 
     expectText('Visited Vani');
     expect(screen.queryByText('Waiting Wasim')).toBeNull();
+  });
+
+  test("Android's Back returns from one executive's report to the whole", async () => {
+    const listening = jest.spyOn(BackHandler, 'addEventListener');
+    const { executive } = await openReports();
+    await tap(executive.name);
+    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+
+    await happen(listening.mock.lastCall[1]);
+    expect(screen.getByRole('button', { name: 'Export' })).toBeVisible();
   });
 
   test("one client's CSV goes to the share sheet, after a failure that is shown", async () => {

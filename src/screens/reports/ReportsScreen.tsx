@@ -19,6 +19,7 @@ import { Breakdown } from './Breakdown';
 import { ExecutiveTable } from './ExecutiveTable';
 import { ExportDialog } from './ExportDialog';
 import { ReportFilters } from './ReportFilters';
+import { useAndroidBack } from './useAndroidBack';
 import { useReportRange } from './useReportRange';
 
 export function ReportsScreen({ route, navigation }: TabProps<'Reports'>) {
@@ -41,6 +42,8 @@ export function ReportsScreen({ route, navigation }: TabProps<'Reports'>) {
   };
   const showExecutive = (assigneeId?: string) =>
     navigation.navigate('Reports', { ...route.params, assigneeId });
+  const showWhole = executive && (() => showExecutive(undefined));
+  useAndroidBack(showWhole);
   const openCases = (chosen: CaseFilters) =>
     navigation.navigate('Cases', {
       ...range,
@@ -53,7 +56,7 @@ export function ReportsScreen({ route, navigation }: TabProps<'Reports'>) {
       title={executive?.name ?? t('common.tabs.Reports')}
       width="broad"
       scrollKey={executive?.id}
-      onBack={executive && (() => showExecutive(undefined))}
+      onBack={showWhole}
       onRefresh={refresh}
       actions={<RefreshButton busy={report.isFetching} />}
     >
