@@ -4,7 +4,7 @@ import { hashPassword } from '../../server/src/services/accounts/password-hashes
 import { noteSync } from '../../server/src/services/cases/phone-syncs';
 import { LOGINS, TEST_PASSWORD, type TestLogin } from '../logins';
 import { sampleAddresses, type Town } from '../town';
-import { playStory, TIME_ZONE, type Acting } from './play-story';
+import { assignStory, playStory, TIME_ZONE, type Acting } from './play-story';
 import { STORIES } from './stories';
 
 const SYNCS = [
@@ -70,8 +70,18 @@ export async function seedAgency(
     clock: { now: () => new Date(at) },
   });
 
+  // One at a time and the oldest first, so that references rise with the date.
+  const assigned = [];
+  for (const [number, story] of [...STORIES.entries()].reverse()) {
+    const place = places.get(story.customerName)!;
+    const created = await assignStory(story, number, acting, place);
+    assigned.push({ created, story, number });
+  }
+
   await Promise.all([
-    ...STORIES.map((story, number) => playStory(story, number, acting, places)),
+    ...assigned.map(({ created, story, number }) =>
+      playStory(created, story, number, acting, places),
+    ),
     ...SYNCS.map(({ login, minutesAgo, unsent }) =>
       noteSync(acting(login, Date.now() - minutesAgo * MINUTE_MS), unsent),
     ),

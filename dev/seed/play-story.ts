@@ -4,6 +4,7 @@ import {
   HOUR_MS,
   isOpen,
   MINUTE_MS,
+  type Case,
   type NewCase,
 } from '@doorproof/domain';
 import { format } from 'date-fns/format';
@@ -65,7 +66,31 @@ function detailsOf(
   };
 }
 
+/** Whoever acts in a story, at so many minutes after its visit began. */
+function castOf(number: number, acting: Acting) {
+  const playedBy = (login: TestLogin) => (minutes: number) =>
+    acting(login, visitTime(number) + minutes * MINUTE_MS);
+  return {
+    supervisor: playedBy(LOGINS.supervisor),
+    executive: playedBy(EXECUTIVES[number % EXECUTIVES.length]!),
+  };
+}
+
+export function assignStory(
+  story: Story,
+  number: number,
+  acting: Acting,
+  place: SampleAddress,
+): Promise<Case> {
+  const { supervisor, executive } = castOf(number, acting);
+  return createCase(supervisor(-23 * 60), {
+    ...detailsOf(story, number, place),
+    assigneeId: executive(0).caller.id,
+  });
+}
+
 export async function playStory(
+  created: Case,
   story: Story,
   number: number,
   acting: Acting,
@@ -73,16 +98,8 @@ export async function playStory(
 ): Promise<void> {
   const { customerName, madeAt = customerName, status, referral } = story;
   const startedAt = visitTime(number);
-  const playedBy = (login: TestLogin) => (minutes: number) =>
-    acting(login, startedAt + minutes * MINUTE_MS);
-  const supervisor = playedBy(LOGINS.supervisor);
-  const executive = playedBy(EXECUTIVES[number % EXECUTIVES.length]!);
-
+  const { supervisor, executive } = castOf(number, acting);
   const place = places.get(customerName)!;
-  const created = await createCase(supervisor(-23 * 60), {
-    ...detailsOf(story, number, place),
-    assigneeId: executive(0).caller.id,
-  });
   const { id } = created;
   const occasion = { number, startedAt, door: places.get(madeAt)! };
 
