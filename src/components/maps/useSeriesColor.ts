@@ -12,9 +12,9 @@ export function useSeriesColor(): (series: number) => string {
   return useCallback(
     series => {
       const hue = Math.round(BRAND_HUE + series * GOLDEN_ANGLE) % 360;
-      // The hues start to come round again after eight.
-      const lightness =
-        LIGHTNESS[dark ? 'dark' : 'light'][Math.floor(series / 8) % 2];
+      // Series that are three, five or eight apart come near in hue, so the shade alternates too.
+      const shade = (series + Math.floor(series / 8)) % 2;
+      const lightness = LIGHTNESS[dark ? 'dark' : 'light'][shade];
       return `hsl(${hue}, 72%, ${lightness}%)`;
     },
     [dark],
