@@ -7,17 +7,17 @@ import {
   SettingsProvider,
   ToastProvider,
 } from './src/components';
-import { Navigation } from './src/navigation';
+import { Navigation, type NavigationProps } from './src/navigation';
 import type { Platform } from './src/platform';
 import { RuntimeProvider } from './src/redux';
 import { CrashScreen, RootedWarning, StartupGate } from './src/screens/startup';
 import { runtimeOf } from './src/services';
 
-interface AppProps {
+export interface AppProps extends NavigationProps {
   platform: Platform;
 }
 
-export default function App({ platform }: AppProps) {
+export default function App({ platform, fieldScreens }: AppProps) {
   return (
     <RuntimeProvider runtime={runtimeOf(platform)}>
       <GestureHandlerRootView>
@@ -31,7 +31,7 @@ export default function App({ platform }: AppProps) {
                 <ConfirmProvider>
                   <ToastProvider>
                     <StartupGate>
-                      <Navigation />
+                      <Navigation fieldScreens={fieldScreens} />
                       <RootedWarning />
                     </StartupGate>
                   </ToastProvider>

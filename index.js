@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
+import { FIELD_SCREENS } from './src/navigation/field-screens';
 import {
   createNativePlatform,
   registerHeadlessTurn,
@@ -11,7 +12,9 @@ import { runtimeOf } from './src/services';
 
 const platform = createNativePlatform();
 
-const Doorproof = () => <App platform={platform} />;
+const Doorproof = () => (
+  <App platform={platform} fieldScreens={FIELD_SCREENS} />
+);
 
 AppRegistry.registerComponent(name, () => Doorproof);
 registerHeadlessTurn(() => runtimeOf(platform).backgroundTurn());

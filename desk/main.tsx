@@ -1,4 +1,4 @@
 import { mountApp } from './mount-app';
 import { browserPlatform, deskKit } from './platform';
 
-mountApp({ ...browserPlatform('desk'), desk: deskKit });
+mountApp({ platform: { ...browserPlatform('desk'), desk: deskKit } });

@@ -1,13 +1,10 @@
 import { createRoot } from 'react-dom/client';
-import App from '../App';
-import type { Platform } from '../src/platform';
+import App, { type AppProps } from '../App';
 import { keepModalsDescribed } from './modal-labels';
 import { pressOnSpace } from './space-key';
 
-export function mountApp(platform: Platform): void {
+export function mountApp(props: AppProps): void {
   window.addEventListener('keydown', pressOnSpace, true);
   keepModalsDescribed();
-  createRoot(document.getElementById('root')!).render(
-    <App platform={platform} />,
-  );
+  createRoot(document.getElementById('root')!).render(<App {...props} />);
 }

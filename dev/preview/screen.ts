@@ -1,5 +1,6 @@
 import { pinOf, type Point } from '@doorproof/domain';
 import { mountApp } from '../../desk/mount-app';
+import { FIELD_SCREENS } from '../../src/navigation/field-screens';
 import { selectShownCases, selectUser } from '../../src/redux';
 import { runtimeOf } from '../../src/services';
 import { TEST_PASSWORD } from '../logins';
@@ -36,4 +37,4 @@ async function switchTo(email: string): Promise<void> {
 }
 
 listen(call => call.kind === 'sign_in' && void switchTo(call.email));
-mountApp(platform);
+mountApp({ platform, fieldScreens: FIELD_SCREENS });

@@ -3,10 +3,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform, useTheme } from '../hooks';
 import { deskAddresses } from './desk-addresses';
+import type { FieldScreens } from './field-screens';
+import { FieldScreensContext } from './field-screens-context';
 import { RootStack } from './RootStack';
 import { useTabNames } from './useTabs';
 
-export function Navigation() {
+export interface NavigationProps {
+  /** Given with every platform that has a `field` part. */
+  fieldScreens?: FieldScreens;
+}
+
+export function Navigation({ fieldScreens }: NavigationProps) {
   const { t } = useTranslation();
   const { desk } = usePlatform();
   const tabs = useTabNames();
@@ -35,7 +42,9 @@ export function Navigation() {
       linking={linking}
       documentTitle={{ formatter: (_options, route) => titleOf(route?.name) }}
     >
-      <RootStack />
+      <FieldScreensContext value={fieldScreens}>
+        <RootStack />
+      </FieldScreensContext>
     </NavigationContainer>
   );
 }

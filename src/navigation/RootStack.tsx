@@ -1,6 +1,6 @@
 import { supervises, type User } from '@doorproof/domain';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentProps } from 'react';
+import { useContext, type ComponentProps } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePlatform } from '../hooks';
 import type { Platform } from '../platform';
@@ -11,13 +11,13 @@ import {
   SetPasswordScreen,
   SignInScreen,
 } from '../screens/auth';
-import { CaseDetailScreen } from '../screens/cases';
 import { ImportScreen } from '../screens/intake';
 import { PasswordScreen } from '../screens/profile';
 import { CaseFileScreen, CaseFormScreen } from '../screens/supervise';
 import { ActivityScreen, UserScreen, UsersScreen } from '../screens/users';
-import { VisitScreen } from '../screens/visit';
 import type { StackRoutes } from '../types/routes';
+import type { FieldScreens } from './field-screens';
+import { FieldScreensContext } from './field-screens-context';
 import { RailLayout } from './RailLayout';
 import { Tabs } from './Tabs';
 
@@ -30,7 +30,8 @@ const renderLayout = (props: ComponentProps<typeof RailLayout>) => (
 function screensFor(
   user: User | null,
   passwordPrompt: boolean,
-  { field, desk }: Platform,
+  { desk }: Platform,
+  field: FieldScreens | undefined,
 ) {
   if (!user) {
     return (
@@ -51,8 +52,8 @@ function screensFor(
       <Stack.Screen name="Tabs" component={Tabs} />
       {field && (
         <>
-          <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
-          <Stack.Screen name="Visit" component={VisitScreen} />
+          <Stack.Screen name="CaseDetail" component={field.CaseDetail} />
+          <Stack.Screen name="Visit" component={field.Visit} />
         </>
       )}
       {supervises(user.role) && (
@@ -76,6 +77,7 @@ function screensFor(
 
 export function RootStack() {
   const platform = usePlatform();
+  const field = useContext(FieldScreensContext);
   const { user, passwordPrompt } = useAppSelector(selectSession);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   return (
@@ -85,7 +87,7 @@ export function RootStack() {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false, animation }}
     >
-      {screensFor(user, passwordPrompt, platform)}
+      {screensFor(user, passwordPrompt, platform, field)}
     </Stack.Navigator>
   );
 }

@@ -3,19 +3,18 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { useContext, type PropsWithChildren } from 'react';
 import { Column } from '../components';
 import { usePlatform, useWide } from '../hooks';
-import { CasesScreen } from '../screens/cases';
 import { MapScreen } from '../screens/map';
 import { ProfileScreen } from '../screens/profile';
 import { ReportsScreen } from '../screens/reports';
 import { ReviewScreen } from '../screens/review';
 import { AllCasesScreen } from '../screens/supervise';
-import { SyncScreen } from '../screens/sync';
 import { TodayScreen } from '../screens/today';
 import type { TabRoutes } from '../types/routes';
 import { everyStepInHistory } from './desk-addresses';
+import { FieldScreensContext } from './field-screens-context';
 import { TabBar } from './TabBar';
 import { useSupervises, useTabNames } from './useTabs';
 
@@ -37,6 +36,7 @@ function Page({ children }: PropsWithChildren) {
 
 export function Tabs() {
   const { desk } = usePlatform();
+  const field = useContext(FieldScreensContext);
   const wide = useWide();
   const names = useTabNames();
   const supervisor = useSupervises();
@@ -54,7 +54,7 @@ export function Tabs() {
       )}
       <Tab.Screen
         name="Cases"
-        component={supervisor ? AllCasesScreen : CasesScreen}
+        component={field && !supervisor ? field.Cases : AllCasesScreen}
       />
       <Tab.Screen name="Map" component={MapScreen} />
       {names.includes('Review') && (
@@ -63,9 +63,7 @@ export function Tabs() {
       {names.includes('Reports') && (
         <Tab.Screen name="Reports" component={ReportsScreen} />
       )}
-      {names.includes('Sync') && (
-        <Tab.Screen name="Sync" component={SyncScreen} />
-      )}
+      {field && <Tab.Screen name="Sync" component={field.Sync} />}
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

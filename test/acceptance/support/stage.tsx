@@ -2,6 +2,7 @@ import { afterEach, jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 import App from '../../../App';
+import { FIELD_SCREENS } from '../../../src/navigation/field-screens';
 import type { Platform } from '../../../src/platform';
 import { createFakeApi } from '../../fake-api';
 import { createFakeClock, createFakePhone } from '../../fakes';
@@ -52,7 +53,12 @@ export function createStage() {
     const phone = phoneOf(user);
     const platform = { ...phone.platform, ...parts };
     Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
-    const { unmount } = render(<App platform={platform} />);
+    const { unmount } = render(
+      <App
+        platform={platform}
+        fieldScreens={platform.field && FIELD_SCREENS}
+      />,
+    );
     closeApp = async () => {
       closeApp = async () => {};
       phone.restart();
