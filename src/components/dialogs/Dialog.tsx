@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDiscardQuestion, useTheme } from '../../hooks';
 import { SIZE, SPACE } from '../../themes';
+import { Unpinned } from '../text';
 import { DialogCard, type DialogContent } from './DialogCard';
 
 interface DialogProps extends DialogContent {
@@ -44,16 +45,18 @@ export function Dialog({ unsaved, onClose, ...content }: DialogProps) {
           { paddingTop: insets.top, paddingBottom: insets.bottom },
         ]}
       >
-        <DialogCard {...content} hidden={asking} onClose={close} />
-        {/* Not a second modal: when two close at once, iOS can leave one over the app. */}
-        {asking && (
-          <DialogCard
-            {...question}
-            ref={takeFocus}
-            onConfirm={onClose}
-            onClose={close}
-          />
-        )}
+        <Unpinned>
+          <DialogCard {...content} hidden={asking} onClose={close} />
+          {/* Not a second modal: when two close at once, iOS can leave one over the app. */}
+          {asking && (
+            <DialogCard
+              {...question}
+              ref={takeFocus}
+              onConfirm={onClose}
+              onClose={close}
+            />
+          )}
+        </Unpinned>
       </KeyboardAwareScrollView>
     </Modal>
   );

@@ -20,6 +20,11 @@ export function Pinned({ children }: PropsWithChildren) {
   return <LargestScale value={1.3}>{children}</LargestScale>;
 }
 
+/** Lifts that limit for what scrolls but is opened from such a part. */
+export function Unpinned({ children }: PropsWithChildren) {
+  return <LargestScale value={undefined}>{children}</LargestScale>;
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
