@@ -47,6 +47,36 @@ export function ownershipContract(open: OpenAgency) {
     expectKeptAsRefused(await repeat(visit));
   });
 
+  it('tells a former holder that their visit was accepted, and nothing of the case', async () => {
+    const found = await agency.newCase();
+    const visit = await agency.submit(found);
+    await agency.review(found, { decision: 'refer_back', note: 'Go again.' });
+    expect((await repeat(visit)).data.case.status).toBe('referred_back');
+
+    await agency.reassign(found, { assigneeId: colleague.id, note: 'Late.' });
+    expect((await repeat(visit)).data).toMatchObject({
+      verification: { state: 'accepted', attempt: 1 },
+      case: null,
+    });
+  });
+
+  it('does not tell a former holder how far away the pin now is', async () => {
+    const found = await agency.newCase();
+    await agency.supervisor.patch(`/cases/${found.id}`, {
+      assigneeId: colleague.id,
+      addrLat: found.addrLat + 0.1,
+      addrLon: found.addrLon,
+    });
+    const { reply } = await agency.sendRecord(found);
+    expect(reply.data.verification).toMatchObject({
+      distanceM: null,
+      locationMismatch: false,
+      flags: [],
+    });
+    const [kept] = (await agency.caseFile(found)).verifications;
+    expect(kept.distanceM).toBeGreaterThan(10_000);
+  });
+
   it('refuses the visit of a second phone', async () => {
     const found = await agency.newCase();
     await agency.submit(found);

@@ -21,7 +21,7 @@ import {
   type Records,
 } from './records';
 
-const maySee = (caller: User, found: Case) =>
+export const maySee = (caller: User, found: Case) =>
   supervises(caller.role) || found.assigneeId === caller.id;
 
 const isListedFor = (caller: User, found: Case) =>

@@ -3,6 +3,7 @@ import {
   allows,
   assessVisit,
   evidenceTypeOf,
+  forFormerHolder,
   isOpen,
   pointOf,
   Refusal,
@@ -11,7 +12,12 @@ import {
   type Attachment,
   type Submission,
 } from '@doorproof/domain';
-import { caseFor, maySeeVisit, visitFor } from './case-reading-handlers';
+import {
+  caseFor,
+  maySee,
+  maySeeVisit,
+  visitFor,
+} from './case-reading-handlers';
 import { addressAt } from './place-handlers';
 import {
   audit,
@@ -144,11 +150,13 @@ export const visitHandlers: Handlers = {
     if (visit.sentAs !== JSON.stringify(body)) {
       throw new Refusal('id_reused');
     }
-    const verification = verificationSchema.parse(visitFor(caller, visit));
+    const isSeen = maySee(caller, visited);
+    const whole = verificationSchema.parse(visitFor(caller, visit));
+    const verification = isSeen ? whole : forFormerHolder(whole);
     if (visit.state === 'refused') {
       throw new Refusal('case_not_assigned', { beside: { verification } });
     }
-    return { verification, case: caseFor(caller, visited) };
+    return { verification, case: isSeen ? caseFor(caller, visited) : null };
   },
 
   sendAttachment(call) {

@@ -16,7 +16,12 @@ export const VERIFICATION_ROUTES = {
     summary: 'Send the record of a visit. Safe to repeat',
     access: 'user',
     body: submissionSchema,
-    reply: z.object({ verification: verificationSchema, case: caseSchema }),
+    reply: z.object({
+      verification: verificationSchema,
+      case: z
+        .union([caseSchema, z.null()])
+        .describe('Null once the case has gone to someone else'),
+    }),
   },
   sendAttachment: {
     method: 'post',

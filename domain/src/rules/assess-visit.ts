@@ -61,3 +61,17 @@ export function assessVisit(
   }
   return { distanceM, locationMismatch, flags };
 }
+
+/**
+ * A visit as its sender may see it once the case is another's. A refused one was measured against
+ * a pin that may have moved since they held it, and three distances would give that pin away.
+ */
+export const forFormerHolder = (visit: Verification): Verification =>
+  visit.state === 'refused'
+    ? {
+        ...visit,
+        distanceM: null,
+        locationMismatch: false,
+        flags: visit.flags.filter(({ code }) => code !== 'location_mismatch'),
+      }
+    : visit;

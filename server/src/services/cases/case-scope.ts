@@ -28,6 +28,10 @@ export const visibleCases = (db: Db, caller: Caller) =>
       query.where('cases.assigneeId', '=', caller.id),
     );
 
+/** The same rule, for a case that is already in hand. */
+export const seesCase = (caller: Caller, { assigneeId }: Case): boolean =>
+  supervises(caller.role) || assigneeId === caller.id;
+
 export type CaseQuery = ReturnType<typeof visibleCases>;
 
 const findHolder = prepared(

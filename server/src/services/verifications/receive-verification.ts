@@ -1,12 +1,14 @@
 import {
   allows,
   assessVisit,
+  forFormerHolder,
   isOpen,
   LIMITS,
   pointOf,
   Refusal,
   validateVisit,
   type ApiReply,
+  type Case,
   type Submission,
   type Verification,
 } from '@doorproof/domain';
@@ -20,7 +22,12 @@ import { chainKey } from '../audit/chain';
 import { FILE_FIELDS, submissionFingerprint } from '../audit/fingerprints';
 import { flagsMacOf } from '../audit/flags-mac';
 import type { CaseChange } from '../cases/case-change';
-import { caseFor, requireOnceHeld, verificationFor } from '../cases/case-scope';
+import {
+  caseFor,
+  requireOnceHeld,
+  seesCase,
+  verificationFor,
+} from '../cases/case-scope';
 import { withCase } from '../cases/case-transaction';
 import { reverseGeocode } from '../geocoding/reverse-geocode';
 import { readVerifications, STORED_VISIT_FIELDS } from './read-verifications';
@@ -152,6 +159,13 @@ async function admitOnce(
   return known;
 }
 
+function receiptFor(sender: Caller, stored: Verification, visited: Case) {
+  const verification = verificationFor(sender, stored);
+  return seesCase(sender, visited)
+    ? { verification, case: caseFor(sender, visited) }
+    : { verification: forFormerHolder(verification), case: null };
+}
+
 export async function receiveVerification(
   context: Context,
   submission: Submission,
@@ -172,13 +186,8 @@ export async function receiveVerification(
   const reply = await withCase(
     context,
     submission.caseId,
-    async (change, trx) => ({
-      verification: verificationFor(
-        caller,
-        await admitOnce(trx, change, arrival),
-      ),
-      case: caseFor(caller, change.current),
-    }),
+    async (change, trx) =>
+      receiptFor(caller, await admitOnce(trx, change, arrival), change.current),
   ).catch((error: unknown) => {
     const isTaken =
       violates(error, 'verifications_pkey') ||
