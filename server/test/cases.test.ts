@@ -475,7 +475,11 @@ describe('search', () => {
       'reference',
     ]) {
       const ascending = idsOf(
-        created.toSorted((a, b) => (a[sort] + a.id < b[sort] + b.id ? -1 : 1)),
+        sort === 'createdAt'
+          ? created
+          : created.toSorted((a, b) =>
+              a[sort] + a.id < b[sort] + b.id ? -1 : 1,
+            ),
       );
       for (const [order, from] of [['asc'], ['desc'], ['asc', '2000-01-01']]) {
         const query = { sort, order, from, limit: 4 };

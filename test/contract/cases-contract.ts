@@ -115,6 +115,33 @@ export function casesContract(open: OpenAgency) {
     }
   });
 
+  it.each(['asc', 'desc'])(
+    'lists a batch as if typed in row by row, in %s order',
+    async order => {
+      const { id: assigneeId } = await agency.hire('executive');
+      const cases = Array.from({ length: 12 }, () => ({
+        ...sampleCase(assigneeId),
+        id: randomUUID(),
+      }));
+      await agency.supervisor.post('/cases/batch', { cases });
+      await agency.cancel(cases[6]);
+
+      const listed = [];
+      for (let page; page?.more !== false;) {
+        page = await search({
+          assigneeId,
+          order,
+          limit: 5,
+          cursor: page?.cursor,
+        });
+        listed.push(...page.cases);
+      }
+      expect(idsOf(listed)).toEqual(
+        idsOf(order === 'asc' ? cases : cases.reverse()),
+      );
+    },
+  );
+
   it('edits and cancels a case only while it is Assigned', async () => {
     const found = await agency.newCase({ client: 'Ravi Finance' });
     const edit = () =>

@@ -14,6 +14,8 @@ const CASE_COLUMNS = [
   'submittedAt',
   'chainHead',
 ] as const;
+// Writing `createdAt` back would lose its microseconds.
+const CHANGING_COLUMNS = CASE_COLUMNS.filter(name => name !== 'createdAt');
 const EVENT_COLUMNS = [...EVENT_FIELDS, 'subjectHash', 'mac'] as const;
 
 const writeStatement = (onConflict = sql``) =>
@@ -26,7 +28,7 @@ const writeStatement = (onConflict = sql``) =>
 const insertCases = writeStatement();
 const updateCases = writeStatement(sql`
   on conflict (id) do update
-  set (${columnList(CASE_COLUMNS)}) = (${columnList(CASE_COLUMNS, 'excluded.')})`);
+  set (${columnList(CHANGING_COLUMNS)}) = (${columnList(CHANGING_COLUMNS, 'excluded.')})`);
 
 interface WantedCases {
   orgId: string;

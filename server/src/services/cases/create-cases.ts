@@ -59,8 +59,18 @@ function* problemsIn(
   }
 }
 
+/** Lists are in order of creation, so a batch's cases are created a microsecond apart. */
+function microsecondsBefore(instant: string, count: number): string {
+  const ms = Math.ceil(count / 1000);
+  const rest = String(ms * 1000 - count).padStart(3, '0');
+  return new Date(Date.parse(instant) - ms)
+    .toISOString()
+    .replace('Z', `${rest}Z`);
+}
+
 function openCase(
-  entry: Entry & Pick<Case, 'orgId' | 'reference' | 'assigneeName'>,
+  entry: Entry &
+    Pick<Case, 'orgId' | 'reference' | 'assigneeName' | 'createdAt'>,
   authorship: Authorship,
 ): CaseChange {
   const { actorId, at } = authorship;
@@ -78,7 +88,6 @@ function openCase(
       outcome: null,
       flagCodes: [],
       checksPending: false,
-      createdAt: at,
       statusChangedAt: at,
       updatedAt: at,
       submittedAt: null,
@@ -127,8 +136,13 @@ async function openCases(
   for (const entry of entries) {
     const reference = entry.reference ?? generated.shift()!;
     const assigneeName = names.get(entry.assigneeId)!;
+    const toCome = entries.length - changes.length - 1;
+    const createdAt = microsecondsBefore(authorship.at, toCome);
     changes.push(
-      openCase({ ...entry, orgId, reference, assigneeName }, authorship),
+      openCase(
+        { ...entry, orgId, reference, assigneeName, createdAt },
+        authorship,
+      ),
     );
     if (changes.length % CASES_A_TURN === 0) {
       await nextTurn();
@@ -150,7 +164,10 @@ async function createMissing(
     pathOf,
   );
   await saveNewCases(context.db, changes);
-  changes.forEach(({ current }) => byId.set(current.id, current));
+  for (const { current } of changes) {
+    const createdAt = new Date(current.createdAt).toISOString();
+    byId.set(current.id, { ...current, createdAt });
+  }
   return entries.map(entry => caseFor(context.caller, byId.get(entry.id)!));
 }
 

@@ -105,7 +105,10 @@ export const casesMatching = (
 ): CaseQuery =>
   visibleCases(db, caller).where(where.and([...conditionsOf(caller, filters)]));
 
-function beyondCursor({ cursor, sort, order }: Search): Expression<SqlBool> {
+function beyondCursor(
+  { orgId }: Caller,
+  { cursor, sort, order }: Search,
+): Expression<SqlBool> {
   if (!cursor) {
     return where.lit(true);
   }
@@ -113,10 +116,13 @@ function beyondCursor({ cursor, sort, order }: Search): Expression<SqlBool> {
     cursor,
     z.tuple([SORT_VALUES[sort], fields.id]),
   );
+  // A cursor holds milliseconds, and the cases of a batch are microseconds apart.
+  const exactly = sql<string>`coalesce(
+    (select created_at from cases where id = ${id} and org_id is not distinct from ${orgId}), ${value})`;
   return where(
     where.refTuple(sort, 'id'),
     order === 'asc' ? '>' : '<',
-    where.tuple(value, id),
+    where.tuple(sort === 'createdAt' ? exactly : value, id),
   );
 }
 
@@ -125,7 +131,7 @@ function runsOf(db: Db, caller: Caller, search: Search) {
   const { from, to, sort, order, limit, status } = search;
   const matches = casesMatching(db, caller, search)
     .select(['id', sql.ref(sort).as('sortValue')])
-    .where(beyondCursor(search))
+    .where(beyondCursor(caller, search))
     // This follows from `to`, and lets a list of an old month begin at that month.
     .where(
       to ? where('createdAt', '<', midnight(caller, to, 1)) : where.lit(true),
