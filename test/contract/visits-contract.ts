@@ -89,6 +89,16 @@ export function visitsContract(open: OpenAgency) {
     expect(codesOf(reply)).toEqual([code]);
   });
 
+  it('takes a blank reason as none, which only a Positive may have', async () => {
+    const found = await agency.newCase();
+    const sendAs = async outcome =>
+      (await agency.sendRecord(found, { outcome, reasonCode: '' })).reply.data;
+    expect((await sendAs('negative')).error.problems).toMatchObject([
+      { field: 'reasonCode', code: 'reason_missing' },
+    ]);
+    expect((await sendAs('positive')).verification.reasonCode).toBeNull();
+  });
+
   it('compares X-Device-Time with its own clock', async () => {
     const { body } = sampleVisit(await agency.newCase());
     const ahead = new Date(Date.now() + HOUR_MS).toISOString();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { optionalText, orNull, text } from './fields';
+import { optionalChoice, optionalText, orNull, text } from './fields';
 
 export const OWNERSHIPS = ['owned', 'rented', 'family', 'other'] as const;
 
@@ -43,7 +43,7 @@ export const contactSchema = z.object({
   relation: optionalText(LIMITS.text.name),
   phoneConfirmed: orNull(z.boolean()),
   yearsAtAddress: orNull(z.number()),
-  ownership: orNull(z.enum(OWNERSHIPS)),
+  ownership: optionalChoice(OWNERSHIPS),
   businessName: optionalText(LIMITS.text.name),
   businessNature: optionalText(LIMITS.text.name),
   designation: optionalText(LIMITS.text.name),
@@ -59,10 +59,11 @@ const STORABLE_REMARKS = 10 * LIMITS.remarks.max;
 
 /** The shape of what the executive enters. `validateVisit` holds the rules. */
 export const answersSchema = contactSchema.extend({
-  outcome: orNull(z.enum(OUTCOMES)),
-  reasonCode: orNull(
-    z.enum([...REASONS_BY_OUTCOME.negative, ...REASONS_BY_OUTCOME.untraceable]),
-  ),
+  outcome: optionalChoice(OUTCOMES),
+  reasonCode: optionalChoice([
+    ...REASONS_BY_OUTCOME.negative,
+    ...REASONS_BY_OUTCOME.untraceable,
+  ]),
   remarks: text(STORABLE_REMARKS).default(''),
 });
 export type Answers = z.infer<typeof answersSchema>;

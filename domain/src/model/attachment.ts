@@ -7,6 +7,7 @@ import {
   instant,
   latitude,
   longitude,
+  optionalChoice,
   optionalText,
   orNull,
 } from './fields';
@@ -30,7 +31,7 @@ export type MimeType = (typeof MIME_TYPES)[number];
 export const listedFileSchema = z.object({
   id,
   kind: z.enum(['photo', 'document']),
-  docType: orNull(z.enum(DOC_TYPES)),
+  docType: optionalChoice(DOC_TYPES),
   caption: optionalText(LIMITS.text.caption),
   mime: z.enum(MIME_TYPES),
   sizeBytes: z.int().min(1).max(LIMITS.document.bytes),

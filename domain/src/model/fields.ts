@@ -25,6 +25,17 @@ export const requiredText = (max: number) =>
 export const orNull = <Schema extends z.ZodType>(schema: Schema) =>
   schema.nullable().default(null);
 
+/** A form sends a choice that was not made as an empty text, which reads as null too. */
+export const optionalChoice = <const Value extends string>(
+  values: readonly Value[],
+) =>
+  z
+    .preprocess(
+      (value: Value | '' | null) => (value === '' ? null : value),
+      z.enum(values).nullable(),
+    )
+    .default(null);
+
 export const blankAsNull = (max: number) =>
   text(max)
     .nullable()
