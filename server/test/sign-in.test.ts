@@ -11,6 +11,7 @@ import {
   vi,
 } from 'vitest';
 import { isRightPassword } from '../src/services/accounts/password-hashes';
+import { countRequest } from '../src/services/accounts/rate-limits';
 import { clientFor, startTestServer } from './support';
 
 let server, agency;
@@ -426,4 +427,21 @@ describe('guessing', () => {
     ).toEqual({ 202: 10, 429: 2 });
     expect((await post('requestCode', { email })).status).toBe(202);
   });
+});
+
+test('an account past 12,000 requests waits out the minute, and nobody else does', async () => {
+  const user = await agency.addUser();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  for (let made = 1; made < 12_000; made++) {
+    await countRequest(user.id);
+  }
+  expect((await user.send('pullCases')).status).toBe(200);
+
+  const { status, headers, body } = await user.send('pullCases');
+  expect([status, body.error?.code]).toEqual([429, 'too_many_requests']);
+  expect(headers.get('retry-after')).toBe('60');
+  expect((await agency.executive.send('pullCases')).status).toBe(200);
+
+  vi.setSystemTime(Date.now() + MINUTE_MS);
+  expect((await user.send('pullCases')).status).toBe(200);
 });

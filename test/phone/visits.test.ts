@@ -205,6 +205,19 @@ describe('the outbox', () => {
     }
   });
 
+  test.each(['sendVerification', 'sendAttachment'])(
+    'waits out a 429 to %s, and goes on by itself',
+    async route => {
+      const { app, api, door, clock } = await signedInExecutive();
+      api.refuseNext(route, new Refusal('too_many_requests'));
+      await app.submit(door);
+      expect(app.outbox).toMatchObject([{ state: 'waiting' }]);
+
+      await clock.advance(30 * SECOND_MS);
+      expect(api.caseFile(door).case.status).toBe('submitted');
+    },
+  );
+
   test('sends a whole photo in one request on a good link', async () => {
     const { app, door, phone, requestsTo } = await signedInExecutive();
     phone.camera.shoot = () => sampleJpeg(600_000);

@@ -40,6 +40,7 @@ export const ERRORS_BY_STATUS = {
   },
   429: {
     too_many_tries: 'Too many tries. Wait a little, then try again.',
+    too_many_requests: 'This account is asking too fast. Wait a minute.',
     codes_closed:
       'Too many wrong codes today. Use your password, or ask your admin for a fresh invitation.',
   },

@@ -2,6 +2,7 @@ import { Refusal, SECOND_MS } from '@doorproof/domain';
 import { LRUCache } from 'lru-cache';
 import type { Caller, Container } from '../../container';
 import { prepared, type Slots } from '../../db/prepared';
+import { countRequest } from './rate-limits';
 import { signToken, verifyToken, type Verified } from './tokens';
 
 export const issueAccessToken = (
@@ -31,7 +32,7 @@ const findUser = prepared((db, { id }: Slots<{ id: string }>) =>
     .where('users.id', '=', id),
 );
 
-/** Checks a token's signature once, and its expiry and its user on every request. */
+/** Checks a token's signature once, and its expiry, its rate and its user on every request. */
 export function authenticator(
   container: Container,
 ): (token: string) => Promise<Caller> {
@@ -50,6 +51,7 @@ export function authenticator(
     if (!claims || claims.exp * SECOND_MS <= container.clock.now().getTime()) {
       throw new Refusal('unauthenticated');
     }
+    await countRequest(claims.sub);
     const [user] = await findUser(container.db, { id: claims.sub });
     if (user?.active === false) {
       throw new Refusal('deactivated');

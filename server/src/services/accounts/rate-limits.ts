@@ -7,7 +7,7 @@ import {
 } from '@doorproof/domain';
 import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Container } from '../../container';
 import { keyedHash } from './tokens';
 
@@ -26,10 +26,28 @@ const RATE_LIMITS = {
   invitationsByAccount: { most: 10, perMs: HOUR_MS },
 };
 
+const waitOf = (ms: number) => ({
+  retryAfterS: Math.max(1, Math.ceil(ms / SECOND_MS)),
+});
+
+// Each process keeps this count for itself, so that it costs a request no query.
+const requests = new RateLimiterMemory({
+  points: 12_000,
+  duration: MINUTE_MS / SECOND_MS,
+});
+
+/** Counts a signed-in request of any kind against its account. */
+export async function countRequest(userId: string): Promise<void> {
+  const { consumedPoints, msBeforeNext } = await requests.penalty(userId);
+  if (consumedPoints > requests.points) {
+    throw new Refusal('too_many_requests', waitOf(msBeforeNext));
+  }
+}
+
 /** A limit, and whom it counts. */
 export type Allowance = [limit: keyof typeof RATE_LIMITS, ...whose: string[]];
 
-// The counts live in PostgreSQL, so every server process sees the same.
+// These counts live in PostgreSQL, so every server process sees the same.
 function counterOf(container: Container, [limit, ...whose]: Allowance) {
   const limiter = new RateLimiterPostgres({
     storeClient: container.pool,
@@ -66,7 +84,7 @@ export async function spend(
       await refund(container, allowances.slice(0, index + 1));
       throw new Refusal(
         limit === 'wrongCodesByAccount' ? 'codes_closed' : 'too_many_tries',
-        { retryAfterS: Math.max(1, Math.ceil(msBeforeNext / SECOND_MS)) },
+        waitOf(msBeforeNext),
       );
     }
   }
