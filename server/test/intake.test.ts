@@ -259,6 +259,72 @@ describe('reading a sheet', () => {
     ).toMatchObject(all);
   });
 
+  it.each(['hidden', 'veryHidden'])(
+    'passes over a tab that is %s, whatever its headings',
+    async state => {
+      const parts = unzipSync(
+        await workbookOf([
+          { sheet: 'Old', data: gridOf({ Remarks: 'From last month' }) },
+          { sheet: 'New', data: gridOf({}) },
+        ]),
+      );
+      const xml = strFromU8(parts['xl/workbook.xml']).replace(
+        'name="Old"',
+        `$& state="${state}"`,
+      );
+      expect(
+        await preview(zipSync({ ...parts, 'xl/workbook.xml': strToU8(xml) })),
+      ).toMatchObject({ tab: 'New', tabs: ['New'] });
+    },
+  );
+
+  describe('with hidden columns', () => {
+    const [headings, cells] = gridOf({});
+    const grid = [
+      ['Mobile', 'Landmark', ...headings],
+      ['5500000000', 'Old Mill', ...cells],
+      ['', 'A formula filled down'],
+    ];
+    const workbook = () =>
+      alteredWorkbook(
+        grid,
+        '<sheetData',
+        '<cols><col min="1" max="2" hidden="1"/><col min="11" max="16384" hidden="1"/></cols>$&',
+      );
+
+    it('names them and uses none, also when the lines are read again', async () => {
+      const first = await preview(await workbook());
+      expect(first).toMatchObject({
+        hiddenColumns: [0, 1],
+        rows: [{ case: ASHAS_CASE }],
+      });
+      const body = {
+        headings: first.headings,
+        hiddenColumns: first.hiddenColumns,
+        lines: first.rows,
+      };
+      expect(
+        (await agency.supervisor.call('previewLines', { body })).rows,
+      ).toEqual(first.rows);
+    });
+
+    it('uses one that is chosen', async () => {
+      const { rows } = await preview(await workbook(), {
+        mapping: 'customerPhone',
+      });
+      expect(rows[0].case.customerPhone).toBe('5500000000');
+    });
+
+    it('remembers nothing of them for a sheet that shows them', async () => {
+      const { supervisor } = await server.addAgency();
+      const client = 'Trident';
+      const first = await preview(await workbook(), {}, supervisor);
+      await supervisor.call('rememberMapping', { body: { ...first, client } });
+      const { mapping } = await preview(csv(grid), { client }, supervisor);
+      expect([first.mapping[1], mapping[1]]).toEqual(['unused', 'address']);
+    });
+  });
+
   it('knows every heading of its own template', async () => {
     const [headings] = await readSheet(
       await agency.supervisor.call('sheetTemplate'),

@@ -34,6 +34,7 @@ function read({ lines = LINES, mapping = GUESSED, ...settings }) {
     headings,
     mapping,
     dateOrder: settings.dateOrder,
+    hiddenColumns: settings.hiddenColumns ?? [],
     usualClient: null,
   };
 }
@@ -129,6 +130,23 @@ it('says that rows were hidden, and includes them when asked', async () => {
   expect(screen.getByText(/3 rows are hidden/)).toBeOnTheScreen();
   await tap('Include');
   expect(screen.getByText('This sheet holds 4 cases.')).toBeOnTheScreen();
+  expect(screen.queryByText(/hidden/)).toBeNull();
+});
+
+it('names a hidden column until it is put to use', async () => {
+  const stage = await openImport();
+  stage.api.override('previewSheet', () => ({
+    ...read({ hiddenColumns: [1] }),
+    tab: 'East',
+    tabs: ['East'],
+    hiddenRows: 0,
+  }));
+  await tap('Choose a file');
+  await choose('The day');
+  expect(
+    screen.getByText(/hidden in Excel.*Reach on \(column B\)/),
+  ).toBeOnTheScreen();
+  await pickFrom('Reach on (column B)', 'Phone');
   expect(screen.queryByText(/hidden/)).toBeNull();
 });
 

@@ -48,6 +48,14 @@ const headingsSchema = z
   .array(text(LIMITS.text.note))
   .max(SHEET_LIMITS.columns);
 
+const hiddenColumnsSchema = z
+  .array(count)
+  .max(SHEET_LIMITS.columns)
+  .default([])
+  .describe(
+    'Columns that the workbook hides, from 0. Only a `mapping` puts one to use',
+  );
+
 const sheetSettingsSchema = z.object({
   client: text(LIMITS.text.name).optional().describe('For rows that give none'),
   dueDate: calendarDate.optional().describe('For rows that give none'),
@@ -104,6 +112,7 @@ export type SheetRow = z.infer<typeof sheetRowSchema>;
 const sheetReadingSchema = z.object({
   rows: z.array(sheetRowSchema),
   headings: z.array(z.string()),
+  hiddenColumns: hiddenColumnsSchema,
   mapping: mappingSchema,
   dateOrder: sheetSettingsSchema.shape.dateOrder,
   usualClient: z
@@ -161,6 +170,7 @@ export const INTAKE_ROUTES = {
     access: 'supervisor',
     body: sheetSettingsSchema.extend({
       headings: headingsSchema,
+      hiddenColumns: hiddenColumnsSchema,
       lines: z.array(sheetLineSchema).max(LIMITS.importRows),
     }),
     maxBytes: 2 * SHEET_LIMITS.bytes,
@@ -174,6 +184,7 @@ export const INTAKE_ROUTES = {
     body: z.object({
       client: text(LIMITS.text.name),
       headings: headingsSchema,
+      hiddenColumns: hiddenColumnsSchema,
       mapping: mappingSchema,
     }),
     status: 204,

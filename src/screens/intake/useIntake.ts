@@ -54,9 +54,11 @@ export function useIntake(first: SheetReading) {
     setSent(now => new Set([...now, ...gone]));
     setSending(undefined);
 
-    const { headings, mapping } = reading;
+    const { headings, hiddenColumns, mapping } = reading;
     const client = assignments[0]?.row.case.client ?? '';
-    void api.call('rememberMapping', { body: { client, headings, mapping } });
+    void api.call('rememberMapping', {
+      body: { client, headings, hiddenColumns, mapping },
+    });
     return gone.length;
   }
 

@@ -22,7 +22,7 @@ export function useReading(first: SheetReading) {
   const [failure, setFailure] = useState<ApiFailure>();
   const [leftOut, setLeftOut] = useState<ReadonlySet<number>>(new Set());
   const wanted = useDebounced(settings);
-  const { headings, mapping, dateOrder } = reading;
+  const { headings, hiddenColumns, mapping, dateOrder } = reading;
   const kept = useMemo(
     () => reading.rows.filter(row => !leftOut.has(row.line)),
     [reading.rows, leftOut],
@@ -30,7 +30,12 @@ export function useReading(first: SheetReading) {
 
   const readAll = useEffectEvent(() =>
     api.call('previewLines', {
-      body: { ...wanted, headings, lines: linesOf(reading.rows) },
+      body: {
+        ...wanted,
+        headings,
+        hiddenColumns,
+        lines: linesOf(reading.rows),
+      },
     }),
   );
 

@@ -1,8 +1,24 @@
-import type { ParsedRequest, SheetMapping } from '@doorproof/domain';
+import type {
+  ParsedRequest,
+  SheetMapping,
+  SheetReading,
+} from '@doorproof/domain';
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../container';
 import { guessMapping } from './headings';
+
+type Columns = Pick<SheetReading, 'headings' | 'hiddenColumns'>;
+
+/** A hidden column counts as having no heading and no use, so it is neither guessed nor remembered. */
+const unlessHidden = <Value>(
+  { hiddenColumns }: Columns,
+  values: Value[],
+  blank: Value,
+) =>
+  values.map((value, column) =>
+    hiddenColumns.includes(column) ? blank : value,
+  );
 
 const keysOf = (headings: string[]) =>
   headings.map(heading =>
@@ -11,12 +27,12 @@ const keysOf = (headings: string[]) =>
 
 export async function rememberMapping(
   { db, caller, clock }: Context,
-  { client, headings, mapping }: ParsedRequest<'rememberMapping'>['body'],
+  { client, mapping, ...columns }: ParsedRequest<'rememberMapping'>['body'],
 ): Promise<void> {
   const saved = {
     client,
-    headings: keysOf(headings),
-    mapping,
+    headings: keysOf(unlessHidden(columns, columns.headings, '')),
+    mapping: unlessHidden(columns, mapping, 'unused'),
     savedAt: clock.now().toISOString(),
   };
   await db
@@ -34,9 +50,10 @@ export async function rememberMapping(
  */
 export async function recallMapping(
   { db, caller }: Context,
-  headings: string[],
+  columns: Columns,
   client?: string,
 ): Promise<{ mapping: SheetMapping; usualClient: string | null }> {
+  const headings = unlessHidden(columns, columns.headings, '');
   const keys = keysOf(headings);
   const all = await db
     .selectFrom('sheetMappings')
@@ -54,5 +71,8 @@ export async function recallMapping(
       own?.headings[column] === key ? column : own?.headings.indexOf(key);
     return own?.mapping[was ?? -1] ?? guess;
   });
-  return { mapping, usualClient: alike?.client || null };
+  return {
+    mapping: unlessHidden(columns, mapping, 'unused'),
+    usualClient: alike?.client || null,
+  };
 }

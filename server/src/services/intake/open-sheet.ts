@@ -10,6 +10,7 @@ import { findHeadings } from './find-headings';
 import { readCsv } from './read-csv';
 import { readWorkbook, type Tab } from './read-workbook';
 import { badSheet, tooManyColumns, tooManyRows } from './refusals';
+import { nothingHidden } from './workbook-formatting';
 
 interface Sheet {
   tab: string;
@@ -17,6 +18,7 @@ interface Sheet {
   headings: string[];
   lines: SheetLine[];
   hiddenRows: number;
+  hiddenColumns: number[];
 }
 
 const OLD_OFFICE_FILE = '\xd0\xcf\x11\xe0';
@@ -30,7 +32,7 @@ async function readTabs(bytes: Buffer): Promise<Tab[]> {
   if (start === OLD_OFFICE_FILE) throw badSheet('sheet_old_or_locked');
   if (/^(%PDF|\x89PNG|\xff\xd8|<)/.test(start))
     throw badSheet('sheet_unreadable');
-  return [{ name: '', grid: readCsv(bytes), hiddenLines: () => new Set() }];
+  return [{ name: '', grid: readCsv(bytes), hidden: nothingHidden }];
 }
 
 const isTotal = (cells: string[]) =>
@@ -67,20 +69,31 @@ export async function openSheet(
   if (!tab) throw Refusal.invalid({ field: 'tab', code: 'invalid' });
   if (!tab.found) throw badSheet('sheet_no_headings');
 
-  const lines = linesBelow(tab.found.line, tab.grid);
+  const unseen = tab.hidden();
+  const lines = linesBelow(tab.found.line, tab.grid).filter(({ cells }) =>
+    cells.some((cell, column) => !isBlank(cell) && !unseen.columns[column]),
+  );
   if (lines.length === 0) throw badSheet('sheet_empty');
   if (lines.length > LIMITS.importRows) throw tooManyRows();
   if (lines.some(({ cells }) => cells.length > SHEET_LIMITS.columns))
     throw tooManyColumns();
-  const leftOut = hidden === 'include' ? new Set() : tab.hiddenLines();
-  const shown = lines.filter(({ line }) => !leftOut.has(line));
+  const shown = lines.filter(
+    ({ line }) => hidden === 'include' || !unseen.lines.has(line),
+  );
+  const headings = tab.found.headings
+    .slice(0, SHEET_LIMITS.columns)
+    .map(heading => heading.trim());
+  const isFilled = (column: number) =>
+    shown.some(({ cells }) => !isBlank(cells[column] ?? ''));
   return {
     tab: tab.name,
     tabs: tabs.map(({ name }) => name),
-    headings: tab.found.headings
-      .slice(0, SHEET_LIMITS.columns)
-      .map(heading => heading.trim()),
+    headings,
     lines: shown,
     hiddenRows: lines.length - shown.length,
+    hiddenColumns: [...headings.keys()].filter(
+      column =>
+        unseen.columns[column] && (headings[column] || isFilled(column)),
+    ),
   };
 }

@@ -42,9 +42,18 @@ function columnFinder(
 /** Reads a sheet's lines into cases and problems, and stores nothing. */
 export async function previewLines(
   context: Context,
-  { headings, lines, ...settings }: ParsedRequest<'previewLines'>['body'],
+  {
+    headings,
+    hiddenColumns,
+    lines,
+    ...settings
+  }: ParsedRequest<'previewLines'>['body'],
 ): Promise<SheetReading> {
-  const recalled = await recallMapping(context, headings, settings.client);
+  const recalled = await recallMapping(
+    context,
+    { headings, hiddenColumns },
+    settings.client,
+  );
   const mapping = settings.mapping ?? recalled.mapping;
   const columnsOf = columnFinder(headings, mapping);
   const dates = columnsOf('dueDate').flatMap(column =>
@@ -70,6 +79,7 @@ export async function previewLines(
   return {
     rows,
     headings,
+    hiddenColumns,
     mapping,
     dateOrder: layout.dateOrder,
     usualClient: recalled.usualClient,

@@ -10,17 +10,19 @@ import {
   tooManyRows,
 } from './refusals';
 import {
-  hiddenLinesOf,
+  hiddenIn,
+  hiddenTabsOf,
   LARGEST_EXACT,
   paddingFormats,
   withPaddingAsText,
+  type Hidden,
   type Parts,
 } from './workbook-formatting';
 
 export interface Tab {
   name: string;
   grid: string[][];
-  hiddenLines(): Set<number>;
+  hidden(): Hidden;
 }
 
 const PACKED_STEP = 8192;
@@ -107,17 +109,21 @@ function cellText(value: unknown): string {
     : '';
 }
 
+/** The tabs that Excel shows. */
 export async function readWorkbook(bytes: Buffer): Promise<Tab[]> {
   try {
     const parts = unpack(bytes);
     const tabs = await readExcelFile(vetted(parts), {
       parseNumber: numberText,
     });
-    return tabs.map(({ sheet, data }) => ({
-      name: sheet,
-      grid: data.map(row => row.map(cellText)),
-      hiddenLines: () => hiddenLinesOf(parts, sheet),
-    }));
+    const hiddenTabs = hiddenTabsOf(parts);
+    return tabs
+      .filter(({ sheet }) => !hiddenTabs.has(sheet))
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        grid: data.map(row => row.map(cellText)),
+        hidden: () => hiddenIn(parts, sheet),
+      }));
   } catch (error) {
     throw error instanceof Refusal ? error : badSheet('sheet_unreadable');
   }

@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { SHEET_LIMITS } from '@doorproof/domain';
 import { escape } from 'es-toolkit';
 import { Parser } from 'htmlparser2';
 import { format } from 'numfmt';
@@ -103,16 +104,37 @@ function pathOfTab(parts: Parts, tab: string): string {
   return posix.resolve('/xl', path).slice(1);
 }
 
-/** A filter marks the rows that it leaves out as hidden too. */
-export function hiddenLinesOf(parts: Parts, tab: string): Set<number> {
-  const xml = parts[pathOfTab(parts, tab)];
-  const lines = new Set<number>();
-  if (!xml || !/hidden\s*=\s*["'](1|true)/.test(xml)) return lines;
-  let line = 0;
-  eachTag(xml, ({ name, attributes: { r, hidden } }) => {
-    if (name !== 'row') return;
-    line = r ? Number(r) : line + 1;
-    if (hidden === '1' || hidden === 'true') lines.add(line);
+export function hiddenTabsOf(parts: Parts): Set<string | undefined> {
+  const tabs = new Set<string | undefined>();
+  eachTag(parts['xl/workbook.xml'], ({ name, attributes }) => {
+    if (name === 'sheet' && /hidden/i.test(attributes.state ?? ''))
+      tabs.add(attributes.name);
   });
-  return lines;
+  return tabs;
+}
+
+export interface Hidden {
+  /** Counted from 1. A filter marks the rows that it leaves out as hidden too. */
+  lines: Set<number>;
+  /** Whether each is, from the left. */
+  columns: boolean[];
+}
+
+export const nothingHidden = (): Hidden => ({
+  lines: new Set(),
+  columns: Array<boolean>(SHEET_LIMITS.columns).fill(false),
+});
+
+export function hiddenIn(parts: Parts, tab: string): Hidden {
+  const xml = parts[pathOfTab(parts, tab)];
+  const found = nothingHidden();
+  if (!xml || !/hidden\s*=\s*["'](1|true)/.test(xml)) return found;
+  let line = 0;
+  eachTag(xml, ({ name, attributes: { r, min, max, hidden } }) => {
+    if (name === 'row') line = r ? Number(r) : line + 1;
+    if (hidden !== '1' && hidden !== 'true') return;
+    if (name === 'row') found.lines.add(line);
+    if (name === 'col') found.columns.fill(true, Number(min) - 1, Number(max));
+  });
+  return found;
 }

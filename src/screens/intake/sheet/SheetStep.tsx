@@ -16,6 +16,7 @@ import type { Reading } from '../useReading';
 import type { OpenedSheet, SheetFile } from '../useSheetFile';
 import { ColumnTable } from './ColumnTable';
 import { DateQuestion } from './DateQuestion';
+import { HiddenColumns } from './HiddenColumns';
 import { SheetDefaults } from './SheetDefaults';
 
 interface SheetStepProps extends StepProps {
@@ -101,6 +102,7 @@ export function SheetStep({
           }}
         />
       )}
+      <HiddenColumns reading={reading} />
       <ScrollView>
         <Row wrap gap="lg" align="flex-start">
           <Column basis={320} gap="md">
