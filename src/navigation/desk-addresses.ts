@@ -1,6 +1,7 @@
 import { ROUTES } from '@doorproof/domain';
 import {
   getPathFromState,
+  getStateFromPath,
   type LinkingOptions,
   type NavigationAction,
   type Router,
@@ -16,6 +17,17 @@ const VALID_FILTERS = Object.fromEntries(
     (text: string) => (schema.safeParse(text).success ? text : undefined),
   ]),
 );
+
+/** The tab that lies under a page which was opened by its address. */
+const HOME_TABS: Partial<Record<string, keyof TabRoutes>> = {
+  CaseFile: 'Cases',
+  CaseForm: 'Cases',
+  Import: 'Cases',
+  Password: 'Profile',
+  Users: 'Profile',
+  User: 'Profile',
+  Activity: 'Profile',
+} satisfies Partial<Record<keyof StackRoutes, keyof TabRoutes>>;
 
 /** A browser keeps these in its history, so they hold ids and filters, and never a customer's details. */
 export const deskAddresses = (
@@ -44,6 +56,17 @@ export const deskAddresses = (
       User: 'users/:userId',
       Activity: 'activity',
     },
+  },
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const page = state?.routes[1];
+    const name = page && HOME_TABS[page.name];
+    return name
+      ? {
+          ...state,
+          routes: [{ name: 'Tabs', state: { routes: [{ name }] } }, page],
+        }
+      : state;
   },
   // The steps of signing in have no address of their own.
   getPathFromState: (state, config) =>

@@ -109,6 +109,13 @@ it("takes a bank's sheet to its report, on the production build", async () => {
   await page.goto(`${url}/desk/cases?status=submitted`);
   await desk.signIn(admin);
   await control(page, 'No case matches', 'heading').waitFor();
+  await page.goto(`${url}/desk/users`);
+  await control(page, 'Users', 'heading').waitFor();
+  expect(await page.getByRole('tab', { selected: true }).innerText()).toBe(
+    'Profile',
+  );
+  await page.goBack();
+  await control(page, 'No case matches', 'heading').waitFor();
   await importSheet(page);
 
   const phone = await openPhone(browser, url);
