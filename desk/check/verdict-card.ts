@@ -80,7 +80,8 @@ function caseFacts(record: SealedRecord) {
     Report: isFinal(record.case) ? 'Final' : 'NOT FINAL',
     Sealed: new Date(record.sealedAt).toLocaleString('en-IN', {
       dateStyle: 'medium',
-      timeStyle: 'short',
+      timeStyle: 'long',
+      timeZone: record.timeZone,
     }),
   });
 }

@@ -7,6 +7,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { selectOrganisation, useAppSelector } from '../redux';
+import { knownZone, wallClock } from '../services/wall-clock';
 import { usePlatform } from './usePlatform';
 
 const DAYS_IN_WEEK = 7;
@@ -16,53 +17,45 @@ const SPANS = [
   { unit: 'minutes', ms: MINUTE_MS },
 ] as const;
 
-const localDay = (when: Date | number) => lightFormat(when, 'yyyy-MM-dd');
-
 // A formatter is slow to make, and every row of a list asks.
-const dayReaderIn = lruMemoize((timeZone: string | undefined) => {
-  try {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    return (instant: number) => {
-      const parts = formatter.formatToParts(instant);
-      return ['year', 'month', 'day']
-        .map(name => parts.find(({ type }) => type === name)?.value)
-        .join('-');
+const writersIn = lruMemoize(
+  (locale: string, timeZone: string | undefined, isNamed: boolean) => {
+    function writer(parts: Intl.DateTimeFormatOptions) {
+      const formatter = new Intl.DateTimeFormat(locale, parts);
+      return (when: string | number) =>
+        formatter.format(typeof when === 'string' ? parseISO(when) : when);
+    }
+    const shortDate = { day: 'numeric', month: 'short' } as const;
+    const date = { ...shortDate, year: 'numeric' } as const;
+    return {
+      day: writer({ day: 'numeric' }),
+      month: writer({ month: 'short' }),
+      shortDate: writer(shortDate),
+      date: writer(date),
+      dateTime: writer({
+        ...date,
+        hour: 'numeric',
+        minute: '2-digit',
+        timeZone,
+        ...(isNamed && { timeZoneName: 'short' }),
+      }),
     };
-  } catch {
-    // Hermes knows only the zone names that the phone's system does.
-    return localDay;
-  }
-});
+  },
+);
 
-const writersIn = lruMemoize((locale: string) => {
-  function writer(parts: Intl.DateTimeFormatOptions) {
-    const formatter = new Intl.DateTimeFormat(locale, parts);
-    return (when: string | number) =>
-      formatter.format(typeof when === 'string' ? parseISO(when) : when);
-  }
-  const shortDate = { day: 'numeric', month: 'short' } as const;
-  const date = { ...shortDate, year: 'numeric' } as const;
-  return {
-    day: writer({ day: 'numeric' }),
-    month: writer({ month: 'short' }),
-    shortDate: writer(shortDate),
-    date: writer(date),
-    dateTime: writer({ ...date, hour: 'numeric', minute: '2-digit' }),
-  };
-});
-
-/** Words for calendar dates (YYYY-MM-DD) and ISO instants. Today is the organisation's. */
+/**
+ * Words for calendar dates (YYYY-MM-DD) and ISO instants. Today and all times are the organisation's,
+ * as in its reports. A time names its zone unless the device is known to keep the same.
+ */
 export function useDates() {
   const { t, i18n } = useTranslation();
   const { clock } = usePlatform();
-  const write = writersIn(i18n.language);
   const timeZone = useAppSelector(state => selectOrganisation(state)?.timeZone);
-  const today = dayReaderIn(timeZone)(clock.now());
+  const zone = knownZone(timeZone);
+  const now = clock.now();
+  const { day: today, offsetMinutes } = wallClock(zone, now);
+  const isElsewhere = offsetMinutes !== -new Date(now).getTimezoneOffset();
+  const write = writersIn(i18n.language, zone, isElsewhere || !zone);
 
   const daysUntil = (date: string) =>
     differenceInCalendarDays(parseISO(date), parseISO(today));
@@ -71,7 +64,8 @@ export function useDates() {
     ...write,
     today,
     daysUntil,
-    fromToday: (days: number) => localDay(addDays(parseISO(today), days)),
+    fromToday: (days: number) =>
+      lightFormat(addDays(parseISO(today), days), 'yyyy-MM-dd'),
     range: (from: string, to: string) =>
       from === to
         ? write.date(to)

@@ -48,7 +48,7 @@ beforeAll(async () => {
   files = unzipSync(bundle);
 
   browser = await launchChromium();
-  page = await browser.newPage();
+  page = await browser.newPage({ timezoneId: 'Europe/London' });
   page.on('console', message => complaints.push(message.text()));
   page.on('request', request =>
     requests.push(`${request.method()} ${new URL(request.url()).pathname}`),
@@ -106,6 +106,7 @@ test('a dropped bundle is found intact and its case is shown, with nothing uploa
   expect(await verdict()).toContain(
     `Customer ${NAME} Outcome Negative Reason Shifted Report NOT FINAL`,
   );
+  expect(await verdict()).toMatch(/Sealed .* [ap]m IST/);
   expect(requests.filter(request => !request.startsWith('GET /desk/'))).toEqual(
     ['GET /evidence-key.pem'],
   );

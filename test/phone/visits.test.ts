@@ -332,6 +332,38 @@ describe('a capture', () => {
     expect(phone.handed.crashes).toEqual([]);
   });
 
+  test.each([
+    ['Asia/Kolkata', '2099-02-01 00:15:07 +05:30'],
+    ['America/St_Johns', '2099-01-31 15:15:07 -03:30'],
+  ])(
+    "a photo is stamped in the organisation's zone, %s",
+    async (timeZone, stamp) => {
+      const { app, api, door, phone, clock, executive } =
+        await signedInExecutive();
+      api.records.organisation = { ...api.records.organisation, timeZone };
+      await app.signIn(executive);
+      const id = await app.fill(door);
+      phone.clockOffsetMs =
+        Date.parse('2099-01-31T18:45:07.900Z') - clock.now();
+      await app.field.attachments.takePhoto(id, phone.camera);
+      expect(phone.camera.stamps.at(-1).split('\n')[0]).toBe(stamp);
+    },
+  );
+
+  test('a phone that does not know the zone still stamps the true instant', async () => {
+    const { app, api, door, phone, executive } = await signedInExecutive();
+    api.records.organisation = {
+      ...api.records.organisation,
+      timeZone: 'Asia/Newtown',
+    };
+    await app.signIn(executive);
+    await app.fill(door);
+    const [day, time, offset] = phone.camera.stamps[0].split(/\s/);
+    expect(new Date(`${day}T${time}${offset}`).toJSON()).toBe(
+      app.draftOf(door).record.attachments[0].takenAt.replace(/\d+Z/, '000Z'),
+    );
+  });
+
   test('a photo is stamped with time and place, and a mocked fix on it marks the visit', async () => {
     const { app, door, phone, clock } = await signedInExecutive();
     app.field.position.follow();

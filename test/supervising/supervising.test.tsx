@@ -428,3 +428,14 @@ describe('At the desk', () => {
     expect(screen.getByText('Later Customer')).toBeVisible();
   });
 });
+
+test("times are in the organisation's zone, which is named on a device in another", async () => {
+  const { atPhone, api, submitted } = setUp();
+  api.records.organisation.timeZone = 'Pacific/Chatham';
+  const noon = '2026-06-01T12:00:00.000Z';
+  await submitted('Meera Nair', { capturedAt: noon, gpsFixAt: noon });
+  await atPhone();
+  await review();
+
+  expect(screen.getByText(/^2 Jun 2026, 12:45\sam GMT\+12:45$/)).toBeVisible();
+});

@@ -18,6 +18,8 @@ export const BUNDLE_FILES = {
 /** What a bundle's record.json holds. */
 export interface SealedRecord {
   agency: string;
+  /** The agency's. A bundle that was sealed earlier may lack it. */
+  timeZone?: string;
   sealedAt: string;
   case: Case;
   /** The accepted attempts, oldest first. */

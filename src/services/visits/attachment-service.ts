@@ -8,6 +8,7 @@ import {
   type VisitProblem,
 } from '@doorproof/domain';
 import type { CameraHandle, Fix, LooseFile } from '../../platform';
+import { selectOrganisation } from '../../redux/slices/session-slice';
 import type { FieldContext } from '../field-context';
 import type { PositionWatch } from '../location/position-watch';
 import { mishapOfSaving, type Mishap } from './mishap';
@@ -41,7 +42,13 @@ const problemsOfAdding = (file: VisitFile, draft: Visit): VisitProblem[] =>
 
 /** The photos and documents of a draft. */
 export function createAttachmentService(
-  { platform: { clock, newId }, kit, ledger, files }: FieldContext,
+  {
+    platform: { clock, newId },
+    kit,
+    store: { getState },
+    ledger,
+    files,
+  }: FieldContext,
   position: PositionWatch,
 ) {
   /** Null when the file's first bytes are of no type that evidence may have. */
@@ -123,9 +130,10 @@ export function createAttachmentService(
   ): Promise<Mishap | null> {
     const takenAt = clock.now();
     const fix = position.recentFix();
+    const timeZone = selectOrganisation(getState())?.timeZone;
     try {
       const loose = await camera.capture({
-        stamp: photoStamp(takenAt, fix),
+        stamp: photoStamp(takenAt, timeZone, fix),
         longEdgePx: LIMITS.photo.longEdgePx,
       });
       return await attach(visitId, loose, { ...purpose, takenAt, fix });

@@ -25,6 +25,7 @@ export async function sealedBundle(
 ): Promise<Readable> {
   const record: SealedRecord = {
     agency: dossier.agency.name,
+    timeZone: dossier.agency.timeZone,
     sealedAt: dossier.madeAt.toISOString(),
     case: dossier.case,
     verifications: dossier.attempts,
