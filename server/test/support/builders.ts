@@ -1,13 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { METRES_PER_DEGREE, MINUTE_MS } from '@doorproof/domain';
+import { MINUTE_MS } from '@doorproof/domain';
 import sharp from 'sharp';
 
 export const DOOR = { lat: 30.7333, lon: 76.7794 };
-
-export const northOf = ({ lat, lon }, metres: number) => ({
-  lat: lat + metres / METRES_PER_DEGREE,
-  lon,
-});
 
 export const caseDetails = (assignee, changes = {}) => ({
   customerName: 'Meera Nair',

@@ -1,3 +1,4 @@
+export { northOf } from '../../../dev/north-of';
 export { clientFor } from '../../../dev/route-client';
 export * from './builders';
 export * from './database';

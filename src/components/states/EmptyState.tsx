@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE, WIDTH, type Tone } from '../../themes';
+import { StyleSheet } from 'react-native';
+import { WIDTH, type Tone } from '../../themes';
 import { Button, type Action } from '../buttons';
 import { IconDisc } from '../icons';
 import { Column } from '../layout';
 import { Text } from '../text';
+import { StateFrame } from './StateFrame';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -26,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <View style={styles.state}>
+    <StateFrame>
       <IconDisc icon={icon} tone={tone} />
       <Column gap="xs" style={styles.words}>
         <Text role="heading" aria-level={2} variant="heading" centred>
@@ -38,17 +39,10 @@ export function EmptyState({
       </Column>
       {action && <Button kind="outline" compact {...action} />}
       {children}
-    </View>
+    </StateFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.lg,
-    padding: SPACE.xxl,
-  },
   words: { width: '100%', maxWidth: WIDTH.dialog },
 });

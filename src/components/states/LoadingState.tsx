@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../hooks';
-import { SPACE } from '../../themes';
 import { Text } from '../text';
+import { StateFrame } from './StateFrame';
 
 interface LoadingStateProps {
   message?: string;
@@ -12,7 +12,7 @@ export function LoadingState({ message }: LoadingStateProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={styles.state}>
+    <StateFrame>
       <ActivityIndicator
         size="large"
         color={colors.green}
@@ -23,16 +23,6 @@ export function LoadingState({ message }: LoadingStateProps) {
           {message}
         </Text>
       ) : null}
-    </View>
+    </StateFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.lg,
-    padding: SPACE.xxl,
-  },
-});
