@@ -153,6 +153,17 @@ describe('a report, as a PDF reader sees it', () => {
     expect(pages.join()).not.toMatch(/approved|not final|pending/i);
   });
 
+  test('says in words where it could not print something', async () => {
+    const made = await agency.addCase({ customerName: 'Li 李 明 (Tangra)' });
+    await agency.submitVisit(made, {
+      remarks: 'Met the family 👨‍👩‍👧👍🏽 at home, rent ₹9,000.',
+    });
+    const [page] = await pagesOf(made);
+
+    expect(page).toContain('Li [unprintable text] (Tangra)');
+    expect(page).toContain('Met the family [emoji] at home, rent ₹9,000.');
+  });
+
   test('is not final on any page before approval, and shows unfinished checks as pending', async () => {
     const made = await agency.addCase();
     await agency.submitVisit(made);

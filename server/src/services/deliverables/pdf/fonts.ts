@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create as parseFont } from 'fontkit';
-
-type Font = ReturnType<typeof parseFont>;
+import { create as parseFont, type Font } from 'fontkit';
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- PDFKit takes a parsed font, which its types omit.
@@ -38,11 +36,6 @@ const RUN = new RegExp(
   'gu',
 );
 
-const PRINTABLE = new RegExp(
-  `^[${lettersOf([...SCRIPTS, 'Latin', 'Greek', 'Cyrillic', 'Common', 'Inherited'])}]*$`,
-  'u',
-);
-
 const { resolve } = createRequire(import.meta.url);
 
 /** Parsing a font's shaping tables takes longer than all the rest of a report. */
@@ -52,7 +45,8 @@ function fontOf(script: string, bold: boolean): Font {
   const weight = bold ? '700Bold' : '400Regular';
   const family = script ? `noto-sans-${script.toLowerCase()}` : 'noto-sans';
   const file = `@expo-google-fonts/${family}/${weight}/NotoSans${script}_${weight}.ttf`;
-  const font = parsed.get(file) ?? parseFont(readFileSync(resolve(file)));
+  const font =
+    parsed.get(file) ?? (parseFont(readFileSync(resolve(file))) as Font);
   parsed.set(file, font);
   return font;
 }
@@ -64,5 +58,11 @@ export const splitByFont = (text: string, bold = false) =>
     font: fontOf(SCRIPTS[byScript.indexOf(run)] ?? '', bold),
   }));
 
-/** Any other script comes out as boxes. */
-export const canPrint = (text: string) => PRINTABLE.test(text);
+/** Whether the fonts have a shape for each character that needs one. */
+export const canPrint = (text: string): boolean =>
+  /^[ -~]*$/.test(text) ||
+  splitByFont(text).every(({ run, font }) =>
+    (run.match(/[^\s\p{Default_Ignorable_Code_Point}]/gu) ?? []).every(
+      character => font.hasGlyphForCodePoint(character.codePointAt(0)!),
+    ),
+  );

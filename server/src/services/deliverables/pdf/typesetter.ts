@@ -1,7 +1,9 @@
 import { splitByFont } from './fonts';
 import { INK, type TextStyle } from './print-style';
+import { graphemesOf, printable } from './printable';
 
-const graphemes = new Intl.Segmenter();
+const runsOf = (line: string, bold?: boolean) =>
+  splitByFont(printable(line), bold);
 
 export const lineHeight = ({ size }: TextStyle) => size * 1.42;
 
@@ -10,16 +12,14 @@ export type Typesetter = ReturnType<typeof createTypesetter>;
 /** Measures, wraps and draws text that mixes scripts, which PDFKit does for one font at a time. */
 export function createTypesetter(pdf: PDFKit.PDFDocument) {
   const widthOf = (text: string, { size, bold }: TextStyle): number =>
-    splitByFont(text, bold).reduce(
+    runsOf(text, bold).reduce(
       (width, { run, font }) => width + pdf.font(font, size).widthOfString(run),
       0,
     );
 
   function wrapParagraph(paragraph: string, style: TextStyle, width: number) {
-    const pieces = (paragraph.match(/\S+ ?/g) ?? []).flatMap(word =>
-      widthOf(word, style) <= width
-        ? word
-        : Array.from(graphemes.segment(word), ({ segment }) => segment),
+    const pieces = (printable(paragraph).match(/\S+ ?/g) ?? []).flatMap(word =>
+      widthOf(word, style) <= width ? word : graphemesOf(word),
     );
     const lines: string[] = [];
     let room = 0;
@@ -46,7 +46,7 @@ export function createTypesetter(pdf: PDFKit.PDFDocument) {
     draw(line: string, style: TextStyle, x: number, y: number) {
       pdf.fillColor(style.color ?? INK.text);
       let left = x;
-      for (const { run, font } of splitByFont(line, style.bold)) {
+      for (const { run, font } of runsOf(line, style.bold)) {
         pdf.font(font, style.size).text(run, left, y + style.size * 1.07, {
           baseline: 'alphabetic',
           lineBreak: false,
