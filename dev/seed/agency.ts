@@ -4,8 +4,9 @@ import { hashPassword } from '../../server/src/services/accounts/password-hashes
 import { noteSync } from '../../server/src/services/cases/phone-syncs';
 import { LOGINS, TEST_PASSWORD, type TestLogin } from '../logins';
 import { sampleAddresses, type Town } from '../town';
-import { assignStory, playStory, TIME_ZONE, type Acting } from './play-story';
+import { assignStory, playStory, type Acting } from './play-story';
 import { STORIES } from './stories';
+import { TIME_ZONE } from './time-zone';
 
 const SYNCS = [
   { login: LOGINS.executive, minutesAgo: 4, unsent: 1 },

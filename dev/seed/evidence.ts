@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import type { Fix } from '../../src/platform';
 import { photoStamp } from '../../src/services/visits/photo-stamp';
 import { drawDoorway } from '../doorway';
+import { TIME_ZONE } from './time-zone';
 
 export interface SampleFile {
   listing: ListedFile;
@@ -35,7 +36,7 @@ export async function samplePhoto(
   fix: Fix,
   caption: string,
 ): Promise<SampleFile> {
-  const lines = photoStamp(fix.fixedAt, fix)
+  const lines = photoStamp(fix.fixedAt, TIME_ZONE, fix)
     .split('\n')
     .map(
       (line, index) =>

@@ -17,11 +17,11 @@ import { LOGINS, type TestLogin } from '../logins';
 import { northOf } from '../north-of';
 import type { SampleAddress } from '../town';
 import type { Story } from './stories';
+import { TIME_ZONE } from './time-zone';
 import { makeVisit } from './visits';
 
 export type Acting = (login: TestLogin, at: number) => Context;
 
-export const TIME_ZONE = 'Asia/Kolkata';
 const CLIENTS = [
   'Kaveri Bank',
   'Trident Finance',
