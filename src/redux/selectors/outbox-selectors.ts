@@ -1,5 +1,5 @@
 import { isOpen, type Case } from '@doorproof/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   isRefused,
   isUnsent,
@@ -45,6 +45,23 @@ function remedyFor(
   return stillWanted && visit === latest ? 'correct' : 'discard';
 }
 
+// An item stays the same object while another visit is typed in or sent.
+const itemOf = weakMapMemoize(
+  (
+    visit: Visit,
+    state: OutboxItem['state'],
+    remedy: OutboxItem['remedy'],
+  ): OutboxItem => ({
+    visit,
+    kind: visit.startOwed ? 'start' : 'visit',
+    state,
+    refused: isRefused(visit),
+    ...progressOf(visit),
+    nextTryAt: visit.retry?.at ?? null,
+    remedy,
+  }),
+);
+
 export const selectOutbox = createSelector(
   selectVisits,
   selectLatestVisits,
@@ -53,19 +70,13 @@ export const selectOutbox = createSelector(
   (visits, latest, cases, sendingId) =>
     visits
       .filter(visit => owesServer(visit) || isRefused(visit))
-      .map((visit): OutboxItem => ({
-        visit,
-        kind: visit.startOwed ? 'start' : 'visit',
-        state: stateOf(visit, sendingId),
-        refused: isRefused(visit),
-        ...progressOf(visit),
-        nextTryAt: visit.retry?.at ?? null,
-        remedy: remedyFor(
+      .map(visit =>
+        itemOf(
           visit,
-          latest.get(visit.case.id),
-          cases[visit.case.id],
+          stateOf(visit, sendingId),
+          remedyFor(visit, latest.get(visit.case.id), cases[visit.case.id]),
         ),
-      })),
+      ),
 );
 
 /** Submitted visits that the server does not yet hold whole, the failed ones included. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Card, MenuRow } from '../../components';
 import { useTerms } from '../../hooks';
 import { selectOutbox, useAppSelector } from '../../redux';
@@ -10,7 +11,10 @@ import { SPACE } from '../../themes';
 export function RefusedVisits() {
   const terms = useTerms();
   const navigation = useNavigation();
-  const refused = useAppSelector(selectOutbox).filter(item => item.refused);
+  const refused = useAppSelector(
+    state => selectOutbox(state).filter(item => item.refused),
+    shallowEqual,
+  );
   return (
     refused.length > 0 && (
       <Card quiet flush style={styles.refused}>

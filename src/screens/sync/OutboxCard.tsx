@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconButton, Row, Text } from '../../components';
 import { Delivery } from '../../components/visits';
@@ -9,7 +10,7 @@ interface OutboxCardProps {
   item: OutboxItem;
 }
 
-export function OutboxCard({ item }: OutboxCardProps) {
+export const OutboxCard = memo(function Outgoing({ item }: OutboxCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: caseId, customerName, reference } = item.visit.case;
@@ -35,4 +36,4 @@ export function OutboxCard({ item }: OutboxCardProps) {
       <Delivery item={item} />
     </Card>
   );
-}
+});

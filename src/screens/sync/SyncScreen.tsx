@@ -33,10 +33,6 @@ export function SyncScreen() {
   const dates = useDates();
   const failureText = useFailureText();
   const { outbox } = useField();
-  const items = [...useAppSelector(selectOutbox)].sort(
-    (one, other) => RANKS[one.state] - RANKS[other.state],
-  );
-  const damaged = useAppSelector(selectDamagedCount);
   const online = useOnline();
   const { pulling, lastSyncAt, pullFailure } = useAppSelector(selectSyncStatus);
 
@@ -67,6 +63,20 @@ export function SyncScreen() {
           message={failureText(pullFailure)}
         />
       )}
+      <Outbox />
+    </Screen>
+  );
+}
+
+function Outbox() {
+  const { t } = useTranslation();
+  const items = [...useAppSelector(selectOutbox)].sort(
+    (one, other) => RANKS[one.state] - RANKS[other.state],
+  );
+  const damaged = useAppSelector(selectDamagedCount);
+
+  return (
+    <>
       {damaged > 0 && (
         <Banner tone="red" message={t('sync.damaged', { count: damaged })} />
       )}
@@ -80,6 +90,6 @@ export function SyncScreen() {
           message={t('sync.empty.message')}
         />
       )}
-    </Screen>
+    </>
   );
 }
