@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE, type Tone } from '../../themes';
 import { Icon } from '../icons';
@@ -13,7 +14,7 @@ interface LinkButtonProps extends Action {
   centred?: boolean;
 }
 
-export function LinkButton({
+export const LinkButton = memo(function Link({
   label,
   onPress,
   icon,
@@ -34,7 +35,7 @@ export function LinkButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: {

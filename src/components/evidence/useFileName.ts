@@ -10,7 +10,8 @@ export function useFileName(files: readonly EvidenceFile[]) {
 
   return (file: EvidenceFile): string => {
     if (file.kind === 'photo') {
-      return t('review.file.photo', { number: photos.indexOf(file) + 1 });
+      const number = photos.findIndex(({ id }) => id === file.id) + 1;
+      return t('review.file.photo', { number });
     }
     return file.docType && file.docType !== 'other'
       ? terms(`docType.${file.docType}`)

@@ -1,4 +1,4 @@
-import { createContext, useContext, type PropsWithChildren } from 'react';
+import { createContext, memo, useContext, type PropsWithChildren } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -25,7 +25,7 @@ export function Unpinned({ children }: PropsWithChildren) {
   return <LargestScale value={undefined}>{children}</LargestScale>;
 }
 
-export function Text({
+export const Text = memo(function ThemedText({
   variant = 'body',
   tone = 'text',
   centred,
@@ -46,7 +46,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0 },

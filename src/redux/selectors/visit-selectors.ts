@@ -36,6 +36,15 @@ export function selectVisitOfCase(
   return visit?.stage === 'discarded' ? undefined : visit;
 }
 
+/** The newest attempt at a case, once it is no longer a draft. */
+export function selectFinishedVisit(
+  state: AppState,
+  caseId: string,
+): Visit | undefined {
+  const visit = selectVisitOfCase(state, caseId);
+  return visit?.stage === 'draft' ? undefined : visit;
+}
+
 export function selectDraft(
   state: AppState,
   caseId: string,

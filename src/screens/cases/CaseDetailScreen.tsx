@@ -12,8 +12,8 @@ import {
 } from '../../components/visits';
 import {
   selectCanStart,
+  selectFinishedVisit,
   selectShownCase,
-  selectVisitOfCase,
   useAppSelector,
 } from '../../redux';
 import { SPACE } from '../../themes';
@@ -28,10 +28,7 @@ export function CaseDetailScreen({ route }: StackProps<'CaseDetail'>) {
   const { height } = useWindowDimensions();
   const listed = useAppSelector(state => selectShownCase(state, caseId));
   const canStart = useAppSelector(state => selectCanStart(state, caseId));
-  const finished = useAppSelector(state => {
-    const visit = selectVisitOfCase(state, caseId);
-    return visit?.stage === 'draft' ? undefined : visit;
-  });
+  const finished = useAppSelector(state => selectFinishedVisit(state, caseId));
   const outgoing = useOutboxItem(finished);
   const item = listed ?? finished?.case;
   const gone = {

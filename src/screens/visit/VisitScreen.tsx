@@ -1,23 +1,23 @@
-import { selectVisitOfCase, useAppSelector } from '../../redux';
+import { selectDraft, selectFinishedVisit, useAppSelector } from '../../redux';
 import type { StackProps } from '../../types/routes';
 import { VisitEnded } from './VisitEnded';
 import { Wizard } from './Wizard';
 
 export function VisitScreen({ route, navigation }: StackProps<'Visit'>) {
-  const visit = useAppSelector(state =>
-    selectVisitOfCase(state, route.params.caseId),
-  );
+  const { caseId } = route.params;
+  const draftId = useAppSelector(state => selectDraft(state, caseId)?.id);
+  const finished = useAppSelector(state => selectFinishedVisit(state, caseId));
 
-  // A discarded draft is gone a moment before its screen is.
-  if (!visit) {
-    return null;
+  if (draftId !== undefined) {
+    return <Wizard visitId={draftId} onLeave={() => navigation.pop()} />;
   }
-  return visit.stage === 'draft' ? (
-    <Wizard draft={visit} onLeave={() => navigation.pop()} />
-  ) : (
-    <VisitEnded
-      visit={visit}
-      onDone={() => navigation.popTo('Tabs', { screen: 'Cases' })}
-    />
+  // A discarded draft is gone a moment before its screen is.
+  return (
+    finished && (
+      <VisitEnded
+        visit={finished}
+        onDone={() => navigation.popTo('Tabs', { screen: 'Cases' })}
+      />
+    )
   );
 }

@@ -5,25 +5,25 @@ import { IconButton, Screen } from '../../components';
 import { useAttempt } from '../../components/visits';
 import { useConfirm } from '../../hooks';
 import { useField } from '../../redux';
-import type { Visit } from '../../services';
 import { STEP_VIEWS } from './steps';
-import { useSteps } from './useSteps';
+import { useFromDraft } from './useFromDraft';
+import { useSteps, type FrameProps } from './useSteps';
 import { WizardFooter } from './WizardFooter';
 import { WizardTop } from './WizardTop';
 
 interface WizardProps {
-  draft: Visit;
+  visitId: string;
   onLeave: () => void;
 }
 
-export function Wizard({ draft, onLeave }: WizardProps) {
+export function Wizard({ visitId, onLeave }: WizardProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { drafts, position, capture } = useField();
   const { attempt } = useAttempt();
-  const steps = useSteps(draft);
+  const steps = useSteps(visitId);
+  const title = useFromDraft(visitId, draft => draft.case.customerName);
   const [unreadySubmits, setUnreadySubmits] = useState(0);
-  const Step = STEP_VIEWS[draft.step];
 
   // The GPS warms up from the first step, and a capture carries on behind the later ones.
   useEffect(() => void position.askPermission(), [position]);
@@ -39,14 +39,14 @@ export function Wizard({ draft, onLeave }: WizardProps) {
       cancelLabel: t('visit.discard.keep'),
       danger: true,
     });
-    if (agreed && (await attempt(drafts.discard(draft.id)))) {
+    if (agreed && (await attempt(drafts.discard(visitId)))) {
       onLeave();
     }
   }
 
   return (
     <Screen
-      title={draft.case.customerName}
+      title={title}
       onBack={onLeave}
       actions={
         <IconButton
@@ -56,18 +56,24 @@ export function Wizard({ draft, onLeave }: WizardProps) {
           onPress={discard}
         />
       }
-      top={<WizardTop draft={draft} steps={steps} />}
-      scroll={draft.step !== 'location'}
-      scrollKey={`${draft.step} ${unreadySubmits}`}
+      top={<WizardTop visitId={visitId} steps={steps} />}
+      scroll={steps.current !== 'location'}
+      scrollKey={`${steps.current} ${unreadySubmits}`}
       footer={
         <WizardFooter
-          draft={draft}
+          visitId={visitId}
           steps={steps}
           onUnready={() => setUnreadySubmits(unreadySubmits + 1)}
         />
       }
     >
-      <Step draft={draft} steps={steps} />
+      <CurrentStep visitId={visitId} steps={steps} />
     </Screen>
   );
+}
+
+function CurrentStep({ visitId, steps }: FrameProps) {
+  const draft = useFromDraft(visitId, whole => whole);
+  const Step = STEP_VIEWS[steps.current];
+  return <Step draft={draft} steps={steps} />;
 }

@@ -6,16 +6,17 @@ import { Button, FieldError, IconButton, Row } from '../../components';
 import { useAttempt } from '../../components/visits';
 import { usePlatform } from '../../hooks';
 import { selectLocationBlocker, useAppSelector, useField } from '../../redux';
-import type { StepProps } from './steps';
+import { useFromDraft } from './useFromDraft';
+import type { FrameProps } from './useSteps';
 
-interface WizardFooterProps extends StepProps {
+interface WizardFooterProps extends FrameProps {
   /** Submit was pressed with problems still to fix. */
   onUnready: () => void;
 }
 
 const DOUBLE_TAP_MS = 500;
 
-export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
+export function WizardFooter({ visitId, steps, onUnready }: WizardFooterProps) {
   const { t } = useTranslation();
   const { drafts } = useField();
   const { clock } = usePlatform();
@@ -24,8 +25,10 @@ export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
   const [unready, setUnready] = useState(false);
   const [justArrived, setJustArrived] = useState(false);
   const { current, previous, next, problems, goTo } = steps;
-  const awaitsFix =
-    current === 'location' && !blocker && !isLocationSettled(draft.record);
+  const located = useFromDraft(visitId, ({ record }) =>
+    isLocationSettled(record),
+  );
+  const awaitsFix = current === 'location' && !blocker && !located;
 
   // Submit takes the place of Next, where a double tap would skip the review.
   function goOn(step: VisitStep) {
@@ -41,7 +44,7 @@ export function WizardFooter({ draft, steps, onUnready }: WizardFooterProps) {
       setUnready(true);
       onUnready();
     } else {
-      void attempt(drafts.submit(draft.id));
+      void attempt(drafts.submit(visitId));
     }
   }
 

@@ -6,17 +6,18 @@ import { Banner, Column, Row, Text } from '../../components';
 import { useAnnouncement, useShort, useTheme } from '../../hooks';
 import { selectSaveState, useAppSelector, useField } from '../../redux';
 import { SPACE } from '../../themes';
-import type { StepProps } from './steps';
 import { StepStrip } from './StepStrip';
+import type { FrameProps } from './useSteps';
 
-export function WizardTop({ draft, steps }: StepProps) {
+export function WizardTop({ visitId, steps }: FrameProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const short = useShort();
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
   const { drafts } = useField();
-  const saveState = useAppSelector(state => selectSaveState(state, draft.id));
-  const failed = saveState === 'failed';
+  const failed = useAppSelector(
+    state => selectSaveState(state, visitId) === 'failed',
+  );
   const name = t(`visit.step.${steps.current}`);
   useAnnouncement(name);
 
@@ -37,9 +38,7 @@ export function WizardTop({ draft, steps }: StepProps) {
             total: VISIT_STEPS.length,
           })}
         </Text>
-        <Text variant="caption" tone={failed ? 'red' : 'muted'}>
-          {t(`visit.save.${saveState}`)}
-        </Text>
+        <SaveMark visitId={visitId} />
       </Row>
       {failed && (
         <Banner
@@ -49,6 +48,17 @@ export function WizardTop({ draft, steps }: StepProps) {
         />
       )}
     </Column>
+  );
+}
+
+/** Apart, since it changes twice for each keystroke. */
+function SaveMark({ visitId }: Pick<FrameProps, 'visitId'>) {
+  const { t } = useTranslation();
+  const saveState = useAppSelector(state => selectSaveState(state, visitId));
+  return (
+    <Text variant="caption" tone={saveState === 'failed' ? 'red' : 'muted'}>
+      {t(`visit.save.${saveState}`)}
+    </Text>
   );
 }
 

@@ -1,8 +1,10 @@
 import { validateVisit, VISIT_STEPS, type VisitStep } from '@doorproof/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useRef, useState } from 'react';
 import { useField } from '../../redux';
 import { filesOf, problemsOf, type Visit } from '../../services';
+import { useFromDraft } from './useFromDraft';
 
 export type StepMark = 'done' | 'error' | null;
 
@@ -13,17 +15,29 @@ const isContactAnswered = ({ record, case: site }: Visit) =>
     site,
   ).every(({ step }) => step !== 'contact');
 
-const hasDocuments = (draft: Visit) => filesOf(draft, 'document').length > 0;
+const standingOf = weakMapMemoize((draft: Visit) => ({
+  current: draft.step,
+  problems: problemsOf(draft),
+  contactAnswered: isContactAnswered(draft),
+  hasDocuments: filesOf(draft, 'document').length > 0,
+}));
+
+const isAlike = (one: unknown, other: unknown) =>
+  one === other || JSON.stringify(one) === JSON.stringify(other);
 
 /** Where the executive is in the wizard, and how each step stands. */
-export function useSteps(draft: Visit) {
+export function useSteps(visitId: string) {
   const navigation = useNavigation();
   const { drafts } = useField();
-  const index = VISIT_STEPS.indexOf(draft.step);
+  const { current, problems, contactAnswered, hasDocuments } = useFromDraft(
+    visitId,
+    standingOf,
+    isAlike,
+  );
+  const index = VISIT_STEPS.indexOf(current);
   const previous = VISIT_STEPS[index - 1];
   const [furthest, setFurthest] = useState(index);
   const adding = useRef<Promise<unknown>>(Promise.resolve());
-  const problems = problemsOf(draft);
 
   // A step shows its errors only once the executive has gone past it.
   const isPassed = (step: VisitStep) => VISIT_STEPS.indexOf(step) < furthest;
@@ -32,10 +46,10 @@ export function useSteps(draft: Visit) {
     (step: VisitStep) => {
       void adding.current.then(() => {
         setFurthest(reached => Math.max(reached, VISIT_STEPS.indexOf(step)));
-        drafts.goTo(draft.id, step);
+        drafts.goTo(visitId, step);
       });
     },
-    [drafts, draft.id],
+    [drafts, visitId],
   );
 
   function markOf(step: VisitStep): StepMark {
@@ -44,8 +58,8 @@ export function useSteps(draft: Visit) {
     }
     const untouched =
       step === 'review' ||
-      (step === 'contact' && !isContactAnswered(draft)) ||
-      (step === 'documents' && !isPassed(step) && !hasDocuments(draft));
+      (step === 'contact' && !contactAnswered) ||
+      (step === 'documents' && !isPassed(step) && !hasDocuments);
     return untouched ? null : 'done';
   }
 
@@ -57,7 +71,7 @@ export function useSteps(draft: Visit) {
   );
 
   return {
-    current: draft.step,
+    current,
     previous,
     next: VISIT_STEPS[index + 1],
     problems: problems.filter(({ step }) => isPassed(step)),
@@ -69,3 +83,8 @@ export function useSteps(draft: Visit) {
 }
 
 export type Steps = ReturnType<typeof useSteps>;
+
+export interface FrameProps {
+  visitId: string;
+  steps: Steps;
+}

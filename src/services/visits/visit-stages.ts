@@ -42,11 +42,11 @@ export const submissionOf = ({ record }: Visit): Submission => ({
 /** Everything that the server would refuse the visit for. */
 export function problemsOf(visit: Visit): VisitProblem[] {
   const broken = validateVisit(visit.record, visit.case);
-  const shape = check(submissionSchema, visit.record);
-  if (broken.length > 0 || shape.ok) {
+  if (broken.length > 0) {
     return broken;
   }
-  return shape.problems.map(problem => {
+  const shape = check(submissionSchema, visit.record);
+  return (shape.ok ? [] : shape.problems).map(problem => {
     const [, index] = problem.field.split('.');
     const file = visit.record.attachments[Number(index)];
     return { ...problem, step: file ? stepOfFile(file) : 'contact' };

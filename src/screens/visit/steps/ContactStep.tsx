@@ -9,7 +9,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
-import { Fragment, useCallback, useState, type ReactNode } from 'react';
+import { Fragment, memo, useCallback, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton, Text } from '../../../components';
 import { useConfirm } from '../../../hooks';
@@ -26,9 +26,32 @@ import { useAnswers } from './useAnswers';
 
 export function ContactStep({ draft, steps }: StepProps) {
   const { t } = useTranslation();
+  const [timesCleared, countClearing] = useReducer(times => times + 1, 0);
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {t('visit.contact.hint')}
+      </Text>
+      <ContactQuestions key={timesCleared} draft={draft} steps={steps} />
+      {CONTACT_FIELDS.some(field => draft.record[field] !== null) && (
+        <ClearAnswers visitId={draft.id} onCleared={countClearing} />
+      )}
+    </>
+  );
+}
+
+interface ClearAnswersProps {
+  visitId: string;
+  onCleared: () => void;
+}
+
+const ClearAnswers = memo(function Clear({
+  visitId,
+  onCleared,
+}: ClearAnswersProps) {
+  const { t } = useTranslation();
   const confirm = useConfirm();
   const { drafts } = useField();
-  const [timesCleared, setTimesCleared] = useState(0);
 
   async function clear() {
     const agreed = await confirm({
@@ -39,28 +62,20 @@ export function ContactStep({ draft, steps }: StepProps) {
       danger: true,
     });
     if (agreed) {
-      drafts.edit(draft.id, contactSchema.parse({}));
-      setTimesCleared(timesCleared + 1);
+      drafts.edit(visitId, contactSchema.parse({}));
+      onCleared();
     }
   }
 
   return (
-    <>
-      <Text variant="small" tone="muted">
-        {t('visit.contact.hint')}
-      </Text>
-      <ContactQuestions key={timesCleared} draft={draft} steps={steps} />
-      {CONTACT_FIELDS.some(field => draft.record[field] !== null) && (
-        <LinkButton
-          icon={Eraser}
-          tone="muted"
-          label={t('visit.contact.clear')}
-          onPress={clear}
-        />
-      )}
-    </>
+    <LinkButton
+      icon={Eraser}
+      tone="muted"
+      label={t('visit.contact.clear')}
+      onPress={clear}
+    />
   );
-}
+});
 
 function ContactQuestions({ draft, steps }: StepProps) {
   const { t } = useTranslation();
@@ -69,7 +84,8 @@ function ContactQuestions({ draft, steps }: StepProps) {
   const { record } = draft;
   const { visitType, customerName } = draft.case;
   const atOffice = visitType === 'office';
-  const [askedNeighbour, setAskedNeighbour] = useState(
+  const [askedNeighbour, askNeighbour] = useReducer(
+    () => true,
     record.neighbourName !== null || record.neighbourConfirmed !== null,
   );
 
@@ -126,7 +142,7 @@ function ContactQuestions({ draft, steps }: StepProps) {
         <LinkButton
           icon={Plus}
           label={t('visit.contact.addNeighbour')}
-          onPress={() => setAskedNeighbour(true)}
+          onPress={askNeighbour}
         />
       )}
     </>

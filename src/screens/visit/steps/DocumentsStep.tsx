@@ -16,24 +16,25 @@ import type { CameraHandle } from '../../../platform';
 import { useField } from '../../../redux';
 import { filesOf, type Mishap } from '../../../services';
 import { DocumentSources } from './DocumentSources';
-import { DraftFiles } from './DraftFiles';
+import { DraftFiles, type FileInputProps } from './DraftFiles';
 import type { StepProps } from './step-props';
 import { Viewfinder } from './Viewfinder';
 
 const { max, bytes } = LIMITS.document;
 
+function useDocTypes() {
+  const terms = useTerms();
+  return DOC_TYPES.map(value => ({ value, label: terms(`docType.${value}`) }));
+}
+
 export function DocumentsStep({ draft, steps }: StepProps) {
   const { t } = useTranslation();
-  const terms = useTerms();
   const { attachments } = useField();
   const { attempt, busy } = useAttempt();
   const [nextType, setNextType] = useState<DocType>('id_proof');
   const [photographing, setPhotographing] = useState(false);
   const documents = filesOf(draft, 'document');
-  const types = DOC_TYPES.map(value => ({
-    value,
-    label: terms(`docType.${value}`),
-  }));
+  const types = useDocTypes();
   const reminder = nextType === 'id_proof' && (
     <Banner
       tone="amber"
@@ -69,21 +70,7 @@ export function DocumentsStep({ draft, steps }: StepProps) {
   }
   return (
     <>
-      <DraftFiles
-        visitId={draft.id}
-        files={documents}
-        renderInput={(document, number) => (
-          <Dropdown
-            labelHidden
-            label={t('visit.documents.typeOf', { number })}
-            options={types}
-            value={document.docType}
-            onChange={docType =>
-              attachments.describe(draft.id, document.id, { docType })
-            }
-          />
-        )}
-      />
+      <DraftFiles visitId={draft.id} files={documents} Input={TypeInput} />
       {documents.length < max ? (
         <>
           <ChoiceChips
@@ -112,5 +99,20 @@ export function DocumentsStep({ draft, steps }: StepProps) {
         <Banner message={t('visit.documents.full', { max })} />
       )}
     </>
+  );
+}
+
+function TypeInput({ visitId, file, number }: FileInputProps) {
+  const { t } = useTranslation();
+  const { attachments } = useField();
+  const types = useDocTypes();
+  return (
+    <Dropdown
+      labelHidden
+      label={t('visit.documents.typeOf', { number })}
+      options={types}
+      value={file.docType}
+      onChange={docType => attachments.describe(visitId, file.id, { docType })}
+    />
   );
 }

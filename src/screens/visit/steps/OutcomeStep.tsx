@@ -2,22 +2,13 @@ import {
   assessVisit,
   describeFlag,
   LIMITS,
-  OUTCOMES,
-  REASONS_BY_OUTCOME,
   shortestRemarks,
   textLength,
 } from '@doorproof/domain';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  ChoiceChips,
-  Column,
-  Dropdown,
-  OUTCOME_ICONS,
-  Text,
-  TextField,
-} from '../../../components';
+import { Banner, Column, Text, TextField } from '../../../components';
 import { useTerms } from '../../../hooks';
+import { OutcomeInput, ReasonInput } from './OutcomeInputs';
 import type { StepProps } from './step-props';
 import { useAnswers } from './useAnswers';
 
@@ -29,7 +20,6 @@ export function OutcomeStep({ draft, steps }: StepProps) {
   const terms = useTerms();
   const answer = useAnswers({ draft, steps });
   const { outcome, remarks } = draft.record;
-  const reasons = outcome ? REASONS_BY_OUTCOME[outcome] : [];
   const { distanceM, flags } = assessVisit(draft.record, draft.case);
   const mismatch = flags.find(({ code }) => code === 'location_mismatch');
   const length = textLength(remarks);
@@ -38,25 +28,8 @@ export function OutcomeStep({ draft, steps }: StepProps) {
 
   return (
     <>
-      <ChoiceChips
-        {...answer('outcome')}
-        labelHidden
-        options={OUTCOMES.map(value => ({
-          value,
-          label: terms(`outcome.${value}`),
-          icon: OUTCOME_ICONS[value],
-        }))}
-        hint={outcome ? t(`visit.outcome.means.${outcome}`) : undefined}
-      />
-      {reasons.length > 0 && (
-        <Dropdown
-          {...answer('reasonCode')}
-          options={reasons.map(value => ({
-            value,
-            label: terms(`reason.${value}`),
-          }))}
-        />
-      )}
+      <OutcomeInput {...answer('outcome')} />
+      {outcome && <ReasonInput {...answer('reasonCode')} outcome={outcome} />}
       {mismatch && (
         <Banner
           tone="amber"

@@ -4,7 +4,7 @@ import { Banner, Column, Text, TextField } from '../../../components';
 import { useAttempt } from '../../../components/visits';
 import { useField } from '../../../redux';
 import { filesOf } from '../../../services';
-import { DraftFiles } from './DraftFiles';
+import { DraftFiles, type FileInputProps } from './DraftFiles';
 import type { StepProps } from './step-props';
 import { Viewfinder } from './Viewfinder';
 
@@ -46,22 +46,22 @@ export function PhotosStep({ draft, steps }: StepProps) {
           {t('visit.photos.hint')}
         </Text>
       )}
-      <DraftFiles
-        visitId={draft.id}
-        files={photos}
-        renderInput={(photo, number) => (
-          <TextField
-            labelHidden
-            label={t('visit.photos.caption', { number })}
-            placeholder={t('visit.photos.addCaption')}
-            maxLength={LIMITS.text.caption}
-            value={photo.caption ?? ''}
-            onChange={caption =>
-              attachments.describe(draft.id, photo.id, { caption })
-            }
-          />
-        )}
-      />
+      <DraftFiles visitId={draft.id} files={photos} Input={CaptionInput} />
     </>
+  );
+}
+
+function CaptionInput({ visitId, file, number }: FileInputProps) {
+  const { t } = useTranslation();
+  const { attachments } = useField();
+  return (
+    <TextField
+      labelHidden
+      label={t('visit.photos.caption', { number })}
+      placeholder={t('visit.photos.addCaption')}
+      maxLength={LIMITS.text.caption}
+      value={file.caption ?? ''}
+      onChange={caption => attachments.describe(visitId, file.id, { caption })}
+    />
   );
 }
