@@ -1,7 +1,7 @@
 import { configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
-import type { KeyValueStore } from '../platform';
 import { serverApi, type QueryServices } from './queries/server-api';
+import type { ReadFirstStorage } from './read-first-storage';
 import { casesSlice } from './slices/cases-slice';
 import { positionSlice } from './slices/position-slice';
 import { sessionSlice } from './slices/session-slice';
@@ -12,16 +12,19 @@ import { visitsSlice } from './slices/visits-slice';
 
 const SLICE_FORMAT = 1;
 
-export function createStore(storage: KeyValueStore, services: QueryServices) {
+export function createStore(
+  storage: ReadFirstStorage,
+  services: QueryServices,
+) {
   const persisted = <State>(
     slice: { name: string; reducer: Reducer<State> },
     whitelist?: (keyof State & string)[],
   ) =>
     persistReducer(
       {
+        ...storage.persistConfig,
         key: slice.name,
         version: SLICE_FORMAT,
-        storage,
         whitelist,
         // Its default gives up on a slow read, and then writes over the data.
         timeout: 0,

@@ -1,7 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { selectDamagedCount, selectShownCases } from '../../src/redux';
+import {
+  selectDamagedCount,
+  selectShownCases,
+  settingsChanged,
+} from '../../src/redux';
 import { createFakeApi, samplePdf, sha256Of } from '../fake-api';
-import { createFakeClock, createFakePhone } from '../fakes';
+import { createFakeClock, createFakePhone, settle } from '../fakes';
 import frozen from './frozen/phone-format-1.json';
 import { signedInExecutive } from './support/agency';
 import { appOn } from './support/running-app';
@@ -113,6 +117,35 @@ test('a visit in an unknown format is counted and left alone, with its files', a
   expect(app.statusOf(cases[1])).toBe('submitted');
   expect(phone.storage.store.get(key)).toBe(newer);
   expect(phone.storage.folder.size).toBe(4);
+});
+
+describe('the stored list', () => {
+  test('opens without a connection, and is not written again', async () => {
+    const { app, phone } = await signedInExecutive(3);
+    phone.online.set(false);
+    const written = [];
+    phone.storage.beforeWrite = part => written.push(part);
+
+    await app.restart();
+    // A change of setting makes redux-persist write all that it has queued.
+    app.runtime.store.dispatch(settingsChanged({ theme: 'light' }));
+    await settle();
+    expect(selectShownCases(app.state)).toHaveLength(3);
+    expect(written).toContain('preferences');
+    expect(written).not.toContain('store');
+  });
+
+  test('is pulled afresh once it is damaged, and the draft is kept', async () => {
+    const { app, door, phone } = await signedInExecutive();
+    const id = await app.fill(door);
+    const { store } = phone.storage;
+    store.set('persist:cases', store.get('persist:cases').slice(0, 100));
+
+    await app.restart();
+    await app.field.outbox.refresh();
+    expect(selectShownCases(app.state)).toHaveLength(1);
+    expect(app.draftOf(door).id).toBe(id);
+  });
 });
 
 // The sample is never made again: a change that can't open it would lose visits in the field.
