@@ -1,4 +1,4 @@
-import { describeDistance } from '@doorproof/domain';
+import { describeDistance, haversineM, pinOf } from '@doorproof/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,8 @@ export const CaseListRow = memo(function ListedRow({ row }: CaseListRowProps) {
       </View>
     );
   }
-  const { item, distanceM } = row;
+  const { item, from } = row;
+  const distanceM = from && haversineM(from, pinOf(item));
   return (
     <View style={styles.card}>
       <CaseCard

@@ -11,7 +11,7 @@ import { searchCases } from './case-search';
 
 export type CaseRow =
   | { type: 'heading'; key: CaseStatus; count: number }
-  | { type: 'case'; key: string; item: Case; distanceM: number | null };
+  | { type: 'case'; key: string; item: Case; from: Point | null };
 
 const nearestFirst = (cases: readonly Case[], from: Point) =>
   cases
@@ -20,17 +20,15 @@ const nearestFirst = (cases: readonly Case[], from: Point) =>
     .map(({ item }) => item);
 
 function rowsOf(cases: readonly Case[], from: Point | null): CaseRow[] {
-  return groupByStatus(from ? nearestFirst(cases, from) : cases).flatMap(
-    group => [
-      { type: 'heading', key: group.status, count: group.cases.length },
-      ...group.cases.map((item): CaseRow => ({
-        type: 'case',
-        key: item.id,
-        item,
-        distanceM: from && haversineM(from, pinOf(item)),
-      })),
-    ],
-  );
+  return groupByStatus(cases).flatMap(group => [
+    { type: 'heading', key: group.status, count: group.cases.length },
+    ...group.cases.map((item): CaseRow => ({
+      type: 'case',
+      key: item.id,
+      item,
+      from,
+    })),
+  ]);
 }
 
 /** The cases that match, under their headings. Given a point, the nearest come first. */
@@ -39,9 +37,11 @@ export function useCaseRows(
   query: string,
   from: Point | null,
 ): CaseRow[] {
-  // Not deferred: FlashList keeps the rows of a render that React abandons, and then crashes.
-  return useMemo(
-    () => rowsOf(searchCases(cases, query), from),
-    [cases, query, from],
+  const ordered = useMemo(
+    () => (from ? nearestFirst(cases, from) : cases),
+    [cases, from],
   );
+  // Not deferred: FlashList keeps the rows of a render that React abandons, and then crashes.
+  const found = searchCases(ordered, query);
+  return useMemo(() => rowsOf(found, from), [found, from]);
 }
