@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   selectCaptureProgress,
   selectFix,
+  selectOutbox,
   selectShownCases,
 } from '../../src/redux';
 import { sampleJpeg, samplePdf } from '../fake-api';
@@ -106,11 +107,16 @@ describe('a draft', () => {
       }
       const id = await app.start(door);
       const list = selectShownCases(app.state);
+      const outbox = selectOutbox(app.state);
       let written = 0;
       phone.storage.beforeWrite = (_, bytes) => (written += bytes);
       app.field.drafts.edit(id, { remarks: 'M' });
       await settle();
       expect(selectShownCases(app.state)).toBe(list);
+      const remade = selectOutbox(app.state).filter(
+        item => !outbox.includes(item),
+      );
+      expect(remade.map(({ visit }) => visit.id)).toEqual([id]);
       return written;
     }
 
