@@ -76,6 +76,7 @@ describe('Cases', () => {
     await withThreeCases();
     for (const [query, found] of [
       ['bilaal', ['Bilal Ahmed']],
+      ['chitro iy', ['Chitra Iyer']],
       ['verma asha', ['Asha Verma']],
       ['dp-000003', ['Chitra Iyer']],
       ['zzzz', []],
@@ -84,6 +85,17 @@ describe('Cases', () => {
       expect(listed()).toEqual(found);
     }
     expectText('No case matches');
+  });
+
+  it('ignores the size of a row that a search has since taken away', async () => {
+    await withThreeCases();
+    const reporterOf = node => node.props.onLayout ?? reporterOf(node.parent);
+    const reportSize = reporterOf(screen.getByText('Asha Verma'));
+
+    await type('Search name or reference', 'bilal');
+    const layout = { x: 0, y: 0, width: 360, height: 150 };
+    await happen(() => reportSize({ nativeEvent: { layout } }));
+    expect(listed()).toEqual(['Bilal Ahmed']);
   });
 
   it('keeps the list, and says so, when a refresh times out', async () => {

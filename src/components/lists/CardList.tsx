@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Pages } from '../../hooks';
 import { SPACE } from '../../themes';
 import { LoadingState } from '../states';
+import { ListCell } from './ListCell';
 
 interface CardListProps<Item> {
   pages: Pages<Item>;
@@ -46,6 +47,7 @@ export function CardList<Item extends { id: string }>({
       renderItem={({ item }) => (
         <View style={styles.spaced}>{renderCard(item)}</View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}
       ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}

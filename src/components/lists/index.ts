@@ -1,4 +1,5 @@
 export * from './CardList';
+export * from './ListCell';
 export * from './ListWithPane';
 export * from './PagedList';
 export * from './RefreshButton';

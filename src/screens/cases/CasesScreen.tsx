@@ -10,6 +10,7 @@ import {
   EmptyState,
   ErrorState,
   IconButton,
+  ListCell,
   LoadingState,
   Screen,
   SearchField,
@@ -92,6 +93,7 @@ function CaseList({ failure, refreshing, onRefresh }: Refresh) {
   const { t } = useTranslation();
   const cases = useAppSelector(selectShownCases);
   const [query, setQuery] = useState('');
+  const [scrolled, setScrolled] = useState(false);
   const order = useCaseOrder();
   const rows = useCaseRows(cases, query, order.from);
   const lack = cases.length === 0 ? 'empty' : 'noMatch';
@@ -102,11 +104,14 @@ function CaseList({ failure, refreshing, onRefresh }: Refresh) {
     <FlashList
       data={rows}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       refreshing={refreshing}
       onRefresh={onRefresh}
-      drawDistance={DRAW_AHEAD}
+      // At the top, FlashList draws the header's height beyond the screen in any case.
+      drawDistance={scrolled ? DRAW_AHEAD : 0}
+      onScroll={() => setScrolled(true)}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
