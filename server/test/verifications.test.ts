@@ -324,6 +324,36 @@ describe('an upload', () => {
   }
   const pdf = samplePdf(3000);
 
+  test('is kept whole when it resembles its boundary and long fields follow it', async ({
+    agency,
+  }) => {
+    const bytes = samplePdf(3 * MB);
+    for (let at = 100; at < bytes.length - 100; at += 9973) {
+      bytes.write('\r\n--boundar', at);
+    }
+    const { form, download } = await announce(agency, bytes);
+    const part = (name, content, more = '') => [
+      `--boundary\r\nContent-Disposition: form-data; name="${name}"${more}\r\n\r\n`,
+      content,
+      '\r\n',
+    ];
+    const reply = await fetch(`${server.url}/attachments`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${await agency.executive.token()}`,
+        'content-type': 'multipart/form-data; boundary=boundary',
+      },
+      body: new Blob([
+        ...Object.entries(form).flatMap(([name, value]) => part(name, value)),
+        ...part('file', bytes, '; filename="bill.pdf"'),
+        ...[...'abcdefghij'].flatMap(name => part(name, name.repeat(16_000))),
+        '--boundary--',
+      ]),
+    });
+    expect(await reply.json()).toMatchObject({ remoteHandle: form.id });
+    expect(sha256((await download()).body)).toBe(sha256(bytes));
+  });
+
   test('resumes from the true offset, whatever is repeated or skipped', async ({
     agency,
   }) => {

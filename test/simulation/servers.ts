@@ -11,7 +11,8 @@ export async function startServers() {
     mediaStore: {
       put: async (key, parts) =>
         void current.media.set(key, Buffer.concat(parts)),
-      get: async key => current.media.get(key) ?? null,
+      get: async key =>
+        current.media.has(key) ? Buffer.from(current.media.get(key)) : null,
       delete: async key => void current.media.delete(key),
     },
   };

@@ -4,7 +4,7 @@ import { seesVerification, visibleCases } from '../cases/case-scope';
 import {
   discardObjects,
   readObject,
-  writeObject,
+  startObject,
 } from '../media/encrypted-objects';
 import { shrinkPicture } from '../media/pictures';
 import { readEvidence, readWholeEvidence } from './read-evidence';
@@ -19,7 +19,9 @@ async function makeThumbnail(
   const original = await readWholeEvidence(container, attachmentId);
   const thumbnail = await shrinkPicture(original, THUMBNAIL_PX);
   if (thumbnail) {
-    const objectKey = await writeObject(container, [thumbnail]);
+    const object = await startObject(container);
+    object.add(thumbnail);
+    const objectKey = await object.store();
     const kept = await container.db
       .insertInto('thumbnails')
       .values({ attachmentId, objectKey })

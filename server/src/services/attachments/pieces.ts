@@ -2,14 +2,14 @@ import { MB, type VerificationState } from '@doorproof/domain';
 import { sql } from 'kysely';
 import type { Container } from '../../container';
 import { prepared, type Slots } from '../../db/prepared';
-import { discardObjects, writeObject } from '../media/encrypted-objects';
+import { discardObjects, startObject } from '../media/encrypted-objects';
 
 export interface Piece {
   startByte: number;
   objectKey: string;
 }
 
-// A piece is held whole to be encrypted or checked, so this bounds the memory of any transfer.
+// A piece is held whole to be stored or checked, so this bounds the memory of any transfer.
 const PIECE_BYTES = MB;
 
 /** Stores an upload as pieces, which belong to no file until `appendPieces` names them. */
@@ -19,22 +19,20 @@ export async function storePieces(
   chunks: AsyncIterable<Buffer>,
 ): Promise<{ pieces: Piece[]; endByte: number }> {
   const pieces: Piece[] = [];
-  const waiting: Buffer[] = [];
+  let object = await startObject(container);
   let startByte = offset;
   let endByte = offset;
   const flush = async () => {
-    pieces.push({
-      startByte,
-      objectKey: await writeObject(container, waiting.splice(0)),
-    });
+    pieces.push({ startByte, objectKey: await object.store() });
     startByte = endByte;
   };
   try {
     for await (const chunk of chunks) {
-      waiting.push(chunk);
+      object.add(chunk);
       endByte += chunk.length;
       if (endByte - startByte >= PIECE_BYTES) {
         await flush();
+        object = await startObject(container);
       }
     }
     if (endByte > startByte) {

@@ -5,6 +5,7 @@ import { prepared, type Slots } from '../../db/prepared';
 import { insertRecordSet, recordSet } from '../../db/record-set';
 import { joinPieces } from '../attachments/read-evidence';
 import type { MediaAccess } from '../media/encrypted-objects';
+import { releaseBytes } from '../media/release-bytes';
 import type { Finding } from './finding';
 import { bucketsOf, likeness, miniatureOf } from './photo-print';
 import { THRESHOLDS } from './thresholds';
@@ -143,7 +144,9 @@ async function printsOf(access: MediaAccess, verificationId: string) {
   );
   const prints: Print[] = [];
   for (const [attachmentId, pieces] of Object.entries(photos)) {
-    const miniature = await miniatureOf(await joinPieces(access, pieces));
+    const photo = await joinPieces(access, pieces);
+    const miniature = await miniatureOf(photo);
+    releaseBytes([photo]);
     if (miniature) {
       prints.push({ attachmentId, miniature, buckets: bucketsOf(miniature) });
     }

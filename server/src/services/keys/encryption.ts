@@ -7,23 +7,16 @@ const TAG_BYTES = 16;
 const HEADER_BYTES = 1 + NONCE_BYTES;
 
 /** `name` is authenticated with the content, so that one object can't be passed off as another. */
-export function encrypt(
-  key: Buffer,
-  name: string,
-  content: readonly Uint8Array[],
-): Buffer[] {
+export function startEncrypting(key: Buffer, name: string) {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(
     Buffer.from(name),
   );
-  const parts = content.map(chunk => cipher.update(chunk));
-  return [
-    Buffer.of(FORMAT),
-    nonce,
-    ...parts,
-    cipher.final(),
-    cipher.getAuthTag(),
-  ];
+  const parts: Buffer[] = [Buffer.of(FORMAT), nonce];
+  return {
+    add: (chunk: Uint8Array) => void parts.push(cipher.update(chunk)),
+    finish: () => [...parts, cipher.final(), cipher.getAuthTag()],
+  };
 }
 
 /** Null when the bytes were changed, or were encrypted under another key or name. */

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Container } from '../../container';
-import { decrypt, encrypt } from './encryption';
+import { decrypt, startEncrypting } from './encryption';
 
 type KeySource = Pick<Container, 'db' | 'secrets'>;
 
@@ -15,13 +15,12 @@ export function storedKey(
   const unwrapped = new WeakMap<Container['db'], Buffer>();
 
   async function load({ db, secrets }: KeySource): Promise<Buffer> {
+    const wrapping = startEncrypting(secrets.mediaKey, name);
+    wrapping.add(generate());
     // Of several processes that start together, the first to insert wins.
     await db
       .insertInto('storedKeys')
-      .values({
-        name,
-        wrapped: Buffer.concat(encrypt(secrets.mediaKey, name, [generate()])),
-      })
+      .values({ name, wrapped: Buffer.concat(wrapping.finish()) })
       .onConflict(conflict => conflict.doNothing())
       .execute();
     const { wrapped } = await db

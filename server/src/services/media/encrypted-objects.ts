@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Container } from '../../container';
-import { decrypt, encrypt } from '../keys/encryption';
+import { decrypt, startEncrypting } from '../keys/encryption';
 import { storedKey } from '../keys/stored-key';
 import { MediaStoreError } from './media-store';
+import { releaseBytes } from './release-bytes';
 
 export type MediaAccess = Pick<Container, 'db' | 'secrets' | 'mediaStore'>;
 
@@ -15,21 +16,23 @@ function storeFailed(cause: unknown): never {
   throw new MediaStoreError(cause);
 }
 
-/** Encrypts the content and stores it durably under a new key, which it gives back. */
-export async function writeObject(
-  container: Container,
-  content: readonly Uint8Array[],
-): Promise<string> {
+/** Encrypts a new object's content as it comes. `store` makes it durable, and gives back its key. */
+export async function startObject(container: Container) {
   const name = randomUUID();
   // Folders by day keep incremental backups cheap, and sixteen a day keep each one small.
   const day = container.clock.now().toISOString().slice(0, 10);
   const key = `${day}/${name[0]}/${name}`;
-  const parts = encrypt(await objectsKey(container), key, content);
-  await container.mediaStore.put(key, parts).catch(async (cause: unknown) => {
-    await discardObjects(container, [key]);
-    storeFailed(cause);
-  });
-  return key;
+  const { add, finish } = startEncrypting(await objectsKey(container), key);
+  async function store(): Promise<string> {
+    const parts = finish();
+    await container.mediaStore.put(key, parts).catch(async (cause: unknown) => {
+      await discardObjects(container, [key]);
+      storeFailed(cause);
+    });
+    releaseBytes(parts);
+    return key;
+  }
+  return { add, store };
 }
 
 export async function readObject(
@@ -38,11 +41,12 @@ export async function readObject(
 ): Promise<Buffer> {
   const stored = await access.mediaStore.get(key).catch(storeFailed);
   const content = stored && decrypt(await objectsKey(access), key, stored);
-  if (!content) {
+  if (!stored || !content) {
     throw new DamagedObjectError(
       `The object ${key} is ${stored ? 'damaged' : 'missing'}`,
     );
   }
+  releaseBytes([stored]);
   return content;
 }
 

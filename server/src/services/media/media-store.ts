@@ -1,4 +1,4 @@
-/** Holds immutable objects, which are already encrypted when they get here. */
+/** Holds immutable objects, which are already encrypted when they get here. It keeps no buffer that it takes or gives. */
 export interface MediaStore {
   /** Stores the parts end to end, and resolves once the object is durable. */
   put(key: string, parts: readonly Uint8Array[]): Promise<void>;
