@@ -68,7 +68,8 @@ export async function miniatureOf(photo: Buffer): Promise<Buffer | null> {
       width: WIDTH_PX,
       height: (HEIGHT + 1) * CELL_PX,
     })
-    .greyscale()
+    // Unlike `greyscale`, this comes after the shrinking, and so has far fewer pixels to convert.
+    .toColourspace('b-w')
     .raw()
     .toBuffer()
     .catch(() => null);
