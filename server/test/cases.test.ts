@@ -502,6 +502,29 @@ describe('search', () => {
     );
   });
 
+  test('finds the oldest cases of a range, though they were approved last', async ({
+    agency,
+  }) => {
+    const created = await addCases(agency, Array(20).fill({}));
+    for (const visited of created.toReversed()) {
+      await agency.submitVisit(visited);
+      await agency.review(visited, 'approve');
+    }
+    const query = { from: '2000-01-01', order: 'asc', limit: 1 };
+    for (const sort of ['createdAt', 'reference']) {
+      const seen = [];
+      let cursor;
+      do {
+        const page = await agency.supervisor.call('searchCases', {
+          query: { ...query, sort, cursor },
+        });
+        seen.push(...idsOf(page.cases));
+        cursor = page.cursor;
+      } while (cursor);
+      expect(seen).toEqual(idsOf(created));
+    }
+  });
+
   test('lists each client once, in order', async ({ agency }) => {
     await addCases(agency, [
       { client: 'Zenith' },

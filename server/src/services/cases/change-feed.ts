@@ -117,14 +117,16 @@ const executiveChanges = prepared((db, span: Slots<Span>) =>
   ),
 );
 
+// The array makes PostgreSQL begin with the few listed cases, and not with all that were ever held.
 const executiveList = prepared((db, span: Slots<Span>) =>
   changesIn(db, span, EXECUTIVE_PAGE)
-    .where('caseHolders.userId', '=', span.ownerId)
-    .where('cases.assigneeId', '=', span.ownerId)
+    .where('caseHolders.userId', 'is not distinct from', span.ownerId)
     .where(
-      'cases.status',
-      'in',
-      LISTED_STATUSES.map(status => sql.lit(status)),
+      'caseHolders.caseId',
+      '=',
+      sql<string>`any(array(
+        select id from cases where assignee_id = ${span.ownerId}
+          and status in (${sql.join(LISTED_STATUSES.map(status => sql.lit(status)))})))`,
     ),
 );
 

@@ -4,6 +4,7 @@ import {
   fields,
   LIMITS,
   type ApiReply,
+  type CaseStatus,
   type ParsedRequest,
 } from '@doorproof/domain';
 import { uniq } from 'es-toolkit';
@@ -27,6 +28,8 @@ type Filters = Omit<Search, 'status' | 'sort' | 'order' | 'cursor' | 'limit'>;
 const MOST_WORDS = 8;
 
 const AGE_SORTS: Search['sort'][] = ['createdAt', 'dueDate', 'reference'];
+const NARROW_FILTERS = ['q', 'assigneeId', 'client', 'flag'] as const;
+const SAMPLED_PAGES = 8;
 
 const SORT_VALUES = {
   createdAt: fields.instant,
@@ -126,31 +129,62 @@ function beyondCursor(
   );
 }
 
+const sortKeysOf = (cases: CaseQuery, { sort }: Search) =>
+  cases.select(['id', sql.ref(sort).as('sortValue')]);
+
+const firstPageOf = (
+  db: Db,
+  keys: ReturnType<typeof sortKeysOf>,
+  { order, limit }: Search,
+) =>
+  db
+    .selectFrom(keys.as('run'))
+    .selectAll()
+    .orderBy('sortValue', order)
+    .orderBy('id', order)
+    .limit(limit + 1);
+
+/** No case is on the page that sorts after a page of the range's first few, so most need no sorting. */
+function withinReach(db: Db, range: CaseQuery, search: Search): CaseQuery {
+  const sample = sortKeysOf(range, search)
+    .orderBy('statusChangedAt')
+    .limit(SAMPLED_PAGES * (search.limit + 1));
+  return range.where(
+    search.sort,
+    '<=',
+    sql<string>`(select max(sort_value) from ${firstPageOf(db, sample, search)} as page)`,
+  );
+}
+
 /** Splits a search into queries that an index can each answer in order. PostgreSQL merges them. */
 function runsOf(db: Db, caller: Caller, search: Search) {
-  const { from, to, sort, order, limit, status } = search;
-  const matches = casesMatching(db, caller, search)
-    .select(['id', sql.ref(sort).as('sortValue')])
-    .where(beyondCursor(caller, search))
-    // This follows from `to`, and lets a list of an old month begin at that month.
-    .where(
-      to ? where('createdAt', '<', midnight(caller, to, 1)) : where.lit(true),
-    );
+  const { from, to, sort, order, status } = search;
   // In these orders an index begins with all that came before `from`, so the range is read and
   // then sorted. The offset keeps PostgreSQL from merging the two steps again.
   const sortsRange = from && order === 'asc' && AGE_SORTS.includes(sort);
-  const inOrder = (run: typeof matches) =>
-    db
-      .selectFrom((sortsRange ? run.offset(sql.lit(0)) : run).as('run'))
-      .selectAll()
-      .orderBy('sortValue', order)
-      .orderBy('id', order)
-      .limit(limit + 1);
+  const matches = casesMatching(db, caller, search)
+    .where(beyondCursor(caller, search))
+    // This follows from `to`, and lets a list of an old month begin at that month.
+    .where(
+      to && !sortsRange
+        ? where('createdAt', '<', midnight(caller, to, 1))
+        : where.lit(true),
+    );
+  const isWide = sortsRange && !NARROW_FILTERS.some(filter => search[filter]);
+  const runOf = (one: CaseStatus) => {
+    const run = matches.where('status', '=', one);
+    // Most cases end as approved, and the other runs are too short to repay a sample.
+    return isWide && one === 'approved' ? withinReach(db, run, search) : run;
+  };
   const statuses = uniq(status ?? CASE_STATUSES);
   const isOneRun = !status && !sortsRange && sort === 'createdAt';
-  return isOneRun
-    ? [inOrder(matches.where('status', 'in', statuses))]
-    : statuses.map(one => inOrder(matches.where('status', '=', one)));
+  const runs = isOneRun
+    ? [matches.where('status', 'in', statuses)]
+    : statuses.map(runOf);
+  return runs.map(run => {
+    const keys = sortKeysOf(run, search);
+    return firstPageOf(db, sortsRange ? keys.offset(sql.lit(0)) : keys, search);
+  });
 }
 
 export async function searchCases(
