@@ -6,6 +6,7 @@ import { collectDefaultMetrics } from 'prom-client';
 import { createApp } from '../app';
 import type { Container } from '../container';
 import { limitRequests } from '../http/capacity';
+import { messageClassesFor } from '../http/message-classes';
 import { startWorker } from '../jobs/worker';
 import { blame } from '../settings/operator-error';
 import type { Settings } from '../settings/settings-schema';
@@ -41,9 +42,10 @@ export async function serveApi(
   collectDefaultMetrics();
 
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key, PORT: port } = settings;
+  const options = { ...TIMEOUTS, ...messageClassesFor(app) };
   const server = cert
-    ? https.createServer({ ...TIMEOUTS, cert, key }, app)
-    : http.createServer(TIMEOUTS, app);
+    ? https.createServer({ ...options, cert, key }, app)
+    : http.createServer(options, app);
   // Unless told otherwise, plain HTTP is offered only to a proxy on this machine.
   const host = settings.HOST ?? (cert ? undefined : '127.0.0.1');
   const stopListening = await listen(
