@@ -10,7 +10,7 @@ import { readCaseRecords } from '../src/services/cases/case-file';
 import { runChecks } from '../src/services/checks/run-checks';
 import { decrypt } from '../src/services/keys/encryption';
 import { storedKey } from '../src/services/keys/stored-key';
-import { DOOR, northOf, samplePhoto } from './support';
+import { buildVisit, DOOR, northOf, samplePhoto } from './support';
 import { edit, serveEachTest } from './support/each-test';
 
 const { server, test } = await serveEachTest();
@@ -53,6 +53,19 @@ test('the database refuses to delete or change collected data', async ({
       'is refused',
     );
   }
+});
+
+test('the listing of a file that is still to come is frozen too', async ({
+  agency,
+}) => {
+  const { record } = await buildVisit(await agency.addCase());
+  await agency.executive.call('sendVerification', { body: record });
+  await expect(
+    server.container.pool.query(
+      `update attachments set sha256 = 'another', received_bytes = 1 where verification_id = $1`,
+      [record.id],
+    ),
+  ).rejects.toThrow('is refused');
 });
 
 describe('verify', () => {

@@ -6,6 +6,7 @@ import { geocoding } from './005-geocoding';
 import { intake } from './006-intake';
 import { reports } from './007-reports';
 import { checks } from './008-checks';
+import { speed } from './009-speed';
 
 /** The SQL of each migration, applied in the order of the names. */
 export const MIGRATIONS = {
@@ -17,4 +18,5 @@ export const MIGRATIONS = {
   '006-intake': intake,
   '007-reports': reports,
   '008-checks': checks,
+  '009-speed': speed,
 };
