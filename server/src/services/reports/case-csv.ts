@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { csvFormatValue, dsvFormat } from 'd3-dsv';
 import { EXPORT_COLUMNS, type ExportCell } from './export-columns';
 import type { ExportRow } from './export-rows';
@@ -28,5 +29,7 @@ export async function* caseCsv(
     yield rows
       .map(row => lineOf(EXPORT_COLUMNS.map(({ cell }) => cell(row))))
       .join('');
+    // The next batch is often ready, and other requests go first.
+    await setImmediate();
   }
 }
