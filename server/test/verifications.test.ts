@@ -329,7 +329,7 @@ describe('an upload', () => {
   }) => {
     const bytes = samplePdf(3 * MB);
     for (let at = 100; at < bytes.length - 100; at += 9973) {
-      bytes.write('\r\n--boundar', at);
+      bytes.write('\r\n--boundarx', at);
     }
     const { form, download } = await announce(agency, bytes);
     const part = (name, content, more = '') => [
