@@ -4,6 +4,7 @@ import type { Context } from '../../container';
 import { prepared, type Slots } from '../../db/prepared';
 import { recordSet } from '../../db/record-set';
 import { withCase } from '../cases/case-transaction';
+import { releasedAfterUse } from '../media/release-bytes';
 import { acceptIfWhole } from '../verifications/accept-verification';
 import { faultInStored, startInspection } from './inspect-file';
 import {
@@ -95,7 +96,10 @@ async function takeUpload(
   const before = earlier.filter(piece => piece.startByte < offset);
   const fault = inspection
     ? inspection.fault()
-    : await faultInStored(file, readPieces(context, [...before, ...pieces]));
+    : await faultInStored(
+        file,
+        releasedAfterUse(readPieces(context, [...before, ...pieces])),
+      );
   return {
     pieces,
     endByte,
