@@ -1,3 +1,4 @@
+import { polygonContains } from 'd3-polygon';
 import { GeometryIndex, type LonLat } from './geometry-index';
 import {
   ExtractError,
@@ -7,13 +8,7 @@ import {
   type OsmWay,
   type Tags,
 } from './osm-elements';
-import {
-  isRing,
-  joinRings,
-  ringContains,
-  stretchesOf,
-  type Line,
-} from './rings';
+import { isRing, joinRings, stretchesOf, type Line } from './rings';
 
 /** Valid as GeoJSON, except that rings wind either way. */
 export type Geometry =
@@ -65,7 +60,7 @@ function relationGeometry(
   const holes = ringsWithRole('inner');
   const coordinates = ringsWithRole('outer', '').map(outer => [
     outer,
-    ...holes.filter(([point]) => point && ringContains(outer, point)),
+    ...holes.filter(([point]) => point && polygonContains(outer, point)),
   ]);
   return coordinates.length > 0 ? { type: 'MultiPolygon', coordinates } : null;
 }

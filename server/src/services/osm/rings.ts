@@ -42,17 +42,3 @@ export function joinRings(lines: Line[]): Line[] {
   }
   return rings;
 }
-
-export function ringContains(ring: Line, [lon, lat]: LonLat): boolean {
-  let inside = false;
-  let [fromLon, fromLat] = ring.at(-1) ?? [lon, lat];
-  for (const [toLon, toLat] of ring) {
-    const crosses =
-      fromLat > lat !== toLat > lat &&
-      lon < fromLon + ((toLon - fromLon) * (lat - fromLat)) / (toLat - fromLat);
-    if (crosses) inside = !inside;
-    fromLon = toLon;
-    fromLat = toLat;
-  }
-  return inside;
-}

@@ -1,46 +1,51 @@
-import { haversineM, type Point } from '@doorproof/domain';
+import { haversineM, METRES_PER_DEGREE, type Point } from '@doorproof/domain';
+import { polygonArea, polygonCentroid } from 'd3-polygon';
 import type { LonLat } from '../../osm/geometry-index';
 import type { Geometry } from '../../osm/read-extract';
 import type { Line } from '../../osm/rings';
+import { metresPerDegreeOfLongitude } from '../places';
 
 const STEP_M = 50;
 
 const toPoint = ([lon, lat]: LonLat): Point => ({ lat, lon });
 
-const between = (from: Point, to: Point, share: number): Point => ({
+export const between = (from: Point, to: Point, share: number): Point => ({
   lat: from.lat + (to.lat - from.lat) * share,
   lon: from.lon + (to.lon - from.lon) * share,
 });
 
-function cornersOf(geometry: Geometry): LonLat[] {
-  switch (geometry.type) {
-    case 'Point':
-      return [geometry.coordinates];
-    case 'MultiLineString':
-      return geometry.coordinates.flat();
-    case 'MultiPolygon':
-      return geometry.coordinates.flat(2);
-  }
+interface Extent {
+  centre: Point;
+  /** The distance from the middle to the corner of a square as large as the shape. */
+  reachM: number;
 }
 
-/** The middle of a shape's bounding box, and the distance from there to its corner. */
-export function extentOf(geometry: Geometry): {
-  centre: Point;
-  reachM: number;
-} {
-  const low = { lat: Infinity, lon: Infinity };
-  const high = { lat: -Infinity, lon: -Infinity };
-  for (const [lon, lat] of cornersOf(geometry)) {
-    low.lat = Math.min(low.lat, lat);
-    low.lon = Math.min(low.lon, lon);
-    high.lat = Math.max(high.lat, lat);
-    high.lon = Math.max(high.lon, lon);
+function extentOfRing(ring: Line): Extent {
+  const origin = toPoint(ring[0] ?? [0, 0]);
+  const metresPerLon = metresPerDegreeOfLongitude(origin.lat);
+  const inMetres = ring.map(([lon, lat]): [number, number] => [
+    (lon - origin.lon) * metresPerLon,
+    (lat - origin.lat) * METRES_PER_DEGREE,
+  ]);
+  const reachM = Math.sqrt(Math.abs(polygonArea(inMetres)) / 2);
+  const [east, north] = reachM > 1 ? polygonCentroid(inMetres) : [0, 0];
+  const lat = origin.lat + north / METRES_PER_DEGREE;
+  return { centre: { lat, lon: origin.lon + east / metresPerLon }, reachM };
+}
+
+/** That of an area's largest part. A line is taken at its middle point. */
+export function extentOf({ type, coordinates }: Geometry): Extent {
+  if (type === 'MultiPolygon') {
+    return coordinates
+      .map(([outer = []]) => extentOfRing(outer))
+      .reduce((one, other) => (other.reachM > one.reachM ? other : one));
   }
-  return { centre: between(low, high, 0.5), reachM: haversineM(low, high) / 2 };
+  const points = type === 'Point' ? [coordinates] : coordinates.flat();
+  return { centre: toPoint(points[points.length >> 1] ?? [0, 0]), reachM: 0 };
 }
 
 /** The line with points added, each with its distance from the start. */
-function walk(line: Line): { point: Point; alongM: number }[] {
+export function walk(line: Line): { point: Point; alongM: number }[] {
   let alongM = 0;
   return line.map(toPoint).flatMap((to, at, points) => {
     const from = points[at - 1] ?? to;
