@@ -7,6 +7,7 @@ import {
   type Word,
 } from './text/parse-address';
 import { likeness, soundOf } from './text/spelling';
+import { LETTERED_PART } from './text/vocabulary';
 
 /** What tells one door from another, however its address is written. */
 export interface DoorMarks {
@@ -53,7 +54,7 @@ export function keysOfDoor({ numbers, words }: DoorMarks): string[] {
 
 /** `sector:35c` adds little to `sector:35`, and is often left out. */
 const withoutParts = (words: Word[]) =>
-  words.filter(({ text }) => !/:\d+[a-z]$/.test(text));
+  words.filter(({ text }) => !LETTERED_PART.test(text));
 
 /** One address may say a little more than the other, but nothing against it. */
 export function isSameDoor(one: DoorMarks, other: DoorMarks): boolean {

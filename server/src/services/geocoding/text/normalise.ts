@@ -18,21 +18,35 @@ const AREA = anyOf(NUMBERED_AREAS);
 const STREET = anyOf(NUMBERED_STREETS);
 const NUMBER_WORD = '(?:no|number|num|नं|नंबर|संख्या)';
 
+// After a number, only dots tell the initials of "70 S.A.S. Nagar" from the letter of "35 C".
+const INITIALS =
+  /(?:(?<![\d-] ?)|(?<= )(?=[a-z]\.[a-z]\b))\b[a-z](?:[. ] ?[a-z](?![a-z\d]))+/g;
 const FLOOR = words(
   String.raw`(?:\d+(?:st|nd|rd|th)|ground|top) floor|(?:floor|level) \d\d?|basement`,
 );
 const DOOR_MARK = words(
-  String.raw`(?:(?:${anyOf(DOOR_WORDS)}|#)(?: ${NUMBER_WORD})?|(?:[hdf] )?${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
+  String.raw`(?:(?:${anyOf(DOOR_WORDS)}|#)(?: ${NUMBER_WORD})?|(?:[hdf] |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
 );
 const BEFORE_NUMBER = words(String.raw`[a-z]{5,7}(?= \d)`);
 const ROMAN_AREA = words(`(${AREA}) (${anyOf(ROMAN_NUMERALS)})`);
-const ORDINAL_AREA = words(String.raw`(\d+)(?:st|nd|rd|th) (${AREA})(?! \d)`);
+// "Lajpat Nagar II"
+const ROMAN_ENDING = words(
+  String.raw`(?<=[a-z]{3} )(?:part )?(i{1,3}|iv)(?= ,| $)`,
+);
+// "2nd Phase", or "35 Sector" where no number follows
+const ORDINAL_AREA = words(
+  String.raw`(\d+)(?:st|nd|rd|th|(?= sector (?:, [a-z]{2}|$))) (${AREA})(?! \d)`,
+);
+// "Sector 38 West", which is also written 38-W
+const COMPASS_PART = words(
+  String.raw`(${AREA} \d+)(?: ,)? (north|south|east|west)(?= ,| $)`,
+);
 const NUMBERED_AREA = words(
-  String.raw`(${AREA})(?: ,| ${NUMBER_WORD})? 0*(\d{1,3})(?: ?([a-z])\d?(?! ${NUMBER_WORD} | block ))?`,
+  String.raw`(${AREA})(?: [,#]| ${NUMBER_WORD})? 0*(\d{1,3})(?:(?: , (?=[a-z] (?:,|$))| ?)([a-z])\d?(?! ${NUMBER_WORD} | block ))?`,
 );
 const LETTERED_AREA = words('(block|pocket|sector) ([a-z])|([a-z]) (block)');
 const NUMBERED_STREET = words(
-  String.raw`(?:(?<=, )(${STREET})|(${STREET}) ${NUMBER_WORD}) (\d{1,3})`,
+  String.raw`(?:(?<=, )(${STREET})|(${STREET}) (?:${NUMBER_WORD}|#)) (\d{1,3})`,
 );
 
 function foldLetters(text: string): string {
@@ -49,9 +63,7 @@ function splitWords(text: string): string[] {
   return (
     text
       .replace(/\b[cdsw]\/o\b[^,\d#]*,/g, ',')
-      .replace(/(?<![\d-] ?)\b[a-z](?:[. ] ?[a-z](?![a-z\d]))+/g, initials =>
-        initials.replace(/[. ]/g, ''),
-      )
+      .replace(INITIALS, initials => initials.replace(/[. ]/g, ''))
       .replace(/(?<=\b[1-9]\d\d) (?=\d{3}\W*(?:india\W*)?$)/, '')
       .replace(/(?<=[\p{L}\p{M}]{2})(?=\d)|(?<=\d)(?=\p{L}{3})/gu, ' ')
       .replace(/[;()|\n]/g, ',')
@@ -62,6 +74,9 @@ function splitWords(text: string): string[] {
 const standardForm = (word: string) =>
   STANDARD_FORMS.get(word) ?? word.replace(/(?<=...)str$/, 'strasse');
 
+const valueOf = (numeral: string) =>
+  String(ROMAN_NUMERALS.indexOf(numeral) + 1);
+
 const mendedArea = (word: string) =>
   NUMBERED_AREAS.find(area => likeness(word, area) > 0) ?? word;
 
@@ -71,14 +86,18 @@ function joinNumberedPlaces(text: string): string {
     .replace(BEFORE_NUMBER, mendedArea)
     .replace(
       ROMAN_AREA,
-      (_, area: string, numeral: string) =>
-        `${area} ${ROMAN_NUMERALS.indexOf(numeral) + 1}`,
+      (_, area: string, numeral: string) => `${area} ${valueOf(numeral)}`,
     )
     .replace(ORDINAL_AREA, '$2 $1')
+    .replace(
+      COMPASS_PART,
+      (_, area: string, side: string) => area + side.charAt(0),
+    )
     .replace(NUMBERED_AREA, (_, area: string, number: string, part?: string) =>
       part ? `${area}:${number} ${area}:${number}${part}` : `${area}:${number}`,
     )
     .replace(LETTERED_AREA, '$1$4:$2$3')
+    .replace(ROMAN_ENDING, (_, numeral: string) => valueOf(numeral))
     .replace(NUMBERED_STREET, '$1$2:$3');
 }
 

@@ -25,12 +25,15 @@ export interface Phrase {
   words: Word[];
   /** It names a neighbour of the address: "opp. Gurudwara". */
   near: boolean;
+  /** It is not written, and only may be meant. It can move a pin but never names its place. */
+  guessed?: true;
 }
 
 export interface Address {
   phrases: Phrase[];
   /** The numbers that could be on the door, likeliest first. */
   doorNumbers: string[];
+  guesses: Phrase[];
   plusCode?: string;
 }
 
@@ -80,6 +83,21 @@ function phrasesOf(tokens: string[]): Phrase[] {
   return phrases.filter(phrase => phrase.words.length > 0);
 }
 
+/** Where the town is all sectors, people leave the word out: "1210, 8C" or "#8/19A". */
+function guessSectors(phrases: Phrase[], [door = '']: string[]): Phrase[] {
+  const texts = wordsOf({
+    phrases: phrases.filter(({ words }) => words.length === 1),
+  }).map(word => word.text);
+  const written = texts.filter(text => text.startsWith('sector:'));
+  const addsALetter = (part: string) =>
+    written.includes(part.slice(0, -1)) && !written.includes(part);
+  return [...door.split('/').slice(1), ...texts]
+    .filter(text => /^\d{1,3}[a-z]$/.test(text) && text !== door)
+    .map(text => `sector:${text}`)
+    .filter(part => written.length === 0 || addsALetter(part))
+    .map(part => ({ words: [wordOf(part)], near: false, guessed: true }));
+}
+
 export function parseAddress(text: string): Address {
   const tokens = normalise(text.replace(PLUS_CODE, ',')).slice(0, MOST_TOKENS);
   const marked = tokens.filter(
@@ -89,9 +107,12 @@ export function parseAddress(text: string): Address {
   const distinct = new Map(
     phrasesOf(tokens).map(phrase => [joined(phrase.words), phrase]),
   );
+  const phrases = [...distinct.values()];
+  const doorNumbers = [...new Set([...marked, ...bare])];
   return {
-    phrases: [...distinct.values()],
-    doorNumbers: [...new Set([...marked, ...bare])],
+    phrases,
+    doorNumbers,
+    guesses: guessSectors(phrases, doorNumbers),
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
   };
 }

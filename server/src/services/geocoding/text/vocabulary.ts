@@ -40,7 +40,7 @@ const WRITTEN_AS = {
   square: 'sq',
   station: 'stn',
   strasse: 'str',
-  street: 'st gali गली',
+  street: 'st gali galli गली',
   temple: 'mandir मंदिर',
   university: 'univ',
   village: 'vill vil vpo गांव ग्राम',
@@ -62,9 +62,9 @@ export const STANDARD_FORMS = new Map(
 export const COMMON_WORDS = new Set(
   listed(`apartment area avenue bank bazar block boulevard building centre chowk
     city clinic college colony complex cross drive east enclave estate extension
-    garden government ground highway hospital hotel industrial lane main marg market nagar
-    new north office old park path phase public road rue school sector society
-    south square station strasse street tower vihar west`),
+    garden gate government ground highway hospital hotel industrial lane main marg
+    market nagar new north office old park path phase public road rue school
+    sector society south square station strasse street tower vihar west`),
 );
 
 /** A name that ends in one of these is a neighbourhood's. */
@@ -74,7 +74,7 @@ export const LOCALITY_ENDINGS = new Set(
 
 /** These say nothing about where a place is. */
 export const FILLER_WORDS = new Set(
-  listed(`and at de district in india mohalla no number of po sh shree shri sri
+  listed(`and at de district in india mohalla no number of part po sh shree shri sri
     teh tehsil the to village के की`),
 );
 
@@ -85,9 +85,15 @@ export const NUMBERED_AREAS = listed(
 
 export const NUMBERED_STREETS = listed('street lane road');
 
+/** Every locality has a Block A and a Street 2 of its own, where a town has one Sector 35. */
+export const IN_EVERY_LOCALITY = /^(block|pocket|street|lane|road):/;
+
+/** Such as `sector:35c`, with its area and its letter. */
+export const LETTERED_PART = /\b([a-z]+:\d+)([a-z])\b/;
+
 export const DOOR_WORDS = listed(
   `house hno flat plot shop door dno sco scf booth kothi quarter qtr showroom
-    villa bungalow मकान प्लॉट दुकान`,
+    villa bungalow unit site suite room khasra मकान प्लॉट दुकान`,
 );
 
 /** English puts these before a landmark, and Hindi after it. */
