@@ -1,4 +1,4 @@
-import type { Point } from '@doorproof/domain';
+import { METRES_PER_DEGREE, type Point } from '@doorproof/domain';
 
 /** Metres east and north of the town's centre. */
 export type Spot = [east: number, north: number];
@@ -14,7 +14,6 @@ export const CENTRE: Point = { lat: 23.62, lon: 78.21 };
 export const WARD_M = 820;
 export const RIVER_HALF_WIDTH_M = 60;
 
-const METRES_PER_DEGREE = 111_195;
 const NARROWING = Math.cos((CENTRE.lat * Math.PI) / 180);
 const toSixPlaces = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
