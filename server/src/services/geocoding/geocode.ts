@@ -2,8 +2,10 @@ import { haversineM, isApproximate, type PlaceMatch } from '@doorproof/domain';
 import { chunk, round, uniqBy, zip } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { recallDoors } from './doors';
+import { isWide } from './places';
 import { gatherLeads, type Leads } from './search/gather';
 import { locate, type Guess } from './search/locate';
+import { isInAnotherTown, bestAround } from './search/named-areas';
 import { areasAround, joinParts, type Surroundings } from './surroundings';
 import { parseAddress, wordsOf } from './text/parse-address';
 import { locatePlusCode } from './text/plus-code';
@@ -25,19 +27,37 @@ function guessesFor(leads: Leads, most: number): Guess[] {
 }
 
 function matchOf(
-  { label, lat, lon, precision, locality, town }: Guess,
-  around: Surroundings = {},
+  guess: Guess,
+  { clues }: Leads,
+  { locality, city }: Surroundings = {},
 ): PlaceMatch {
+  const { label, lat, lon, precision } = guess;
+  const town = isInAnotherTown(guess, clues, city?.remoteness)
+    ? city
+    : (bestAround(guess, clues, 'city') ?? city);
   return {
     label: joinParts([
       label,
-      !isApproximate(precision) && (locality ?? around.locality?.label),
-      precision !== 'city' && (town ?? around.city?.label),
+      !isApproximate(precision) &&
+        (bestAround(guess, clues, 'locality') ?? locality)?.label,
+      precision !== 'city' && town?.label,
     ]),
     lat: round(lat, 6),
     lon: round(lon, 6),
     precision,
   };
+}
+
+/** Each town has its own Sector 3. Where the map has only the next town's, the named town comes first. */
+function townBefore(best: Guess, leads: Leads, around?: Surroundings): Guess[] {
+  const types = wordsOf(parseAddress(best.label)).map(word => word.type);
+  const isNamesake =
+    types.includes('numbered') &&
+    !types.includes('name') &&
+    isInAnotherTown(best, leads.clues, around?.city?.remoteness);
+  if (!isNamesake) return [];
+  const clues = leads.clues.filter(({ place }) => isWide(place));
+  return locate({ ...leads, clues, doors: [] }, 1);
 }
 
 async function matchesFor(
@@ -54,8 +74,14 @@ async function matchesFor(
   const areas = new Map(zip(spots, await areasAround(db, spots)));
   const doorOf = orgId ? await recallDoors(db, orgId, all) : null;
   return found.map(({ leads, guesses }) => {
-    const door = doorOf?.(leads, guesses[0]);
-    const mapped = guesses.map(guess => matchOf(guess, areas.get(guess)));
+    const [best] = guesses;
+    const offered = best
+      ? [...townBefore(best, leads, areas.get(best)), ...guesses]
+      : [];
+    const door = doorOf?.(leads, offered[0]);
+    const mapped = offered.map(guess =>
+      matchOf(guess, leads, areas.get(guess)),
+    );
     return uniqBy(
       door ? [door, ...mapped] : mapped,
       match => match.label,

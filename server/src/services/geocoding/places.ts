@@ -3,7 +3,7 @@ import {
   type PinPrecision,
   type Point,
 } from '@doorproof/domain';
-import { clamp } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 import { joined, wordsOfStandardName, type Word } from './text/parse-address';
 
 export type PlaceKind = Exclude<PinPrecision, 'visited' | 'manual'>;
@@ -26,6 +26,18 @@ export const HEARSAY = 0.125;
 
 export const isHearsay = (place: Place): boolean => place.prominence <= HEARSAY;
 
+export const MENTION_RADIUS_M = 350;
+
+/** A street or locality as one mapped address gives it, at that address's own point. */
+export const isMention = (place: Place): boolean =>
+  isHearsay(place) && place.radiusM <= MENTION_RADIUS_M;
+
+/** A shop, a stop, a block of flats or a stretch of street, and not a neighbourhood. */
+export const isSpot = (place: Place): boolean => place.radiusM <= 200;
+
+export const isWide = ({ kind }: Place): boolean =>
+  kind === 'city' || kind === 'postcode';
+
 /** The prominence of a door that has a street, where it is filed under its locality instead. */
 export const DOOR_BY_LOCALITY = 0.5;
 
@@ -35,6 +47,16 @@ const CELLS_PER_DEGREE = 5;
 export const cellOf = ({ lat, lon }: Point): number =>
   Math.floor((lat + 90) * CELLS_PER_DEGREE) * 360 * CELLS_PER_DEGREE +
   Math.floor((lon + 180) * CELLS_PER_DEGREE);
+
+// About 7 km: an address can lie in the cell next to its town's centre.
+const OUTSKIRTS_DEGREES = 0.06;
+
+export const cellsAround = ({ lat, lon }: Point): number[] =>
+  uniq(
+    [-OUTSKIRTS_DEGREES, OUTSKIRTS_DEGREES].flatMap((north, _, sides) =>
+      sides.map(east => cellOf({ lat: lat + north, lon: lon + east })),
+    ),
+  );
 
 export const isTelling = ({ type }: Word): boolean =>
   type !== 'common' && type !== 'number';

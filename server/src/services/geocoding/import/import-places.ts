@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import type { Db } from '../../../db/database';
 import { readExtract } from '../../osm/read-extract';
-import { isPlace, placesOf } from './osm-places';
+import { isWanted, placesOfRegion } from './region-places';
 import { storeRegion } from './store-region';
 
 export interface ImportOptions {
@@ -17,14 +17,8 @@ const regionOf = (file: string) =>
     .toLowerCase()
     .replace(/(-latest|-\d{6,8})?(\.osm)?( ?\(\d+\))?\.pbf$/, '');
 
-export async function* readPlaces(file: string, { onProgress }: ImportOptions) {
-  for await (const feature of readExtract(file, {
-    wanted: isPlace,
-    onProgress,
-  })) {
-    yield* placesOf(feature);
-  }
-}
+export const readPlaces = (file: string, { onProgress }: ImportOptions) =>
+  placesOfRegion(readExtract(file, { wanted: isWanted, onProgress }));
 
 export const importPlaces = (
   db: Db,

@@ -1,8 +1,15 @@
 import { haversineM, type Point } from '@doorproof/domain';
-import { groupBy, median, minBy, startCase, uniqBy } from 'es-toolkit';
+import {
+  groupBy,
+  mapValues,
+  median,
+  minBy,
+  startCase,
+  uniqBy,
+} from 'es-toolkit';
 import type { Db } from '../../../db/database';
-import { HEARSAY } from '../places';
-import { standardName } from '../text/parse-address';
+import { HEARSAY, isTelling } from '../places';
+import { standardName, wordsOfStandardName } from '../text/parse-address';
 import type { ImportOptions } from './import-places';
 import { readPostOffices, type PostOffice } from './read-post-offices';
 import { storeRegion, type NewPlace } from './store-region';
@@ -16,14 +23,15 @@ const OFFICE_GRADE = /\s*(\(.*\)|\b([BSH]|G\.?P)\.? ?O\b\.?)/g;
 
 const spotOf = ({ lat, lon }: Point) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
 
-/** A quarter of the offices are listed at a point that many share, such as their head office's. */
-const areOneBuilding = (offices: PostOffice[]) =>
-  offices.length <= MOST_IN_A_BUILDING && areOnePin(offices);
-
-const areOnePin = (offices: PostOffice[]) =>
-  offices.every(({ pin }) => pin === offices[0]?.pin);
-
-type OfficesAt = (office: PostOffice) => PostOffice[];
+/** A quarter of the offices are listed at a point that others share, often the head office's. */
+function sharersOf(offices: PostOffice[]) {
+  const bySpot = mapValues(groupBy(offices, spotOf), sharers => ({
+    offices: sharers.length,
+    pins: uniqBy(sharers, office => office.pin).length,
+  }));
+  return (office: PostOffice) =>
+    bySpot[spotOf(office)] ?? { offices: 1, pins: 1 };
+}
 
 /** The office nearest to the median of the distinct points, which wild ones don't move. */
 function centreOf(offices: PostOffice[]): PostOffice | undefined {
@@ -45,13 +53,16 @@ function localityOf({ name, lat, lon }: PostOffice): NewPlace {
     doorNumber: null,
     lat,
     lon,
-    radiusM: 500,
+    radiusM: 600,
     prominence: HEARSAY,
   };
 }
 
-function placesOfPin(listed: PostOffice[], officesAt: OfficesAt): NewPlace[] {
-  const offices = listed.filter(office => areOnePin(officesAt(office)));
+function placesOfPin(
+  listed: PostOffice[],
+  sharing: ReturnType<typeof sharersOf>,
+): NewPlace[] {
+  const offices = listed.filter(office => sharing(office).pins === 1);
   const centre = centreOf(offices) ?? centreOf(listed);
   if (!centre) return [];
   const distanceM = (office: PostOffice) => haversineM(office, centre);
@@ -70,17 +81,18 @@ function placesOfPin(listed: PostOffice[], officesAt: OfficesAt): NewPlace[] {
     prominence: 0.5,
   };
   const localities = nearby
-    .filter(office => areOneBuilding(officesAt(office)))
-    .map(localityOf);
-  return [area, ...localities.filter(place => place.name)];
+    .filter(office => sharing(office).offices <= MOST_IN_A_BUILDING)
+    .map(localityOf)
+    .filter(({ name }) => wordsOfStandardName(name).some(isTelling));
+  return [area, ...localities];
 }
 
 async function* readPostcodes(file: string, { onProgress }: ImportOptions) {
   const offices = await readPostOffices(file);
   const pins = Object.values(groupBy(offices, office => office.pin));
-  const spots = groupBy(offices, spotOf);
+  const sharing = sharersOf(offices);
   for (const [done, officesOfPin] of pins.entries()) {
-    yield* placesOfPin(officesOfPin, office => spots[spotOf(office)] ?? []);
+    yield* placesOfPin(officesOfPin, sharing);
     onProgress?.((done + 1) / pins.length);
   }
 }

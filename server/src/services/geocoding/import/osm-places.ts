@@ -1,7 +1,7 @@
 import { LIMITS, type Point } from '@doorproof/domain';
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
-import { HEARSAY, type Place } from '../places';
+import { HEARSAY, MENTION_RADIUS_M, type Place } from '../places';
 import { parseAddress, standardName, wordsOf } from '../text/parse-address';
 import { LOCALITY_ENDINGS } from '../text/vocabulary';
 import { doorsOf, ONLY_NUMBERS } from './osm-doors';
@@ -37,9 +37,9 @@ const STREET_PIECE_M = 250;
 const WIDEST_LOCALITY_M = 2500;
 const WIDEST_LANDMARK_M = 500;
 
-const LOCALITY_MENTION = nature('locality', 350, HEARSAY);
-const CITY_MENTION = nature('city', 2000, HEARSAY);
-const POSTCODE_MENTION = nature('postcode', 500, HEARSAY);
+const LOCALITY_MENTION = nature('locality', MENTION_RADIUS_M, HEARSAY);
+const CITY_MENTION = nature('city', 1500, HEARSAY);
+const POSTCODE_MENTION = nature('postcode', 750, HEARSAY);
 
 /** An address on the map also shows roughly where the places that it names are. */
 const MENTIONS: Record<string, Nature> = {
@@ -58,12 +58,15 @@ const MENTIONS: Record<string, Nature> = {
   'addr:town': CITY_MENTION,
   'addr:subdistrict': CITY_MENTION,
   'addr:city': CITY_MENTION,
-  'addr:district': CITY_MENTION,
+  'addr:district': nature('city', 3500, HEARSAY),
   'addr:state': nature('city', 10_000, HEARSAY),
   'addr:postcode': POSTCODE_MENTION,
   postal_code: POSTCODE_MENTION,
 };
 
+// A comma, or the gap in "Delhi - 110042".
+const BETWEEN_MENTIONS = /,|(?<=\p{L})[ .-]*(?=\d{3} ?\d{3}\b)/u;
+const ONLY_A_PIN = /^ *\d{3} ?\d{3}\W*$/;
 const NAME_TAG = /^((alt|old|short|official|loc)_)?name(:[a-z]{2}|_\d)?$/;
 
 export const isPlace = (tags: Tags): boolean =>
@@ -97,6 +100,14 @@ function isAreaName(name = ''): boolean {
 function namesOf(tags: Tags): string[] {
   const others = Object.keys(tags).filter(key => NAME_TAG.test(key));
   const names = ['name', ...others].flatMap(key => tags[key]?.split(';') ?? []);
+  // Addresses say "Industrial Area Phase 2" where the map says only "Phase 2".
+  if (
+    tags.landuse === 'industrial' &&
+    isAreaName(tags.name) &&
+    !/industr/i.test(tags.name ?? '')
+  ) {
+    names.push(`Industrial Area ${tags.name}`);
+  }
   return [...new Set(names.map(standardName))];
 }
 
@@ -130,8 +141,8 @@ function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
 
 function mentions(tags: Tags, centre: Point): NewPlace[] {
   return Object.entries(MENTIONS).flatMap(([tag, mention]) =>
-    (tags[tag]?.split(',') ?? []).map(label => ({
-      ...mention,
+    (tags[tag]?.split(BETWEEN_MENTIONS) ?? []).map(label => ({
+      ...(ONLY_A_PIN.test(label) ? POSTCODE_MENTION : mention),
       ...centre,
       label: label.trim(),
       name: standardName(label),

@@ -53,12 +53,13 @@ function columnsOf({
   postcode,
   ...place
 }: NewPlace) {
+  const spot = course[course.length >> 1];
   return {
     ...place,
     locality: locality ?? null,
     town: town ?? null,
     postcode: postcode ?? null,
-    spot: course.length > 0 ? mercatorPoint(place) : null,
+    spot: spot ? mercatorPoint(spot) : null,
     course: course.length > 1 ? `[${course.map(mercatorPoint).join()}]` : null,
   };
 }

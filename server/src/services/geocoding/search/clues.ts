@@ -15,6 +15,8 @@ import type { KnownPlace, Spellings } from './gazetteer';
 export interface Fit {
   phrase: Phrase;
   words: Word[];
+  /** Common words of the name that stand in another phrase. */
+  wordsApart: Word[];
   quality: number;
 }
 
@@ -33,8 +35,9 @@ const LONGEST_RUN = 4;
 const WEAKEST_FIT = 0.01;
 // "Govt School, Sector 22" is not Sector 22, but it does lie there.
 const MENTION_FIT = 0.1;
+const GUESSED_FIT = 0.25;
 // A word that is spelt as a known one is seldom a slip for another.
-const NEEDLESS_CORRECTION = 0.6;
+const NEEDLESS_CORRECTION = 0.85;
 
 interface Reading {
   words: Word[];
@@ -68,7 +71,7 @@ function fitOf(
   name: Word[],
   phrase: Phrase,
   readings: Map<string, Reading>,
-  written: Set<string>,
+  written: Map<string, Word>,
 ): Fit | null {
   const whole = readings.get(joined(name));
   const words = new Set<Word>();
@@ -88,13 +91,21 @@ function fitOf(
   // Part of a name in part of a phrase is most often chance.
   const quality = ofName ** 3 * (ofName < 0.8 ? ofPhrase : 1);
   const least = used[0]?.type === 'numbered' ? MENTION_FIT : 0;
-  return { phrase, words: used, quality: Math.max(quality, least) };
+  const wordsApart = name
+    .flatMap(({ text, type }) => (type === 'common' && written.get(text)) || [])
+    .filter(word => !words.has(word));
+  return {
+    phrase,
+    words: used,
+    wordsApart,
+    quality: Math.max(quality, least) * (phrase.guessed ? GUESSED_FIT : 1),
+  };
 }
 
 /** Gives the ways in which an address fits a standard name. */
 export function nameMatcher(address: Address, spellings: Spellings) {
-  const written = new Set(wordsOf(address).map(word => word.text));
-  const phrases = address.phrases.map(phrase => ({
+  const written = new Map(wordsOf(address).map(word => [word.text, word]));
+  const phrases = [...address.phrases, ...address.guesses].map(phrase => ({
     phrase,
     readings: readingsOf(phrase, spellings),
   }));
@@ -126,13 +137,16 @@ export const townWordsIn = (clues: Clue[]): Set<Word> =>
     ({ kind, name }) => kind === 'city' && !name.includes(':'),
   );
 
-function clueOf(place: KnownPlace, { phrase, words, quality }: Fit): Clue {
+function clueOf(
+  place: KnownPlace,
+  { phrase, words, wordsApart, quality }: Fit,
+): Clue {
   const namesSpot =
     (place.kind === 'landmark' || place.kind === 'street') &&
     quality >= GOOD_FIT &&
     weightOf(words) > 0.5 &&
     (words[0]?.type !== 'numbered' || !place.name.includes(' '));
-  return { place, phrase, words, quality, namesSpot };
+  return { place, phrase, words, wordsApart, quality, namesSpot };
 }
 
 /** Shops, stops and streets are named after their town or locality, and that name alone means none of them. */

@@ -1,6 +1,6 @@
 import { partition, sum, uniq, uniqBy } from 'es-toolkit';
 import type { Db } from '../../../db/database';
-import { cellOf, doorKey, isTelling, rowOf } from '../places';
+import { cellsAround, doorKey, isTelling, rowOf } from '../places';
 import {
   joined,
   wordsOf,
@@ -38,8 +38,6 @@ export interface Leads {
 
 const MOST_CELLS = 4;
 const MOST_DOOR_NUMBERS = 2;
-// About 7 km: an address can lie in the cell next to its town's centre.
-const OUTSKIRTS_DEGREES = 0.06;
 
 function keysToAsk(address: Address, spellings: Spellings): string[] {
   const words = wordsOf(address)
@@ -47,7 +45,7 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
     .flatMap(({ text }) => [text, ...(spellings.get(text)?.keys() ?? [])]);
   const names = uniq([
     ...words,
-    ...address.phrases.flatMap(runsOf).map(joined),
+    ...[...address.phrases, ...address.guesses].flatMap(runsOf).map(joined),
   ]);
   const doors = address.doorNumbers
     .slice(0, MOST_DOOR_NUMBERS)
@@ -55,11 +53,6 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
     .flatMap(number => ['', ...names].map(name => doorKey(name, number)));
   return [...names, ...doors];
 }
-
-const cellsAround = ({ lat, lon }: KnownPlace) =>
-  [-OUTSKIRTS_DEGREES, OUTSKIRTS_DEGREES].flatMap((north, _, sides) =>
-    sides.map(east => cellOf({ lat: lat + north, lon: lon + east })),
-  );
 
 /** The cells in which most of the address's words, and the rarest, are found. */
 function likeliestCells(clues: Clue[]): number[] {

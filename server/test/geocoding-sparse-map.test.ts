@@ -1,0 +1,217 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { haversineM, METRES_PER_DEGREE } from '@doorproof/domain';
+import { range } from 'es-toolkit';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { importPostcodes } from '../src/services/geocoding/import/import-postcodes';
+import { placesOfRegion } from '../src/services/geocoding/import/region-places';
+import { storeRegion } from '../src/services/geocoding/import/store-region';
+import { metresPerDegreeOfLongitude } from '../src/services/geocoding/places';
+import { startTestServer } from './support';
+
+let server, agency, folder;
+
+/** Positions here are metres east and north of one point. */
+const at = (east, north) => ({
+  lat: 20 + north / METRES_PER_DEGREE,
+  lon: 80 + east / metresPerDegreeOfLongitude(20),
+});
+const lonLat = ([east, north]) => [at(east, north).lon, at(east, north).lat];
+
+const feature = (type, coordinates, tags) => ({
+  tags,
+  geometry: { type, coordinates },
+});
+const node = (spot, tags) => feature('Point', lonLat(spot), tags);
+const way = (spots, tags) =>
+  feature('MultiLineString', [spots.map(lonLat)], tags);
+const outline = (spots, tags) =>
+  feature('MultiPolygon', [[[...spots, spots[0]].map(lonLat)]], tags);
+const city = (spot, name) => node(spot, { place: 'city', name });
+const suburb = (spot, name) => node(spot, { place: 'suburb', name });
+
+const mapOf = (...features) =>
+  storeRegion(server.db, 'map', placesOfRegion(features.flat()));
+
+async function directoryOf(...offices) {
+  const rows = offices.map(([name, pin, spot]) => [name, pin, lonLat(spot)]);
+  const file = join(folder, 'offices.csv');
+  await writeFile(
+    file,
+    ['officename,pincode,longitude,latitude', ...rows].join('\n'),
+  );
+  await importPostcodes(server.db, file);
+}
+
+const lookUp = async q =>
+  (await agency.supervisor.call('geocode', { query: { q } })).results;
+const best = async q => (await lookUp(q))[0];
+const missM = async (q, east, north) =>
+  haversineM(await best(q), at(east, north));
+
+beforeAll(async () => {
+  server = await startTestServer();
+  agency = await server.addAgency();
+  folder = await mkdtemp(join(tmpdir(), 'doorproof-'));
+});
+
+afterAll(async () => {
+  await server.stop();
+  await rm(folder, { recursive: true });
+});
+
+describe('a lettered part that the map lacks', () => {
+  const sectors = range(1, 7).map(n => suburb([n * 900, 0], `Sector ${n}`));
+  const shopsIn = (letter, northOf) =>
+    range(1, 5).map(n =>
+      node([n * 900, northOf(n)], { 'addr:suburb': `Sector ${n}${letter}` }),
+    );
+  const southernCs = shopsIn('C', () => -300);
+
+  it.each([
+    'Sector 5-C',
+    'sec 5 (c)',
+    '1151, 5 C, Sector 5',
+    'Sector 5-C, S.A.S. Nagar',
+  ])('lies as its neighbours\' do, written "%s"', async written => {
+    await mapOf(sectors, southernCs);
+    expect(await missM(written, 4500, -350)).toBeLessThan(150);
+  });
+
+  it.each(['Sector 5', '5 Sector', 'Sector #5', 'Sector 5 C.R.P. Nagar'])(
+    'is not read into "%s"',
+    async written => {
+      await mapOf(sectors, southernCs);
+      expect(await missM(written, 4500, 0)).toBeLessThan(20);
+    },
+  );
+
+  it('is not guessed where the neighbours differ', async () => {
+    await mapOf(
+      sectors,
+      shopsIn('C', n => (n % 2 ? 300 : -400)),
+    );
+    expect(await missM('Sector 5C', 4500, 0)).toBeLessThan(20);
+  });
+
+  it('gives way to a sector that is mapped with that letter', async () => {
+    await mapOf(sectors, southernCs, suburb([4500, 2000], 'Sector 5C'));
+    expect(await missM('Sector 5C', 4500, 2000)).toBeLessThan(100);
+  });
+
+  it('moves the pin but not its precision when the word "sector" is left out', async () => {
+    await mapOf(city([2000, 0], 'Alphabad'), sectors, southernCs);
+    expect(await missM('#8/5C, Alphabad', 4500, -350)).toBeLessThan(150);
+    expect((await best('#8/5C, Alphabad')).precision).toBe('city');
+    expect(await missM('5C, Alphabad', 2000, 0)).toBeLessThan(20);
+  });
+});
+
+describe("a locality's pin", () => {
+  it('moves towards its lanes', async () => {
+    const lanes = range(200, 900, 100).map(east =>
+      way(
+        [
+          [east, -400],
+          [east, 400],
+        ],
+        { highway: 'residential' },
+      ),
+    );
+    await mapOf(node([0, 0], { place: 'village', name: 'Khetpur' }), lanes);
+    expect(await missM('Khetpur', 350, 0)).toBeLessThan(100);
+  });
+
+  it('is in the bulk of an outline with a long spur', async () => {
+    const corners = [
+      [0, 0],
+      [4000, 0],
+      [1000, 20],
+      [1000, 1000],
+      [0, 1000],
+    ];
+    await mapOf(outline(corners, { landuse: 'residential', name: 'Lampur' }));
+    expect(await missM('Lampur', 500, 500)).toBeLessThan(100);
+  });
+});
+
+describe('namesakes', () => {
+  const twinCities = [
+    city([0, 0], 'Alphabad'),
+    city([9000, 0], 'Betagarh'),
+    suburb([500, 0], 'Sector 3'),
+  ];
+
+  it("offers the named town before the next town's sector, and says whose that is", async () => {
+    await mapOf(twinCities);
+    expect(await lookUp('Sector 3, Betagarh')).toMatchObject([
+      { label: 'Betagarh', precision: 'city' },
+      { label: 'Sector 3, Alphabad', precision: 'locality' },
+    ]);
+  });
+
+  it("takes the next town's sector when the PIN is there too", async () => {
+    await mapOf(twinCities, node([700, 0], { 'addr:postcode': '440003' }));
+    expect(await missM('Sector 3, Betagarh 440003', 500, 0)).toBeLessThan(100);
+  });
+
+  it.each([
+    ['Sector 38 (West)', 'Sector 38', 'Sector 38 West'],
+    ['Kailash Puram 2', 'Kailash Puram I', 'Kailash Puram II'],
+    ['Kailash Puram Part-III', 'Kailash Puram 1', 'Kailash Puram 3'],
+    ['Phase 2, Indl Area', 'Phase 2', 'Industrial Area Phase II'],
+  ])('tells "%s" from %s', async (written, other, meant) => {
+    await mapOf(suburb([0, 0], other), suburb([3000, 0], meant));
+    expect(await missM(written, 3000, 0)).toBeLessThan(100);
+  });
+
+  it('knows industrial land as an industrial area', async () => {
+    const corners = [
+      [3000, 0],
+      [4000, 0],
+      [4000, 1000],
+      [3000, 1000],
+    ];
+    await mapOf(
+      suburb([0, 0], 'Phase 2'),
+      outline(corners, { landuse: 'industrial', name: 'Phase 2' }),
+    );
+    expect(await missM('Industrial Area Ph-2', 3500, 500)).toBeLessThan(100);
+  });
+
+  it('does not take one numbered gate or lane for another', async () => {
+    await mapOf(
+      node([0, 0], { barrier: 'gate', name: 'Gate No. 7' }),
+      node([0, 900], { 'addr:street': 'Galli Number 5' }),
+    );
+    expect(await lookUp('Gate no 2, Gali #28')).toEqual([]);
+    expect(await missM('Gali #5', 0, 900)).toBeLessThan(20);
+  });
+});
+
+describe('the postal directory', () => {
+  beforeAll(async () => {
+    await mapOf(city([0, 0], 'Alphabad'));
+    await directoryOf(
+      ['Alphabad H.O', '441001', [0, 0]],
+      ['Dariyapur B.O', '441002', [0, 0]],
+      ['Hallopur B.O', '441002', [0, 0]],
+      ['Manipura S.O', '441002', [12_000, 0]],
+      ['Shantigram B.O', '781005', [900_000, 0]],
+    );
+  });
+
+  it("does not place a village at the head office's point", async () => {
+    expect(await lookUp('Dariyapur')).toEqual([]);
+    expect(await missM('Dariyapur 441002', 12_000, 0)).toBeLessThan(20);
+  });
+
+  it('still places a PIN that has no point of its own', async () => {
+    expect(await missM('441001', 0, 0)).toBeLessThan(20);
+  });
+
+  it("prefers the PIN to a village's namesake in another state", async () => {
+    expect(await missM('Shantigram 441002', 12_000, 0)).toBeLessThan(20);
+  });
+});
