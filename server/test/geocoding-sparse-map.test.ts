@@ -198,6 +198,9 @@ describe('the postal directory', () => {
       ['Dariyapur B.O', '441002', [0, 0]],
       ['Hallopur B.O', '441002', [0, 0]],
       ['Manipura S.O', '441002', [12_000, 0]],
+      ['Navpura H.O', '441003', [0, 9000]],
+      ['Navpura East S.O', '441003', [0, -500_000]],
+      ['Navpura West S.O', '441003', [0, -700_000]],
       ['Shantigram B.O', '781005', [900_000, 0]],
     );
   });
@@ -205,6 +208,10 @@ describe('the postal directory', () => {
   it("does not place a village at the head office's point", async () => {
     expect(await lookUp('Dariyapur')).toEqual([]);
     expect(await missM('Dariyapur 441002', 12_000, 0)).toBeLessThan(20);
+  });
+
+  it('places a PIN in its district though most of its offices are not', async () => {
+    expect(await missM('441003', 0, 9000)).toBeLessThan(20);
   });
 
   it('still places a PIN that has no point of its own', async () => {

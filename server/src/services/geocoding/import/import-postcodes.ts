@@ -16,6 +16,7 @@ import { storeRegion, type NewPlace } from './store-region';
 
 // One office in seven is listed farther than this from the others of its PIN.
 const MISPLACED_M = 25_000;
+const OUTSIDE_DISTRICT_M = 150_000;
 const SMALLEST_PIN_AREA_M = 2000;
 const UNSURVEYED_PIN_AREA_M = 10_000;
 const MOST_IN_A_BUILDING = 2;
@@ -41,6 +42,20 @@ function centreOf(offices: PostOffice[]): PostOffice | undefined {
     lon: median(points.map(point => point.lon)),
   };
   return minBy(points, point => haversineM(point, middle));
+}
+
+/** Most of a small PIN's offices can be misplaced, which only the rest of its district shows. */
+function withinDistricts(offices: PostOffice[]): PostOffice[] {
+  const districts = groupBy(
+    offices,
+    ({ district, pin }) => district + pin.slice(0, 3),
+  );
+  return Object.values(districts).flatMap(ofDistrict => {
+    const centre = centreOf(ofDistrict);
+    return ofDistrict.filter(
+      office => centre && haversineM(office, centre) <= OUTSIDE_DISTRICT_M,
+    );
+  });
 }
 
 /** An office is named after its village or neighbourhood, which the map may lack. */
@@ -88,7 +103,7 @@ function placesOfPin(
 }
 
 async function* readPostcodes(file: string, { onProgress }: ImportOptions) {
-  const offices = await readPostOffices(file);
+  const offices = withinDistricts(await readPostOffices(file));
   const pins = Object.values(groupBy(offices, office => office.pin));
   const sharing = sharersOf(offices);
   for (const [done, officesOfPin] of pins.entries()) {
