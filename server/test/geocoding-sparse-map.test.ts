@@ -166,6 +166,14 @@ describe('namesakes', () => {
     expect(await missM(written, 3000, 0)).toBeLessThan(100);
   });
 
+  it('finds a misspelt village among far ones that are spelt as closely', async () => {
+    const far = [...'bcdefgh'].map(letter =>
+      suburb([500_000, 0], `${letter}andola`),
+    );
+    await mapOf(twinCities, far, suburb([0, 3000], 'Kandolan'));
+    expect(await missM('Kandola, Alphabad', 0, 3000)).toBeLessThan(100);
+  });
+
   it('knows industrial land as an industrial area', async () => {
     const corners = [
       [3000, 0],

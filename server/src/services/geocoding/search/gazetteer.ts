@@ -16,7 +16,8 @@ export type PlacesByKey = Map<string, KnownPlace[]>;
 /** A key with this many places may have more, to be looked for cell by cell. */
 export const MOST_ANYWHERE = 60;
 const MOST_IN_A_CELL = 250;
-const MOST_SPELLINGS = 5;
+// The postal directory alone has a dozen villages within a letter of many a name.
+const MOST_SPELLINGS = 15;
 const UNFINISHED_LIKENESS = 0.8;
 
 const PLACE = sql`places.region_id::bigint << 32 | places.serial as id,

@@ -25,9 +25,9 @@ const TRUST = {
 
 const SHARE = {
   near: 0.85,
-  name: 1.2,
+  name: 1.25,
   // A number is matched exactly, so it is seldom matched by chance.
-  numbered: 1.7,
+  numbered: 1.6,
 };
 // A phrase heavier than this is several names without their commas.
 const HEAVIEST_NAME = 2;
