@@ -153,6 +153,17 @@ describe('a report, as a PDF reader sees it', () => {
     expect(pages.join()).not.toMatch(/approved|not final|pending/i);
   });
 
+  test('sets Urdu from right to left, and its numbers from left to right', async () => {
+    const made = await agency.addCase({
+      address: 'محمد ۴۵، لال (Gali)',
+    });
+    const [page] = await pagesOf(made);
+
+    const [, printed] =
+      /Address (.*?محمد)/.exec(page.replace(/\p{Bidi_Control}/gu, '')) ?? [];
+    expect(printed?.split(' ')).toEqual(['(Gali)', 'لال', '،۴۵', 'محمد']);
+  });
+
   test('says in words where it could not print something', async () => {
     const made = await agency.addCase({ customerName: 'Li 李 明 (Tangra)' });
     await agency.submitVisit(made, {

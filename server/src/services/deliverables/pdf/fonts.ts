@@ -22,15 +22,22 @@ const SCRIPTS = [
   'Oriya',
   'Tamil',
   'Telugu',
+  'Arabic',
 ];
 
+// Unicode counts Urdu's comma, question mark and the like as common to several scripts.
 const lettersOf = (scripts: string[]) =>
-  scripts.map(script => `\\p{sc=${script}}`).join('');
+  scripts
+    .map(
+      script =>
+        `\\p{sc=${script}}${script === 'Arabic' ? '\\u0600-\\u06ff' : ''}`,
+    )
+    .join('');
 
 // The danda and the joiners belong to no one script, so they stay with the one that they follow.
 const RUN = new RegExp(
   SCRIPTS.map(script => lettersOf([script]))
-    .map(letter => `(${letter}[${letter}।॥\\p{Join_Control}]*)`)
+    .map(letter => `([${letter}][${letter}।॥\\p{Join_Control}]*)`)
     .concat(`[^${lettersOf(SCRIPTS)}]+`)
     .join('|'),
   'gu',

@@ -1,9 +1,10 @@
+import { directionMarkOf, inVisualOrder } from './direction';
 import { splitByFont } from './fonts';
 import { INK, type TextStyle } from './print-style';
 import { graphemesOf, printable } from './printable';
 
 const runsOf = (line: string, bold?: boolean) =>
-  splitByFont(printable(line), bold);
+  inVisualOrder(printable(line)).flatMap(piece => splitByFont(piece, bold));
 
 export const lineHeight = ({ size }: TextStyle) => size * 1.42;
 
@@ -29,7 +30,8 @@ export function createTypesetter(pdf: PDFKit.PDFDocument) {
       lines.push(fits ? (lines.pop() ?? '') + piece : piece);
       room = (fits ? room : width) - needed;
     }
-    return lines.map(line => line.trimEnd());
+    const mark = directionMarkOf(paragraph);
+    return lines.map(line => mark + line.trimEnd());
   }
 
   return {
