@@ -158,6 +158,8 @@ describe('namesakes', () => {
 
   it.each([
     ['Sector 38 (West)', 'Sector 38', 'Sector 38 West'],
+    ['24, Street 18, F-6/2', 'F-7', 'F-6'],
+    ['Sector G-9', 'G-8', 'G 9'],
     ['Kailash Puram 2', 'Kailash Puram I', 'Kailash Puram II'],
     ['Kailash Puram Part-III', 'Kailash Puram 1', 'Kailash Puram 3'],
     ['Phase 2, Indl Area', 'Phase 2', 'Industrial Area Phase II'],

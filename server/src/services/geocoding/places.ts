@@ -35,6 +35,9 @@ export const isMention = (place: Place): boolean =>
 /** A shop, a stop, a block of flats or a stretch of street, and not a neighbourhood. */
 export const isSpot = (place: Place): boolean => place.radiusM <= 200;
 
+export const isMappedArea = (place: Place): boolean =>
+  place.kind === 'locality' && !isHearsay(place) && !isSpot(place);
+
 export const isWide = ({ kind }: Place): boolean =>
   kind === 'city' || kind === 'postcode';
 

@@ -1,9 +1,9 @@
 import { LIMITS, type Point } from '@doorproof/domain';
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
-import { HEARSAY, MENTION_RADIUS_M, type Place } from '../places';
+import { HEARSAY, isMappedArea, MENTION_RADIUS_M, type Place } from '../places';
 import { parseAddress, standardName, wordsOf } from '../text/parse-address';
-import { LOCALITY_ENDINGS } from '../text/vocabulary';
+import { CODED_AREA, LOCALITY_ENDINGS } from '../text/vocabulary';
 import { doorsOf, ONLY_NUMBERS } from './osm-doors';
 import { extentOf, piecesOf } from './shapes';
 import type { NewPlace } from './store-region';
@@ -151,8 +151,10 @@ function mentions(tags: Tags, centre: Point): NewPlace[] {
   );
 }
 
-function isFindable({ kind, name, doorNumber }: Place): boolean {
+function isFindable(place: Place): boolean {
+  const { kind, name, doorNumber } = place;
   if (name.length > LIMITS.text.name) return false;
+  if (isMappedArea(place) && CODED_AREA.test(name)) return true;
   return (
     doorNumber !== null ||
     (name !== '' && (kind === 'postcode' || !ONLY_NUMBERS.test(name)))

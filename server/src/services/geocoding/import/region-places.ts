@@ -1,15 +1,12 @@
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
-import { isHearsay, isSpot } from '../places';
+import { isMappedArea } from '../places';
 import { isLane, Lanes } from './lanes';
 import { inferLetteredParts, namesLetteredPart } from './lettered-parts';
 import { isPlace, placesOf } from './osm-places';
 import type { NewPlace } from './store-region';
 
 export const isWanted = (tags: Tags): boolean => isPlace(tags) || isLane(tags);
-
-const isMappedArea = (place: NewPlace) =>
-  place.kind === 'locality' && !isHearsay(place) && !isSpot(place);
 
 /** A region's places. Its localities come last, because the rest of the map helps to place them. */
 export async function* placesOfRegion(

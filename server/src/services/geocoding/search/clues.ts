@@ -105,7 +105,7 @@ function fitOf(
 /** Gives the ways in which an address fits a standard name. */
 export function nameMatcher(address: Address, spellings: Spellings) {
   const written = new Map(wordsOf(address).map(word => [word.text, word]));
-  const phrases = [...address.phrases, ...address.guesses].map(phrase => ({
+  const phrases = [...address.phrases, ...address.implied].map(phrase => ({
     phrase,
     readings: readingsOf(phrase, spellings),
   }));

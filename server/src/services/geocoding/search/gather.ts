@@ -45,7 +45,7 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
     .flatMap(({ text }) => [text, ...(spellings.get(text)?.keys() ?? [])]);
   const names = uniq([
     ...words,
-    ...[...address.phrases, ...address.guesses].flatMap(runsOf).map(joined),
+    ...[...address.phrases, ...address.implied].flatMap(runsOf).map(joined),
   ]);
   const doors = address.doorNumbers
     .slice(0, MOST_DOOR_NUMBERS)

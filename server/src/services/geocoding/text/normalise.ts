@@ -44,6 +44,8 @@ const COMPASS_PART = words(
 const NUMBERED_AREA = words(
   String.raw`(${AREA})(?: [,#]| ${NUMBER_WORD})? 0*(\d{1,3})(?:(?: , (?=[a-z] (?:,|$))| ?)([a-z])\d?(?! ${NUMBER_WORD} | block ))?`,
 );
+// "Sector F-6/2", which is also written without the word
+const CODED_SECTOR = words(String.raw`sector ([a-z]) ?(\d\d?(?:/\d)?)`);
 const LETTERED_AREA = words('(block|pocket|sector) ([a-z])|([a-z]) (block)');
 const NUMBERED_STREET = words(
   String.raw`(?:(?<=, )(${STREET})|(${STREET}) (?:${NUMBER_WORD}|#)) (\d{1,3})`,
@@ -96,6 +98,7 @@ function joinNumberedPlaces(text: string): string {
     .replace(NUMBERED_AREA, (_, area: string, number: string, part?: string) =>
       part ? `${area}:${number} ${area}:${number}${part}` : `${area}:${number}`,
     )
+    .replace(CODED_SECTOR, ', $1$2 ,')
     .replace(LETTERED_AREA, '$1$4:$2$3')
     .replace(ROMAN_ENDING, (_, numeral: string) => valueOf(numeral))
     .replace(NUMBERED_STREET, '$1$2:$3');

@@ -1,6 +1,7 @@
 import { normalise } from './normalise';
 import { PLUS_CODE } from './plus-code';
 import {
+  CODED_AREA,
   COMMON_WORDS,
   FILLER_WORDS,
   NEAR_AFTER,
@@ -33,7 +34,8 @@ export interface Address {
   phrases: Phrase[];
   /** The numbers that could be on the door, likeliest first. */
   doorNumbers: string[];
-  guesses: Phrase[];
+  /** Areas that its numbers stand for. */
+  implied: Phrase[];
   plusCode?: string;
 }
 
@@ -83,6 +85,12 @@ function phrasesOf(tokens: string[]): Phrase[] {
   return phrases.filter(phrase => phrase.words.length > 0);
 }
 
+const wholesOfParts = (phrases: Phrase[]): Phrase[] =>
+  wordsOf({ phrases }).flatMap(({ text }) => {
+    const [, whole, part] = CODED_AREA.exec(text) ?? [];
+    return whole && part ? { words: [wordOf(whole)], near: false } : [];
+  });
+
 /** Where the town is all sectors, people leave the word out: "1210, 8C" or "#8/19A". */
 function guessSectors(phrases: Phrase[], [door = '']: string[]): Phrase[] {
   const texts = wordsOf({
@@ -112,7 +120,7 @@ export function parseAddress(text: string): Address {
   return {
     phrases,
     doorNumbers,
-    guesses: guessSectors(phrases, doorNumbers),
+    implied: [...wholesOfParts(phrases), ...guessSectors(phrases, doorNumbers)],
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
   };
 }

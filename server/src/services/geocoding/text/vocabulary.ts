@@ -91,6 +91,9 @@ export const IN_EVERY_LOCALITY = /^(block|pocket|street|lane|road):/;
 /** Such as `sector:35c`, with its area and its letter. */
 export const LETTERED_PART = /\b([a-z]+:\d+)([a-z])\b/;
 
+/** Some towns name an area by a letter and a number: F-6, or its part F-6/2. */
+export const CODED_AREA = /^([a-z]\d\d?)(\/\d)?$/;
+
 export const DOOR_WORDS = listed(
   `house hno flat plot shop door dno sco scf booth kothi quarter qtr showroom
     villa bungalow unit site suite room khasra मकान प्लॉट दुकान`,
