@@ -13,3 +13,21 @@ test(
     }
   },
 );
+
+test('a visit that is refused after a restore in mid-upload still arrives whole', async () => {
+  const schedule = [
+    { does: 'visitAgain', phone: 0, pick: 0, document: true, ending: 'submit' },
+    { does: 'network', phone: 0, fates: ['arrives', 'arrives'] },
+    { does: 'backUp' },
+    { does: 'network', phone: 0, fates: ['arrives'] },
+    { does: 'restore' },
+    { does: 'cancel', pick: 0 },
+    { does: 'wait', ms: 31_000 },
+    { does: 'wait', ms: 31_000 },
+  ];
+  expect(await simulate({ examples: [[schedule]], numRuns: 1 })).toEqual({
+    schedules: 1,
+    refused: 1,
+    restores: 1,
+  });
+}, 60_000);

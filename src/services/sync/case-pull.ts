@@ -17,11 +17,10 @@ import { requeued } from '../visits/visit-stages';
 import { followCase } from './follow-case';
 
 /** Brings the case list up to date, and acts on what it says about the visits in hand. */
-export function createCasePull({
-  store: { dispatch, getState },
-  api,
-  ledger,
-}: FieldContext) {
+export function createCasePull(
+  { store: { dispatch, getState }, api, ledger }: FieldContext,
+  forgetReceipts: () => void,
+) {
   const checkedIn = new Set<string>();
 
   const visitsOf = (ownerId: string) =>
@@ -29,6 +28,7 @@ export function createCasePull({
 
   /** Without a cursor, the phone can't know that the server still has what it was sent. */
   function sendAllAgain(ownerId: string): void {
+    forgetReceipts();
     for (const { id, stage } of visitsOf(ownerId)) {
       if (stage === 'sent' || stage === 'refused') {
         ledger.note(id, requeued);

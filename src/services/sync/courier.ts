@@ -171,8 +171,8 @@ export function createCourier({
   return {
     advance,
 
-    /** By the next round, both the link and what the server holds may have changed. */
-    endRound(): void {
+    /** After a round or a restore, both the link and what the server holds may have changed. */
+    forget(): void {
       inStep.clear();
       gauge.forget();
     },

@@ -19,7 +19,7 @@ export function createOutboxService(context: FieldContext) {
   const { dispatch, getState } = context.store;
   const { ledger } = context;
   const courier = createCourier(context);
-  const pullCases = createCasePull(context);
+  const pullCases = createCasePull(context, courier.forget);
   // One request at a time, so no reply is older than the one before it. A pull slips in between pieces.
   const line = new Mutex();
   const rounds = new Mutex();
@@ -87,7 +87,7 @@ export function createOutboxService(context: FieldContext) {
         gotThrough = (await sendNext()) || gotThrough;
       }
     } finally {
-      courier.endRound();
+      courier.forget();
       dispatch(syncStatusChanged({ sendingId: null }));
     }
     if (gotThrough) {
