@@ -77,11 +77,11 @@ function guessAt(
       : place;
     return { label, lat, lon, precision: kind };
   }
-  const area = areaAround(place, clues);
   // A door, street or landmark with rivals is worth showing, but not as more than a rough pin.
   if (kind === 'building') {
     return { label, lat: place.lat, lon: place.lon, precision: 'locality' };
   }
+  const area = areaAround(place, clues);
   if (named && area?.kind !== 'locality') {
     return { ...middleOfOdds(score, place), label, precision: 'locality' };
   }
