@@ -200,6 +200,13 @@ describe('namesakes', () => {
   });
 });
 
+describe('a name', () => {
+  it('may be in a script whose letters take four bytes', async () => {
+    await mapOf(suburb([0, 0], '𑀫𑀳𑀸𑀯𑀺𑀳𑀸𑀭'));
+    expect(await missM('𑀫𑀳𑀸𑀯𑀺𑀳𑀸𑀭', 0, 0)).toBeLessThan(20);
+  });
+});
+
 describe('the postal directory', () => {
   beforeAll(async () => {
     await mapOf(city([0, 0], 'Alphabad'));

@@ -28,10 +28,11 @@ export function soundOf(word: string): string {
 
 /** Two words that sound alike, or are one slip apart, share one of these. */
 export function variantsOf(word: string): string[] {
-  const shortened = Array.from(
-    { length: word.length > SHORTEST_CORRECTED ? word.length : 0 },
-    (_, at) => word.slice(0, at) + word.slice(at + 1),
-  );
+  const letters = [...word];
+  const shortened =
+    letters.length > SHORTEST_CORRECTED
+      ? letters.map((_, at) => letters.toSpliced(at, 1).join(''))
+      : [];
   return [...new Set([word, soundOf(word), ...shortened])];
 }
 
