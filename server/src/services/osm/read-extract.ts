@@ -21,6 +21,11 @@ export interface OsmFeature {
   geometry: Geometry;
 }
 
+interface ExtractFeature extends OsmFeature {
+  /** As osmium writes it: `n12`, `w34` or `r56`. */
+  id: string;
+}
+
 interface ExtractOptions {
   /** Geometry is only worked out for what this accepts. */
   wanted: (tags: Tags) => boolean;
@@ -86,7 +91,7 @@ function geometryOf(
 export async function* readExtract(
   file: string,
   { wanted, onProgress }: ExtractOptions,
-): AsyncGenerator<OsmFeature> {
+): AsyncGenerator<ExtractFeature> {
   const index = new GeometryIndex();
   for await (const block of readElements(file, onProgress)) {
     for (const element of block) {
@@ -95,7 +100,8 @@ export async function* readExtract(
       const { tags } = element;
       if (!tags || !wanted(tags)) continue;
       const geometry = geometryOf(element, index);
-      if (geometry) yield { tags, geometry };
+      const id = element.type.charAt(0) + element.id;
+      if (geometry) yield { id, tags, geometry };
     }
   }
   if (!index.hasWays) {
