@@ -7,6 +7,7 @@ import { intake } from './006-intake';
 import { reports } from './007-reports';
 import { checks } from './008-checks';
 import { speed } from './009-speed';
+import { placeKeys } from './010-place-keys';
 
 /** The SQL of each migration, applied in the order of the names. */
 export const MIGRATIONS = {
@@ -19,4 +20,5 @@ export const MIGRATIONS = {
   '007-reports': reports,
   '008-checks': checks,
   '009-speed': speed,
+  '010-place-keys': placeKeys,
 };

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepared } from '../../../db/prepared';
 import type { Place } from '../places';
@@ -19,9 +19,6 @@ const MOST_IN_A_CELL = 250;
 // The postal directory alone has a dozen villages within a letter of many a name.
 const MOST_SPELLINGS = 15;
 const UNFINISHED_LIKENESS = 0.8;
-
-const PLACE = sql`places.region_id::bigint << 32 | places.serial as id,
-  kind, label, name, door_number, lat, lon, radius_m, prominence`;
 
 const anyRegion = prepared<object, object>(db =>
   db.selectFrom('regions').select('id').limit(sql.lit(1)),
@@ -49,27 +46,24 @@ const wordsByStart = prepared<{ start: string }, { word: string }>(
     where variant = word and starts_with(word, ${start})`,
 );
 
-const placesAnywhere = prepared<
-  { keys: string[] },
-  KnownPlace & { key: string }
->(
-  (_, { keys }) => sql`
-    select asked.key, found.* from unnest(${keys}::text[]) as asked (key), lateral (
-      select ${PLACE} from place_keys join places using (region_id, serial)
-      where key = asked.key order by rank desc limit ${sql.lit(MOST_ANYWHERE)}
-    ) as found`,
-);
+const placesWhere = (isAsked: RawBuilder<unknown>, most: number) =>
+  prepared<{ keys: string[] }, KnownPlace & { key: string }>(
+    (_, { keys }) => sql`
+      select asked.key, region_id::bigint << 32 | serial as id, found.*
+      from unnest((select ${keys}::text[])) as asked (key), lateral (
+        select region_id, serial from place_keys
+        where ${isAsked} order by rank desc, serial limit ${sql.lit(most)}
+      ) as filed, lateral (
+        select kind, label, name, door_number, lat, lon, radius_m, prominence from places
+        where (region_id, serial) = (filed.region_id, filed.serial) limit 1
+      ) as found`,
+  );
 
-const placesInCells = prepared<
-  { keys: string[] },
-  KnownPlace & { key: string }
->(
-  (_, { keys }) => sql`
-    select asked.key, found.* from unnest(${keys}::text[]) as asked (key), lateral (
-      select ${PLACE} from place_keys join places using (region_id, serial)
-      where key = split_part(asked.key, '@', 1) and cell = split_part(asked.key, '@', 2)::integer
-      order by rank desc limit ${sql.lit(MOST_IN_A_CELL)}
-    ) as found`,
+const placesAnywhere = placesWhere(sql`key = asked.key`, MOST_ANYWHERE);
+
+const placesInCells = placesWhere(
+  sql`key = split_part(asked.key, '@', 1) and cell = split_part(asked.key, '@', 2)::integer`,
+  MOST_IN_A_CELL,
 );
 
 const lookUp =
