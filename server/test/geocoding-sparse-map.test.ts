@@ -103,6 +103,7 @@ describe('a lettered part that the map lacks', () => {
   it('moves the pin but not its precision when the word "sector" is left out', async () => {
     await mapOf(city([2000, 0], 'Alphabad'), sectors, southernCs);
     expect(await missM('#8/5C, Alphabad', 4500, -350)).toBeLessThan(150);
+    expect(await missM('8/5-C, Alphabad', 4500, -350)).toBeLessThan(150);
     expect((await best('#8/5C, Alphabad')).precision).toBe('city');
     expect(await missM('5C, Alphabad', 2000, 0)).toBeLessThan(20);
   });
@@ -151,6 +152,32 @@ describe('namesakes', () => {
     ]);
   });
 
+  it("keeps to the named town's sector though only the next town's has the door", async () => {
+    const door = node([600, 0], { 'addr:housenumber': '214' });
+    await mapOf(twinCities, door, suburb([9500, 0], 'Sector 3'));
+    expect(await missM('214, Sector 3, Betagarh', 9500, 0)).toBeLessThan(100);
+  });
+
+  it("prefers the named town's phase to a better known one on the way there", async () => {
+    const shops = range(6).map(n =>
+      node([3400, n * 360 - 900], { 'addr:street': 'Phase 2' }),
+    );
+    await mapOf(twinCities, suburb([3500, 0], 'Phase 2'), shops);
+    expect((await best('Phase 2, Betagarh')).label).toBe('Phase 2, Alphabad');
+    const own = node([12_000, 0], { name: 'Phase 2' });
+    await mapOf(twinCities, suburb([3500, 0], 'Phase 2'), shops, own);
+    expect(await missM('Phase 2, Betagarh', 12_000, 0)).toBeLessThan(200);
+  });
+
+  it('gives the same pin whatever far regions are loaded', async () => {
+    const here = [...twinCities, suburb([1400, 0], 'Tilak Nagar')];
+    await mapOf(here);
+    const alone = await best('Sector 3, Tilak Nagar, Alphabad');
+    const far = range(1, 9).map(n => suburb([n * 100_000, 0], 'Sector 3'));
+    await mapOf(here, far);
+    expect(await best('Sector 3, Tilak Nagar, Alphabad')).toEqual(alone);
+  });
+
   it("takes the next town's sector when the PIN is there too", async () => {
     await mapOf(twinCities, node([700, 0], { 'addr:postcode': '440003' }));
     expect(await missM('Sector 3, Betagarh 440003', 500, 0)).toBeLessThan(100);
@@ -163,6 +190,8 @@ describe('namesakes', () => {
     ['Kailash Puram 2', 'Kailash Puram I', 'Kailash Puram II'],
     ['Kailash Puram Part-III', 'Kailash Puram 1', 'Kailash Puram 3'],
     ['Phase 2, Indl Area', 'Phase 2', 'Industrial Area Phase II'],
+    ['Sec-15 Part-2', 'Sector 15-I', 'Sector 15-II'],
+    ['HAL II Stage', 'HAL 3rd Stage', 'HAL 2nd Stage'],
   ])('tells "%s" from %s', async (written, other, meant) => {
     await mapOf(suburb([0, 0], other), suburb([3000, 0], meant));
     expect(await missM(written, 3000, 0)).toBeLessThan(100);
@@ -200,7 +229,53 @@ describe('namesakes', () => {
   });
 });
 
+describe('a house that the map gives only a number', () => {
+  beforeAll(() =>
+    mapOf(
+      range(1, 6).map(n => suburb([n * 1500, 0], `Sector ${n}`)),
+      suburb([9000, 0], 'Model Town 2'),
+      node([3680, 300], { 'addr:housenumber': '4206' }),
+      node([9600, 0], { 'addr:housenumber': '2' }),
+    ),
+  );
+
+  it('is found at the edge of its sector', async () => {
+    expect(await best('H.No. 4206, Sec 2')).toMatchObject({
+      label: '4206, Sector 2',
+      precision: 'building',
+    });
+    expect(await missM('H.No. 4206, Sec 2', 3680, 300)).toBeLessThan(1);
+  });
+
+  it.each([
+    ['H.No. 4206, Sec 3', 'Sector 3'],
+    ['Shop 4206, Sec 2', 'Sector 2'],
+    ['Model Town 2', 'Model Town 2'],
+  ])('is not taken for "%s"', async (written, label) => {
+    expect(await best(written)).toMatchObject({ label, precision: 'locality' });
+  });
+});
+
 describe('a name', () => {
+  it.each([
+    ['11th Cross', '11th Cross Road'],
+    ['Kalpana', 'Kalpana Talkies'],
+    ['100ft Rd', '100 Feet Road'],
+    ['Vijay Char Rasta', 'Vijay Cross Roads'],
+    ['OppositeKalpana Talkies', 'Kalpana Talkies'],
+    ['B/H Kalpana Talkies', 'Kalpana Talkies'],
+    ['Gomati Nagar Dairy', 'Gomtinagar Dairy'],
+    ['Rajajipuram Dairy', 'Rajaji Puram Dairy'],
+  ])('written "%s" is the map\'s %s', async (written, name) => {
+    await mapOf(node([0, 0], { highway: 'bus_stop', name }));
+    expect((await best(written)).label).toBe(name);
+  });
+
+  it("is its owner's for a cash machine that has none", async () => {
+    await mapOf(node([0, 0], { amenity: 'atm', operator: 'Narmada Bank' }));
+    expect(await missM('near Narmada Bank', 0, 0)).toBeLessThan(20);
+  });
+
   it('may be in a script whose letters take four bytes', async () => {
     await mapOf(suburb([0, 0], '𑀫𑀳𑀸𑀯𑀺𑀳𑀸𑀭'));
     expect(await missM('𑀫𑀳𑀸𑀯𑀺𑀳𑀸𑀭', 0, 0)).toBeLessThan(20);
@@ -209,8 +284,13 @@ describe('a name', () => {
 
 describe('the postal directory', () => {
   beforeAll(async () => {
-    await mapOf(city([0, 0], 'Alphabad'));
+    await mapOf(
+      city([0, 0], 'Alphabad'),
+      suburb([500, 0], 'Sector 3'),
+      node([550, 0], { 'addr:housenumber': '214' }),
+    );
     await directoryOf(
+      ['Mandi H.O', '445001', [0, 200_000]],
       ['Alphabad H.O', '441001', [0, 0]],
       ['Dariyapur B.O', '441002', [0, 0]],
       ['Hallopur B.O', '441002', [0, 0]],
@@ -221,6 +301,23 @@ describe('the postal directory', () => {
       ['Shantigram B.O', '781005', [900_000, 0]],
     );
   });
+
+  it.each(['Sector 3, Mandi', 'H.No. 214 Sec 3 Mandi'])(
+    'puts "%s" in its own town, which no map has',
+    async written => {
+      expect(await lookUp(written)).toMatchObject([
+        { label: 'Mandi', precision: 'city' },
+        { label: expect.stringContaining('Alphabad'), precision: 'locality' },
+      ]);
+    },
+  );
+
+  it.each(['Sector 3, Sabzi Mandi', 'Sector 3, Mandi Road'])(
+    'does not read that town into "%s"',
+    async written => {
+      expect(await missM(written, 500, 0)).toBeLessThan(20);
+    },
+  );
 
   it("does not place a village at the head office's point", async () => {
     expect(await lookUp('Dariyapur')).toEqual([]);

@@ -317,6 +317,18 @@ describe('learning doors', () => {
     expect((await best(written)).precision).not.toBe('visited');
   });
 
+  it.each([
+    ['9301, Block A, Gandhi Nagar', '9301, Block B, Gandhi Nagar'],
+    ['9302, Ramnagar, Nandigarh', '9302, Rajnagar, Nandigarh'],
+    ['9303, 4th Cross, Nandigarh', '9303, 4th Cross, Govindpura, Nandigarh'],
+    ['9304, Nandigarh Road, Nandigarh', '9304, Mill Road, Nandigarh'],
+    ['9305, Ambedkar Bypass, 999001', '9305, Ambedkar Bypass, 999002'],
+  ])('knows "%s" again, but not as "%s"', async (visited, other) => {
+    await visit(visited);
+    expect((await best(visited)).precision).toBe('visited');
+    expect((await best(other))?.precision).not.toBe('visited');
+  });
+
   it('shows a door to neither an executive nor another organisation', async () => {
     expect((await best('#9104 Sector 2C', agency.executive)).precision).toBe(
       'locality',

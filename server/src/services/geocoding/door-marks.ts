@@ -7,7 +7,7 @@ import {
   type Word,
 } from './text/parse-address';
 import { likeness, soundOf } from './text/spelling';
-import { LETTERED_PART } from './text/vocabulary';
+import { IN_EVERY_LOCALITY, LETTERED_PART } from './text/vocabulary';
 
 /** What tells one door from another, however its address is written. */
 export interface DoorMarks {
@@ -56,6 +56,9 @@ export function keysOfDoor({ numbers, words }: DoorMarks): string[] {
 const withoutParts = (words: Word[]) =>
   words.filter(({ text }) => !LETTERED_PART.test(text));
 
+const isDistinctive = (word: Word) =>
+  isTelling(word) && !IN_EVERY_LOCALITY.test(word.text);
+
 /** One address may say a little more than the other, but nothing against it. */
 export function isSameDoor(one: DoorMarks, other: DoorMarks): boolean {
   if (one.numbers.join() !== other.numbers.join()) return false;
@@ -66,15 +69,19 @@ export function isSameDoor(one: DoorMarks, other: DoorMarks): boolean {
   const isCovered = less.every(word =>
     more.some(({ text }) => isSameWord(word.text, text)),
   );
+  if (!isCovered) return false;
+  const isEqual = less.length === more.length;
+  // A town has a "12, 4th Cross" in each locality.
+  if (!less.some(isDistinctive))
+    return isEqual && one.postcode === other.postcode;
   return one.numbers.length === 0
-    ? isCovered && less.length === more.length
-    : isCovered &&
-        2 * weightOf(withoutParts(less)) >= weightOf(withoutParts(more));
+    ? isEqual
+    : 2 * weightOf(withoutParts(less)) >= weightOf(withoutParts(more));
 }
 
-/** Null when the two addresses don't say. */
+/** By their PINs where both have one. Null when the two addresses don't say. */
 export function isSameTown(one: DoorMarks, other: DoorMarks): boolean | null {
-  if (one.postcode && one.postcode === other.postcode) return true;
+  if (one.postcode && other.postcode) return one.postcode === other.postcode;
   if (one.towns.length === 0 || other.towns.length === 0) return null;
   const covers = (towns: string[], others: string[]) =>
     others.every(town => towns.some(word => isSameWord(town, word)));

@@ -32,7 +32,7 @@ type Visit = Pick<
   'outcome' | 'gpsLat' | 'gpsLon' | 'gpsAccuracyM' | 'gpsMocked'
 >;
 
-// How near the map's own answer must be to a door, when the towns differ or are not given.
+// How near the map's own answer must be to a door, when the towns or PINs differ or are not given.
 const SAME_AREA_M = 2000;
 const SAME_TOWN_M = 25_000;
 const SAME_DOOR_M = 150;

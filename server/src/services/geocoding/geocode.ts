@@ -2,10 +2,10 @@ import { haversineM, isApproximate, type PlaceMatch } from '@doorproof/domain';
 import { chunk, round, uniqBy, zip } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { recallDoors } from './doors';
-import { isWide } from './places';
 import { gatherLeads, type Leads } from './search/gather';
 import { locate, type Guess } from './search/locate';
-import { isInAnotherTown, bestAround } from './search/named-areas';
+import { bestAround, townAround } from './search/named-areas';
+import { inNamedTown, isInAnotherTown } from './search/other-towns';
 import { areasAround, joinParts, type Surroundings } from './surroundings';
 import { parseAddress, wordsOf } from './text/parse-address';
 import { locatePlusCode } from './text/plus-code';
@@ -28,13 +28,14 @@ function guessesFor(leads: Leads, most: number): Guess[] {
 
 function matchOf(
   guess: Guess,
-  { clues }: Leads,
+  leads: Leads,
   { locality, city }: Surroundings = {},
 ): PlaceMatch {
   const { label, lat, lon, precision } = guess;
-  const town = isInAnotherTown(guess, clues, city?.remoteness)
+  const { clues } = leads;
+  const town = isInAnotherTown(guess, leads, city?.remoteness)
     ? city
-    : (bestAround(guess, clues, 'city') ?? city);
+    : (townAround(guess, clues) ?? city ?? bestAround(guess, clues, 'city'));
   return {
     label: joinParts([
       label,
@@ -48,17 +49,8 @@ function matchOf(
   };
 }
 
-/** Each town has its own Sector 3. Where the map has only the next town's, the named town comes first. */
-function townBefore(best: Guess, leads: Leads, around?: Surroundings): Guess[] {
-  const types = wordsOf(parseAddress(best.label)).map(word => word.type);
-  const isNamesake =
-    types.includes('numbered') &&
-    !types.includes('name') &&
-    isInAnotherTown(best, leads.clues, around?.city?.remoteness);
-  if (!isNamesake) return [];
-  const clues = leads.clues.filter(({ place }) => isWide(place));
-  return locate({ ...leads, clues, doors: [] }, 1);
-}
+const doubted = (match: PlaceMatch): PlaceMatch =>
+  isApproximate(match.precision) ? match : { ...match, precision: 'locality' };
 
 async function matchesFor(
   db: Db,
@@ -75,13 +67,14 @@ async function matchesFor(
   const doorOf = orgId ? await recallDoors(db, orgId, all) : null;
   return found.map(({ leads, guesses }) => {
     const [best] = guesses;
-    const offered = best
-      ? [...townBefore(best, leads, areas.get(best)), ...guesses]
+    const [own] = best
+      ? inNamedTown(best, leads, areas.get(best)?.city?.remoteness)
       : [];
+    const offered = own ? [own, ...guesses] : guesses;
     const door = doorOf?.(leads, offered[0]);
-    const mapped = offered.map(guess =>
-      matchOf(guess, leads, areas.get(guess)),
-    );
+    const mapped = offered
+      .map(guess => matchOf(guess, leads, areas.get(guess)))
+      .map((match, at) => (own && at > 0 ? doubted(match) : match));
     return uniqBy(
       door ? [door, ...mapped] : mapped,
       match => match.label,

@@ -4,7 +4,12 @@ import {
   type Point,
 } from '@doorproof/domain';
 import { clamp, uniq } from 'es-toolkit';
-import { joined, wordsOfStandardName, type Word } from './text/parse-address';
+import {
+  compoundsOf,
+  joined,
+  wordsOfStandardName,
+  type Word,
+} from './text/parse-address';
 
 export type PlaceKind = Exclude<PinPrecision, 'visited' | 'manual'>;
 
@@ -32,6 +37,16 @@ export const MENTION_RADIUS_M = 350;
 export const isMention = (place: Place): boolean =>
   isHearsay(place) && place.radiusM <= MENTION_RADIUS_M;
 
+/** A locality that only the postal directory gives, where many are misplaced. */
+export const isPostOffice = (place: Place): boolean =>
+  place.kind === 'locality' && isHearsay(place) && !isMention(place);
+
+export const ROUGH_TOWN_M = 10_000;
+
+/** A state, or a town that only the postal directory knows. */
+export const isRoughTown = (place: Place): boolean =>
+  isHearsay(place) && place.radiusM >= ROUGH_TOWN_M;
+
 /** A shop, a stop, a block of flats or a stretch of street, and not a neighbourhood. */
 export const isSpot = (place: Place): boolean => place.radiusM <= 200;
 
@@ -50,6 +65,12 @@ const CELLS_PER_DEGREE = 5;
 export const cellOf = ({ lat, lon }: Point): number =>
   Math.floor((lat + 90) * CELLS_PER_DEGREE) * 360 * CELLS_PER_DEGREE +
   Math.floor((lon + 180) * CELLS_PER_DEGREE);
+
+/** The same number for all points in one square of about this size. */
+export function squareOf({ lat, lon }: Point, sizeM: number): number {
+  const step = sizeM / METRES_PER_DEGREE;
+  return Math.round(lat / step) * 1e6 + Math.round(lon / step);
+}
 
 // About 7 km: an address can lie in the cell next to its town's centre.
 const OUTSKIRTS_DEGREES = 0.06;
@@ -72,7 +93,7 @@ export function rowOf(doorNumber: string): string {
   return doorNumber.replace(/\d[a-z]?(\/.*)?$/, 'x');
 }
 
-/** What a place is found by: each telling word, and the whole name run together. */
+/** What a place is found by: each telling word, each compound, and the whole name run together. */
 export function keysOf({
   kind,
   name,
@@ -80,9 +101,10 @@ export function keysOf({
   prominence,
 }: Place): string[] {
   const words = wordsOfStandardName(name);
-  const keys = new Set(words.filter(isTelling).map(word => word.text)).add(
-    joined(words),
-  );
+  const keys = new Set([
+    ...words.filter(isTelling).map(word => word.text),
+    ...[words, ...compoundsOf(words)].map(joined),
+  ]);
   if (!doorNumber) return [...keys];
   // An address may leave out the street, so a building is also found by its number alone.
   if (kind === 'building' && prominence !== DOOR_BY_LOCALITY) keys.add('');
@@ -96,6 +118,16 @@ const mapAngleOf = (lat: number) => clamp(lat, -85, 85) * RADIANS_PER_DEGREE;
 
 export const metresPerDegreeOfLongitude = (lat: number): number =>
   METRES_PER_DEGREE * Math.cos(mapAngleOf(lat));
+
+/** Gives the square of a nearby point's distance from this one, in metres. */
+export function squaredDistanceFrom({ lat, lon }: Point) {
+  const metresPerLon = metresPerDegreeOfLongitude(lat);
+  return (point: Point): number => {
+    const north = (point.lat - lat) * METRES_PER_DEGREE;
+    const east = (point.lon - lon) * metresPerLon;
+    return north * north + east * east;
+  };
+}
 
 /** A PostgreSQL point in Mercator degrees, where nearest means nearest on the ground. */
 export function mercatorPoint({ lat, lon }: Point): string {

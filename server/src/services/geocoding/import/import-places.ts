@@ -17,7 +17,7 @@ const regionOf = (file: string) =>
     .toLowerCase()
     .replace(/(-latest|-\d{6,8})?(\.osm)?( ?\(\d+\))?\.pbf$/, '');
 
-export const readPlaces = (file: string, { onProgress }: ImportOptions) =>
+const readPlaces = (file: string, { onProgress }: ImportOptions) =>
   placesOfRegion(readExtract(file, { wanted: isWanted, onProgress }));
 
 export const importPlaces = (

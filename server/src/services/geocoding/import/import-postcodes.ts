@@ -1,5 +1,6 @@
 import { haversineM, type Point } from '@doorproof/domain';
 import {
+  compact,
   groupBy,
   mapValues,
   median,
@@ -8,7 +9,7 @@ import {
   uniqBy,
 } from 'es-toolkit';
 import type { Db } from '../../../db/database';
-import { HEARSAY, isTelling } from '../places';
+import { HEARSAY, isTelling, ROUGH_TOWN_M } from '../places';
 import { standardName, wordsOfStandardName } from '../text/parse-address';
 import type { ImportOptions } from './import-places';
 import { readPostOffices, type PostOffice } from './read-post-offices';
@@ -16,11 +17,17 @@ import { storeRegion, type NewPlace } from './store-region';
 
 // One office in seven is listed farther than this from the others of its PIN.
 const MISPLACED_M = 25_000;
-const OUTSIDE_DISTRICT_M = 150_000;
+// In multiples of the usual distance from the district's middle, since districts differ in size.
+const OUTSIDE_DISTRICT = 5;
 const SMALLEST_PIN_AREA_M = 2000;
 const UNSURVEYED_PIN_AREA_M = 10_000;
 const MOST_IN_A_BUILDING = 2;
 const OFFICE_GRADE = /\s*(\(.*\)|\b([BSH]|G\.?P)\.? ?O\b\.?)/g;
+
+const HEAD_OFFICE = /\b(H|G\.?P)\.? ?O\b/;
+
+const isNamed = ({ name }: NewPlace) =>
+  wordsOfStandardName(name).some(isTelling);
 
 const spotOf = ({ lat, lon }: Point) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
 
@@ -44,17 +51,19 @@ function centreOf(offices: PostOffice[]): PostOffice | undefined {
   return minBy(points, point => haversineM(point, middle));
 }
 
-/** Most of a small PIN's offices can be misplaced, which only the rest of its district shows. */
-function withinDistricts(offices: PostOffice[]): PostOffice[] {
+/** Each district's offices, without the misplaced ones, which can be most of a small PIN's. */
+function districtsOf(offices: PostOffice[]): PostOffice[][] {
   const districts = groupBy(
     offices,
     ({ district, pin }) => district + pin.slice(0, 3),
   );
-  return Object.values(districts).flatMap(ofDistrict => {
+  return Object.values(districts).map(ofDistrict => {
     const centre = centreOf(ofDistrict);
-    return ofDistrict.filter(
-      office => centre && haversineM(office, centre) <= OUTSIDE_DISTRICT_M,
-    );
+    if (!centre) return [];
+    const distanceM = (office: PostOffice) => haversineM(office, centre);
+    const usualM = median(uniqBy(ofDistrict, spotOf).map(distanceM));
+    const edgeM = MISPLACED_M + OUTSIDE_DISTRICT * usualM;
+    return ofDistrict.filter(office => distanceM(office) <= edgeM);
   });
 }
 
@@ -97,13 +106,34 @@ function placesOfPin(
   };
   const localities = nearby
     .filter(office => sharing(office).offices <= MOST_IN_A_BUILDING)
+    .filter(office => !isSeat(office))
     .map(localityOf)
-    .filter(({ name }) => wordsOfStandardName(name).some(isTelling));
+    .filter(isNamed);
   return [area, ...localities];
 }
 
+const isSeat = ({ name, district }: PostOffice) =>
+  HEAD_OFFICE.test(name) ||
+  name.replace(OFFICE_GRADE, '').toUpperCase() === district.toUpperCase();
+
+/** Districts and head offices are named after towns, and so tell where a town is that no loaded map has. */
+function townsOf(districts: PostOffice[][]): NewPlace[] {
+  const seats = districts.flatMap(offices =>
+    uniqBy(offices.filter(isSeat).map(localityOf), town => town.name),
+  );
+  const seated = new Set(seats.map(town => town.name));
+  const others = compact(districts.map(centreOf))
+    .map(centre => localityOf({ ...centre, name: startCase(centre.district) }))
+    .filter(town => !seated.has(town.name));
+  return [...seats, ...others]
+    .filter(isNamed)
+    .map(town => ({ ...town, kind: 'city', radiusM: ROUGH_TOWN_M }));
+}
+
 async function* readPostcodes(file: string, { onProgress }: ImportOptions) {
-  const offices = withinDistricts(await readPostOffices(file));
+  const districts = districtsOf(await readPostOffices(file));
+  yield* townsOf(districts);
+  const offices = districts.flat();
   const pins = Object.values(groupBy(offices, office => office.pin));
   const sharing = sharersOf(offices);
   for (const [done, officesOfPin] of pins.entries()) {

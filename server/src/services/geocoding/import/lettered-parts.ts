@@ -1,11 +1,9 @@
 import { haversineM, type Point } from '@doorproof/domain';
 import { groupBy, meanBy, median, minBy, sortBy } from 'es-toolkit';
 import { cellOf, cellsAround, type Place } from '../places';
-import { LETTERED_PART } from '../text/vocabulary';
+import { LETTERED_PART, WHOLE_NUMBERED_AREA } from '../text/vocabulary';
 import { between } from './shapes';
 import type { NewPlace } from './store-region';
-
-const NUMBERED_AREA = /^[a-z]+:\d+$/;
 
 // Farther from its area's middle than this, Sector 12A is a sector of its own.
 const PART_WITHIN_RADII = 2;
@@ -112,7 +110,7 @@ export function inferLetteredParts(
   mapped: Place[],
   sightings: Place[],
 ): NewPlace[] {
-  const areas = mapped.filter(area => NUMBERED_AREA.test(area.name));
+  const areas = mapped.filter(area => WHOLE_NUMBERED_AREA.test(area.name));
   const examples = groupBy(examplesFrom(areas, sightings), ({ area }) =>
     cellOf(area),
   );

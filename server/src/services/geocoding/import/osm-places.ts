@@ -1,9 +1,16 @@
 import { LIMITS, type Point } from '@doorproof/domain';
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
-import { HEARSAY, isMappedArea, MENTION_RADIUS_M, type Place } from '../places';
+import {
+  HEARSAY,
+  isHearsay,
+  isMappedArea,
+  MENTION_RADIUS_M,
+  ROUGH_TOWN_M,
+  type Place,
+} from '../places';
 import { parseAddress, standardName, wordsOf } from '../text/parse-address';
-import { CODED_AREA, LOCALITY_ENDINGS } from '../text/vocabulary';
+import { CODED_AREA, COMMON_WORDS, LOCALITY_ENDINGS } from '../text/vocabulary';
 import { doorsOf, ONLY_NUMBERS } from './osm-doors';
 import { extentOf, piecesOf } from './shapes';
 import type { NewPlace } from './store-region';
@@ -20,11 +27,11 @@ const SETTLEMENTS = new Map<string | undefined, Nature>([
   ['city', nature('city', 4500, 40)],
   ['town', nature('city', 2000, 15)],
   ['borough', nature('locality', 1500, 4)],
-  ['village', nature('locality', 500, 3)],
+  ['village', nature('locality', 300, 3)],
   ['suburb', nature('locality', 420, 3)],
   ['quarter', nature('locality', 400, 2)],
   ['neighbourhood', nature('locality', 350, 2)],
-  ['hamlet', nature('locality', 350, 1)],
+  ['hamlet', nature('locality', 300, 1)],
   ['city_block', nature('locality', 200, 1)],
   ['locality', nature('locality', 400, 0.5)],
 ]);
@@ -55,22 +62,31 @@ const MENTIONS: Record<string, Nature> = {
   'addr:suburb': LOCALITY_MENTION,
   'addr:village': LOCALITY_MENTION,
   'addr:hamlet': LOCALITY_MENTION,
+  'addr:quarter': LOCALITY_MENTION,
+  'addr:locality': LOCALITY_MENTION,
+  // A bank's branch is named after where it is.
+  branch: LOCALITY_MENTION,
+  is_in: LOCALITY_MENTION,
   'addr:town': CITY_MENTION,
   'addr:subdistrict': CITY_MENTION,
   'addr:city': CITY_MENTION,
   'addr:district': nature('city', 3500, HEARSAY),
-  'addr:state': nature('city', 10_000, HEARSAY),
+  'addr:state': nature('city', ROUGH_TOWN_M, HEARSAY),
   'addr:postcode': POSTCODE_MENTION,
   postal_code: POSTCODE_MENTION,
 };
 
 // A comma, or the gap in "Delhi - 110042".
-const BETWEEN_MENTIONS = /,|(?<=\p{L})[ .-]*(?=\d{3} ?\d{3}\b)/u;
+const BETWEEN_MENTIONS = /,|(?<=\p{L})[ .\p{Pd}]*(?=\d{3} ?\d{3}\b)/u;
 const ONLY_A_PIN = /^ *\d{3} ?\d{3}\W*$/;
 const NAME_TAG = /^((alt|old|short|official|loc)_)?name(:[a-z]{2}|_\d)?$/;
 
+/** A cash machine or a petrol pump often has no name but its owner's. */
+const labelOf = ({ name, amenity, brand, operator }: Tags) =>
+  name ?? (amenity && (brand ?? operator));
+
 export const isPlace = (tags: Tags): boolean =>
-  Object.keys(tags).some(key => key === 'name' || key in MENTIONS);
+  Boolean(labelOf(tags)) || Object.keys(tags).some(key => key in MENTIONS);
 
 /** Null for what no address is written by, such as a river, a railway or a state. */
 function natureOf({ tags, geometry }: OsmFeature, reachM: number) {
@@ -97,9 +113,11 @@ function isAreaName(name = ''): boolean {
         types.length <= 3;
 }
 
-function namesOf(tags: Tags): string[] {
+function namesOf(tags: Tags, label: string): string[] {
   const others = Object.keys(tags).filter(key => NAME_TAG.test(key));
-  const names = ['name', ...others].flatMap(key => tags[key]?.split(';') ?? []);
+  const names = [label, ...others.map(key => tags[key] ?? '')].flatMap(name =>
+    name.split(/;| \/ /),
+  );
   // Addresses say "Industrial Area Phase 2" where the map says only "Phase 2".
   if (
     tags.landuse === 'industrial' &&
@@ -120,12 +138,12 @@ function spotsOf({ geometry }: OsmFeature, centre: Point) {
 }
 
 function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
-  const label = feature.tags.name;
+  const label = labelOf(feature.tags);
   const found = label && natureOf(feature, reachM);
   if (!found) return [];
   const radiusM =
     found === STREET ? found.radiusM : Math.max(found.radiusM, reachM * 0.6);
-  const names = namesOf(feature.tags);
+  const names = namesOf(feature.tags, label);
   return spotsOf(feature, centre).flatMap(spot =>
     names.map((name, at): NewPlace => ({
       ...found,
@@ -154,6 +172,7 @@ function mentions(tags: Tags, centre: Point): NewPlace[] {
 function isFindable(place: Place): boolean {
   const { kind, name, doorNumber } = place;
   if (name.length > LIMITS.text.name) return false;
+  if (isHearsay(place) && COMMON_WORDS.has(name)) return false;
   if (isMappedArea(place) && CODED_AREA.test(name)) return true;
   return (
     doorNumber !== null ||

@@ -4,6 +4,7 @@ import { isMappedArea } from '../places';
 import { isLane, Lanes } from './lanes';
 import { inferLetteredParts, namesLetteredPart } from './lettered-parts';
 import { isPlace, placesOf } from './osm-places';
+import { Settlements } from './settlements';
 import type { NewPlace } from './store-region';
 
 export const isWanted = (tags: Tags): boolean => isPlace(tags) || isLane(tags);
@@ -15,16 +16,24 @@ export async function* placesOfRegion(
   const lanes = new Lanes();
   const areas: NewPlace[] = [];
   const sightings: NewPlace[] = [];
+  const bareDoors: NewPlace[] = [];
   for await (const feature of features) {
     if (isLane(feature.tags)) lanes.add(feature.geometry);
     if (!isPlace(feature.tags)) continue;
     for (const place of placesOf(feature)) {
       if (namesLetteredPart(place)) sightings.push(place);
+      if (place.name === '') bareDoors.push(place);
       if (isMappedArea(place)) areas.push(place);
       else yield place;
     }
   }
-  for (const area of areas.concat(inferLetteredParts(areas, sightings))) {
+  const settlements = new Settlements(areas);
+  const parts = inferLetteredParts(areas, sightings);
+  for (const area of [
+    ...areas.map(each => settlements.sized(each)),
+    ...parts,
+  ]) {
     yield { ...area, ...lanes.middleOf(area) };
   }
+  for (const door of bareDoors) yield* settlements.filingsOf(door);
 }

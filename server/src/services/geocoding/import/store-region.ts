@@ -6,6 +6,11 @@ import { recordSet } from '../../../db/record-set';
 import type { Tables } from '../../../db/tables';
 import { OperatorError } from '../../../settings/operator-error';
 import { cellOf, keysOf, mercatorPoint, type Place } from '../places';
+import {
+  compoundsOf,
+  joined,
+  wordsOfStandardName,
+} from '../text/parse-address';
 import { isCorrectable, variantsOf } from '../text/spelling';
 
 export interface NewPlace extends Place {
@@ -80,7 +85,9 @@ async function* batchesOf(regionId: number, places: AsyncIterable<NewPlace>) {
     const filing = { ...id, cell: cellOf(place), rank: rankOf(place) };
     batch.places.push({ ...id, ...columnsOf(place) });
     batch.placeKeys.push(...keys.map(key => ({ ...filing, key })));
-    for (const word of place.name.split(' ').filter(isCorrectable)) {
+    const compounds = compoundsOf(wordsOfStandardName(place.name)).map(joined);
+    const words = [...place.name.split(' '), ...compounds];
+    for (const word of words.filter(isCorrectable)) {
       if (spelt.has(word)) continue;
       spelt.add(word);
       batch.placeSpellings.push(

@@ -1,21 +1,16 @@
-import { partition, sum, uniq, uniqBy } from 'es-toolkit';
+import { difference, partition, sum, uniq, uniqBy } from 'es-toolkit';
 import type { Db } from '../../../db/database';
-import { cellsAround, doorKey, isTelling, rowOf } from '../places';
+import { cellsAround, doorKey, isHearsay, rowOf } from '../places';
 import {
   joined,
-  wordsOf,
+  spellablesOf,
   type Address,
   type Word,
 } from '../text/parse-address';
 import { isCorrectable } from '../text/spelling';
-import {
-  cluesFrom,
-  nameMatcher,
-  runsOf,
-  townWordsIn,
-  type Clue,
-  type NameMatcher,
-} from './clues';
+import { cluesFrom, townWordsIn, wordsNaming, type Clue } from './clues';
+import { nameMatcher, runsOf, type NameMatcher } from './fits';
+import { localTo, withoutFarNamesakes } from './far-namesakes';
 import {
   findAnywhere,
   findInCells,
@@ -26,25 +21,27 @@ import {
   type PlacesByKey,
   type Spellings,
 } from './gazetteer';
+import { doorsFrom, type Door } from './numbered-doors';
 
 /** All that the gazetteer has to say about one address. */
 export interface Leads {
   address: Address;
   clues: Clue[];
   /** The buildings with the address's door number, and the rows that it would be in. */
-  doors: KnownPlace[];
-  match: NameMatcher;
+  doors: Door[];
 }
 
 const MOST_CELLS = 4;
+// More than a real address has, and it bounds the work of a lookup.
+const MOST_CROWDED = 12;
 const MOST_DOOR_NUMBERS = 2;
 
 function keysToAsk(address: Address, spellings: Spellings): string[] {
-  const words = wordsOf(address)
-    .filter(isTelling)
-    .flatMap(({ text }) => [text, ...(spellings.get(text)?.keys() ?? [])]);
+  const corrected = address.phrases
+    .flatMap(phrase => spellablesOf(phrase.words))
+    .flatMap(words => [...(spellings.get(joined(words))?.keys() ?? [])]);
   const names = uniq([
-    ...words,
+    ...corrected,
     ...[...address.phrases, ...address.implied].flatMap(runsOf).map(joined),
   ]);
   const doors = address.doorNumbers
@@ -82,9 +79,25 @@ function likeliestCells(clues: Clue[]): number[] {
     .map(([cell]) => cell);
 }
 
-function narrow(crowdedKeys: string[], clues: Clue[]): string[] {
-  const towns = [...townWordsIn(clues)].map(word => word.text);
-  const keys = crowdedKeys.filter(key => !towns.includes(key));
+/** A town needs no more places, and nor does one word of a name that is found whole. */
+function narrow(crowdedKeys: string[], { address, clues }: Leads): string[] {
+  const towns = townWordsIn(clues);
+  const names = clues.filter(
+    clue => clue.quality === 1 && clue.words.length > 1,
+  );
+  const inNames = wordsNaming(names.filter(({ place }) => !isHearsay(place)));
+  const needless = address.phrases
+    .flatMap(runsOf)
+    .filter(
+      words =>
+        words.every(word => towns.has(word)) ||
+        (words.length === 1 &&
+          words.some(word => word.type === 'name' && inNames.has(word))),
+    );
+  const keys = difference(crowdedKeys, needless.map(joined)).slice(
+    0,
+    MOST_CROWDED,
+  );
   if (keys.length === 0) return [];
   return likeliestCells(clues).flatMap(cell =>
     keys.map(key => keyInCell(key, cell)),
@@ -99,11 +112,18 @@ function leadsFrom(
   match: NameMatcher,
   found: KnownPlace[],
 ): Leads {
-  const [doors, named] = partition(
+  const [numbered, named] = partition(
     uniqBy(found, place => place.id),
     place => place.doorNumber !== null,
   );
-  return { address, match, doors, clues: cluesFrom(named, match) };
+  const clues = withoutFarNamesakes(cluesFrom(named, match));
+  const doors = doorsFrom(numbered, address, clues, match);
+  const isLocal = localTo(clues);
+  return {
+    address,
+    clues,
+    doors: doors.filter(door => door.fit > 0 || isLocal(door)),
+  };
 }
 
 /**
@@ -116,11 +136,11 @@ export async function gatherLeads(
   unfinished?: string,
 ): Promise<Leads[]> {
   const written = addresses
-    .flatMap(wordsOf)
-    .filter(word => word.type === 'name');
+    .flatMap(address => address.phrases)
+    .flatMap(phrase => spellablesOf(phrase.words));
   const spellings = await findSpellings(
     db,
-    written.map(word => word.text).filter(isCorrectable),
+    written.map(joined).filter(isCorrectable),
     unfinished,
   );
   const asked = addresses.map(address => ({
@@ -139,17 +159,17 @@ export async function gatherLeads(
       key => anywhere.get(key)?.length === MOST_ANYWHERE,
     );
     const first = leadsFrom(address, match, places);
-    return { first, places, cellKeys: narrow(crowded, first.clues) };
+    return { first, match, places, cellKeys: narrow(crowded, first) };
   });
   const nearby = await findInCells(
     db,
     narrowed.flatMap(({ cellKeys }) => cellKeys),
   );
 
-  return narrowed.map(({ first, places, cellKeys }) => {
+  return narrowed.map(({ first, match, places, cellKeys }) => {
     const more = placesAt(nearby, cellKeys);
     return more.length > 0
-      ? leadsFrom(first.address, first.match, [...places, ...more])
+      ? leadsFrom(first.address, match, [...places, ...more])
       : first;
   });
 }

@@ -1,97 +1,103 @@
 import { METRES_PER_DEGREE, type Point } from '@doorproof/domain';
 import { sumBy } from 'es-toolkit';
-import {
-  isHearsay,
-  isMention,
-  isWide,
-  metresPerDegreeOfLongitude,
-} from '../places';
-import type { Word } from '../text/parse-address';
-import { townWordsIn, type Clue } from './clues';
-import { beliefIn, shareOf, spreadOf, trustIn } from './weights';
+import { metresPerDegreeOfLongitude } from '../places';
+import type { Traits } from './traits';
+import FITTED from './weights.json';
+import type { Witness } from './witnesses';
+
+/** How much each trait adds to the log of a word's say, and of its hills' volume and radius. */
+export type Weights = Record<
+  'say' | 'volume' | 'radius',
+  Partial<Record<string, number>>
+>;
+
+/** A place on the map of odds: high and narrow for a landmark, low and wide for a city. */
+export interface Hill {
+  /** Its top, in degrees. */
+  north: number;
+  east: number;
+  /** Twice the square of its radius in degrees. */
+  width: number;
+  height: number;
+  traits: Traits;
+}
+
+/** One word's hills, and how much they count beside the other words'. */
+export interface Voice {
+  traits: Traits;
+  say: number;
+  hills: Hill[];
+}
 
 // A word that tells nothing leaves the address anywhere within about this distance.
-const ANYWHERE_M = 80_000;
-// The prominence of all the places of a name that the map does not have.
-const UNMAPPED = 0.1;
-const DISTRICT_M = 30_000;
-const TOWN_DISTRICT_ODDS = 100;
-// A PIN is more often mistyped, or misplaced in the directory.
-const PIN_DISTRICT_ODDS = 10;
-const DISTRICT_SHARE = 2.5;
+const ANYWHERE_M = 20_000;
 
-/** With `blurM`, it scores the ground that far around the point, and a lone sharp peak counts for less. */
-export type Scorer = (point: Point, blurM?: number) => number;
-
-/** A clue as a hill on the map: high and narrow for a landmark, low and wide for a city. */
-interface Hill extends Point {
-  radiusM: number;
-  height: number;
-  hasLongSlopes: boolean;
-}
-
-function hillsOf(clues: Clue[]): Hill[] {
-  const total = UNMAPPED + sumBy(clues, beliefIn);
-  return clues.map(clue => {
-    const { lat, lon } = clue.place;
-    const radiusM = spreadOf(clue);
-    const height =
-      (beliefIn(clue) / total) * trustIn(clue) * (ANYWHERE_M / radiusM) ** 2;
-    return { lat, lon, radiusM, height, hasLongSlopes: isMention(clue.place) };
-  });
-}
-
-/** The country around a named town or PIN, which outweighs a village of the right name in another state. */
-const districtsOf = (clues: Clue[]): Hill[] =>
-  clues
-    .filter(({ place }) => isWide(place) && !isHearsay(place))
-    .map(({ place: { kind, lat, lon }, quality }) => ({
-      lat,
-      lon,
-      radiusM: DISTRICT_M,
-      height:
-        quality * (kind === 'city' ? TOWN_DISTRICT_ODDS : PIN_DISTRICT_ODDS),
-      hasLongSlopes: false,
-    }));
-
-function heightAt(point: Point, blurM: number, hills: Hill[]): number {
-  const metresPerLon = metresPerDegreeOfLongitude(point.lat);
-  let height = 0;
-  for (const hill of hills) {
-    const north = (point.lat - hill.lat) * METRES_PER_DEGREE;
-    const east = (point.lon - hill.lon) * metresPerLon;
-    const width = 2 * hill.radiusM * hill.radiusM;
-    const fall = width / (width + north * north + east * east + blurM * blurM);
-    height += hill.height * fall * fall * (hill.hasLongSlopes ? 1 : fall);
+function factorOf(traits: Traits, weights: Weights['say']): number {
+  let sum = 0;
+  for (const trait in traits) {
+    if (traits[trait]) sum += Number(traits[trait]) * (weights[trait] ?? 0);
   }
-  return height;
+  return Math.exp(sum);
+}
+
+export const voicesOf = (
+  witnesses: Witness[],
+  weights: Weights = FITTED,
+): Voice[] =>
+  witnesses.map(({ traits, meanings }) => {
+    const wordVolume = factorOf(traits, weights.volume);
+    const wordRadius = factorOf(traits, weights.radius);
+    const hills = meanings.flatMap(each => {
+      const volume =
+        each.belief * wordVolume * factorOf(each.traits, weights.volume);
+      const radiusM =
+        each.radiusM * wordRadius * factorOf(each.traits, weights.radius);
+      return each.points.map(({ lat, lon }) => ({
+        north: lat,
+        east: lon,
+        width: 2 * (radiusM / METRES_PER_DEGREE) ** 2,
+        height: volume * (ANYWHERE_M / radiusM) ** 2,
+        traits: each.traits,
+      }));
+    });
+    return { traits, hills, say: factorOf(traits, weights.say) };
+  });
+
+/** A point from which hills are measured. */
+export class Viewpoint {
+  private readonly north: number = NaN;
+  private readonly east: number = NaN;
+  private readonly shrink: number = NaN;
+
+  constructor({ lat, lon }: Point) {
+    this.north = lat;
+    this.east = lon;
+    this.shrink = metresPerDegreeOfLongitude(lat) / METRES_PER_DEGREE;
+  }
+
+  /** From 1 on the hill's top towards 0. The hill's height falls as its square. */
+  nearnessOf(hill: Hill): number {
+    const north = hill.north - this.north;
+    const east = (hill.east - this.east) * this.shrink;
+    return hill.width / (hill.width + north * north + east * east);
+  }
+
+  /** How much likelier one word makes this point than a point far from all its hills. */
+  oddsFrom({ hills }: Voice): number {
+    let odds = 1;
+    for (const hill of hills) {
+      const nearness = this.nearnessOf(hill);
+      odds += hill.height * nearness * nearness;
+    }
+    return odds;
+  }
 }
 
 /**
- * Scores a point by how well it explains each word of the address, as a log of odds.
+ * How well a point explains each word of the address, as a log of odds.
  * A word that points elsewhere, such as a wrong PIN, adds nothing but rules nothing out.
  */
-export function scorerFor(clues: Clue[]): Scorer {
-  const towns = townWordsIn(clues);
-  const byWord = new Map<Word, { share: number; clues: Clue[] }>();
-  for (const clue of clues) {
-    for (const word of [...clue.words, ...clue.wordsApart]) {
-      const entry = byWord.get(word) ?? {
-        share: shareOf(word, clue.phrase, towns.has(word)),
-        clues: [],
-      };
-      entry.clues.push(clue);
-      byWord.set(word, entry);
-    }
-  }
-  const words = [...byWord.values()].map(word => ({
-    share: word.share,
-    hills: hillsOf(word.clues),
-  }));
-  words.push({ share: DISTRICT_SHARE, hills: districtsOf(clues) });
-  return (point, blurM = 0) =>
-    sumBy(
-      words,
-      ({ share, hills }) => share * Math.log1p(heightAt(point, blurM, hills)),
-    );
+export function scoreAt(point: Point, voices: Voice[]): number {
+  const here = new Viewpoint(point);
+  return sumBy(voices, voice => voice.say * Math.log(here.oddsFrom(voice)));
 }

@@ -1,21 +1,23 @@
-import { haversineM, type Point } from '@doorproof/domain';
+import type { Point } from '@doorproof/domain';
 import { capitalize, maxBy } from 'es-toolkit';
-import type { PlaceKind } from '../places';
-import { GOOD_FIT, type Clue } from './clues';
+import { isRoughTown, isWide, type PlaceKind } from '../places';
+import { wordsOf, type Address } from '../text/parse-address';
+import { agrees, beliefIn, namesTown, townWordsIn, type Clue } from './clues';
+import { GOOD_FIT } from './fits';
 import type { KnownPlace } from './gazetteer';
-import { agrees, beliefIn } from './weights';
 
-// A town's name reaches past its edge, unless another town is this many times nearer.
-const RIVAL_NEARER = 2;
-
-const naming = (clues: Clue[], kind: PlaceKind) =>
-  clues.filter(clue => clue.place.kind === kind && clue.quality >= GOOD_FIT);
+export const naming = (clues: Clue[], kind: PlaceKind): Clue[] =>
+  clues.filter(
+    clue =>
+      clue.quality >= GOOD_FIT &&
+      (kind === 'city' ? namesTown(clue) : clue.place.kind === kind),
+  );
 
 /** A numbered area that the map knows only from the name of something in it. */
 function mentionedArea(clue: Clue, point: Point): KnownPlace | undefined {
   const [word] = clue.words;
-  if (word?.type !== 'numbered' || clue.phrase.guessed || !agrees(clue, point))
-    return undefined;
+  if (word?.type !== 'numbered' || clue.namesSpot) return undefined;
+  if (clue.phrase.guessed || !agrees(clue, point)) return undefined;
   const [area = '', number = ''] = word.text.split(':');
   return {
     ...clue.place,
@@ -35,6 +37,19 @@ export const bestAround = (
     beliefIn,
   )?.place;
 
+/** The town that the address names and the point lies in, unless only a stray mapper called it one. */
+export function townAround(
+  point: Point,
+  clues: Clue[],
+): KnownPlace | undefined {
+  const towns = townWordsIn(clues);
+  const attested = clues.filter(
+    ({ place, words }) =>
+      !isRoughTown(place) && words.some(word => towns.has(word)),
+  );
+  return bestAround(point, attested, 'city');
+}
+
 /** The smallest kind of area that the address names and the point lies in. */
 export const areaAround = (
   point: Point,
@@ -45,19 +60,19 @@ export const areaAround = (
   bestAround(point, clues, 'postcode') ??
   bestAround(point, clues, 'city');
 
-/** `remoteness` is the point's distance from its nearest town, in that town's radii. */
-export function isInAnotherTown(
+/** A place whose longer name holds all that has been typed so far. */
+export function partlyNamed(
   point: Point,
+  address: Address,
   clues: Clue[],
-  remoteness = Infinity,
-): boolean {
-  const towns = naming(clues, 'city');
-  const reach = Math.max(1, RIVAL_NEARER * remoteness);
-  return (
-    towns.length > 0 &&
-    towns.every(
-      ({ place }) => haversineM(place, point) > reach * place.radiusM,
-    ) &&
-    !bestAround(point, clues, 'postcode')
+): KnownPlace | undefined {
+  const typed = wordsOf(address).length;
+  const begun = clues.filter(
+    clue =>
+      !isWide(clue.place) &&
+      !clue.isCorrected &&
+      clue.words.length === typed &&
+      agrees(clue, point),
   );
+  return maxBy(begun, beliefIn)?.place;
 }

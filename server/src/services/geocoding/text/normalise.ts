@@ -16,43 +16,59 @@ const words = (source: string) => new RegExp(`(?<= )(?:${source})(?= )`, 'g');
 
 const AREA = anyOf(NUMBERED_AREAS);
 const STREET = anyOf(NUMBERED_STREETS);
+const TH = '(?:st|nd|rd|th)';
 const NUMBER_WORD = '(?:no|number|num|नं|नंबर|संख्या)';
 
 // After a number, only dots tell the initials of "70 S.A.S. Nagar" from the letter of "35 C".
 const INITIALS =
   /(?:(?<![\d-] ?)|(?<= )(?=[a-z]\.[a-z]\b))\b[a-z](?:[. ] ?[a-z](?![a-z\d]))+/g;
 const FLOOR = words(
-  String.raw`(?:\d+(?:st|nd|rd|th)|ground|top) floor|(?:floor|level) \d\d?|basement`,
+  String.raw`(?:\d+${TH}|i{1,3}|(?:lower |upper )?ground|top) floor|(?:floor|level) \d\d?|basement`,
 );
 const DOOR_MARK = words(
   String.raw`(?:(?:${anyOf(DOOR_WORDS)}|#)(?: ${NUMBER_WORD})?|(?:[hdf] |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
 );
 const BEFORE_NUMBER = words(String.raw`[a-z]{5,7}(?= \d)`);
-const ROMAN_AREA = words(`(${AREA}) (${anyOf(ROMAN_NUMERALS)})`);
+// "Phase II", or "II Stage" where no number follows
+const ROMAN_AREA = words(
+  String.raw`(${AREA}) (${anyOf(ROMAN_NUMERALS)})|(i{1,3}|iv) (phase|stage)(?! \d)`,
+);
+// "Sector 15 Part 2", which is also written 15-II
+const NUMBERED_PART = words(String.raw`(${AREA} \d+)(?: ,)? part (\d)`);
 // "Lajpat Nagar II"
 const ROMAN_ENDING = words(
   String.raw`(?<=[a-z]{3} )(?:part )?(i{1,3}|iv)(?= ,| $)`,
 );
 // "2nd Phase", or "35 Sector" where no number follows
 const ORDINAL_AREA = words(
-  String.raw`(\d+)(?:st|nd|rd|th|(?= sector (?:, [a-z]{2}|$))) (${AREA})(?! \d)`,
+  String.raw`(\d+)(?:${TH}|(?= sector (?:, [a-z]{2}|$))) (${AREA})(?! \d)`,
 );
 // "Sector 38 West", which is also written 38-W
 const COMPASS_PART = words(
   String.raw`(${AREA} \d+)(?: ,)? (north|south|east|west)(?= ,| $)`,
 );
 const NUMBERED_AREA = words(
-  String.raw`(${AREA})(?: [,#]| ${NUMBER_WORD})? 0*(\d{1,3})(?:(?: , (?=[a-z] (?:,|$))| ?)([a-z])\d?(?! ${NUMBER_WORD} | block ))?`,
+  String.raw`(${AREA})(?: [,#]| ${NUMBER_WORD})? 0*(\d{1,3})(?:(?: , (?=[a-z] (?:,|$))| ?)([a-z])(?: ?\d)?(?! ${NUMBER_WORD} | block ))?`,
 );
 // "Sector F-6/2", which is also written without the word
 const CODED_SECTOR = words(String.raw`sector ([a-z]) ?(\d\d?(?:/\d)?)`);
-const LETTERED_AREA = words('(block|pocket|sector) ([a-z])|([a-z]) (block)');
+const LETTERED_AREA = words(
+  String.raw`(block|pocket|sector) ([a-z])\d?|([a-z]) ?\d? (block)`,
+);
 const NUMBERED_STREET = words(
   String.raw`(?:(?<=, )(${STREET})|(${STREET}) (?:${NUMBER_WORD}|#)) (\d{1,3})`,
 );
+// "9th Main Road" and "12th A Cross", which are also written without the "Road"
+const ORDINAL_STREET = words(
+  String.raw`(\d+)${TH}(?: ([a-h]))? (cross|main|street|lane)(?: road| street)?`,
+);
+// The numbers of "80 Feet Road" and "NH 8" are on no door.
+const NUMBER_IN_A_NAME = words(String.raw`(\d+)(?: ,)? (feet)|(nh) (\d+)`);
+const CROSSROADS = words('(?:char|teen|cross|four|five|six) (?:rasta|roads)');
 
 function foldLetters(text: string): string {
   return text
+    .replace(/(?<=[A-Za-z][a-z]{2})(?=[A-Z][a-z]{2})/g, ' ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|\u093c|\p{Cf}|['’`]/gu, '')
@@ -65,9 +81,11 @@ function splitWords(text: string): string[] {
   return (
     text
       .replace(/\b[cdsw]\/o\b[^,\d#]*,/g, ',')
+      .replace(/\bb\/[hs]\b/g, ' behind ')
+      .replace(/(?<=\d) (?=(?:nd|th)\b)/g, '')
       .replace(INITIALS, initials => initials.replace(/[. ]/g, ''))
       .replace(/(?<=\b[1-9]\d\d) (?=\d{3}\W*(?:india\W*)?$)/, '')
-      .replace(/(?<=[\p{L}\p{M}]{2})(?=\d)|(?<=\d)(?=\p{L}{3})/gu, ' ')
+      .replace(/(?<=[\p{L}\p{M}]{2})(?=\d)|(?<=\d)(?=\p{L}{3}|ft)/gu, ' ')
       .replace(/[;()|\n]/g, ',')
       .match(/\d+[a-z]?(?:\/\d+[a-z]?)+|[\p{L}\p{M}\d]+|[#,]/gu) ?? []
   );
@@ -76,8 +94,7 @@ function splitWords(text: string): string[] {
 const standardForm = (word: string) =>
   STANDARD_FORMS.get(word) ?? word.replace(/(?<=...)str$/, 'strasse');
 
-const valueOf = (numeral: string) =>
-  String(ROMAN_NUMERALS.indexOf(numeral) + 1);
+const valueOf = (numeral = '') => String(ROMAN_NUMERALS.indexOf(numeral) + 1);
 
 const mendedArea = (word: string) =>
   NUMBERED_AREAS.find(area => likeness(word, area) > 0) ?? word;
@@ -88,7 +105,13 @@ function joinNumberedPlaces(text: string): string {
     .replace(BEFORE_NUMBER, mendedArea)
     .replace(
       ROMAN_AREA,
-      (_, area: string, numeral: string) => `${area} ${valueOf(numeral)}`,
+      (_, ...[area, numeral, before, after]: string[]) =>
+        `${area ?? after} ${valueOf(numeral ?? before)}`,
+    )
+    .replace(
+      NUMBERED_PART,
+      (_, area: string, part: string) =>
+        `${area} ${ROMAN_NUMERALS[Number(part) - 1] ?? part}`,
     )
     .replace(ORDINAL_AREA, '$2 $1')
     .replace(
@@ -101,7 +124,10 @@ function joinNumberedPlaces(text: string): string {
     .replace(CODED_SECTOR, ', $1$2 ,')
     .replace(LETTERED_AREA, '$1$4:$2$3')
     .replace(ROMAN_ENDING, (_, numeral: string) => valueOf(numeral))
-    .replace(NUMBERED_STREET, '$1$2:$3');
+    .replace(ORDINAL_STREET, '$3:$1$2')
+    .replace(NUMBERED_STREET, '$1$2:$3')
+    .replace(NUMBER_IN_A_NAME, '$1$2$3$4')
+    .replace(CROSSROADS, 'chowk');
 }
 
 /** An address or a name as standard words, with `,` between parts and `#` before a door number. */
@@ -110,7 +136,7 @@ export function normalise(text: string): string[] {
   return joinNumberedPlaces(` , ${standard.join(' ')} `.replace(FLOOR, ','))
     .replace(DOOR_MARK, '#')
     .replace(/(?<=[#,] [a-z]) (?=\d)|(?<=[#,] \d+) (?=[a-z] )/g, '')
-    .replace(/(?<= \d+) (?=[a-z] (?:,|\d|$))/g, '')
+    .replace(/(?<= [\d/]+) (?=[a-z] (?:,|\d|$))/g, '')
     .trim()
     .split(/ +/);
 }

@@ -4,8 +4,11 @@ import {
   CODED_AREA,
   COMMON_WORDS,
   FILLER_WORDS,
+  NAME_ENDINGS,
   NEAR_AFTER,
   NEAR_BEFORE,
+  NOT_A_HOUSE,
+  PARTS_OF_A_TOWN,
 } from './vocabulary';
 
 // Well above any real address, and it bounds the work of a lookup.
@@ -34,6 +37,7 @@ export interface Address {
   phrases: Phrase[];
   /** The numbers that could be on the door, likeliest first. */
   doorNumbers: string[];
+  mayBeAHouse: boolean;
   /** Areas that its numbers stand for. */
   implied: Phrase[];
   plusCode?: string;
@@ -62,6 +66,27 @@ export const joined = (words: readonly Word[]): string =>
     .map(({ text, type }) => (type === 'number' ? `-${text}` : text))
     .join('');
 
+/** Each name with the ending that follows it, such as "gomti nagar". */
+export const compoundsOf = (words: readonly Word[]): Word[][] =>
+  words.flatMap((word, at) => {
+    const next = words[at + 1];
+    return word.type === 'name' && next && NAME_ENDINGS.includes(next.text)
+      ? [[word, next]]
+      : [];
+  });
+
+/** After a town's name, this word makes it the name of something else. */
+export const extendsName = (word?: Word): boolean =>
+  word !== undefined &&
+  (COMMON_WORDS.has(word.text) || NAME_ENDINGS.includes(word.text)) &&
+  !PARTS_OF_A_TOWN.has(word.text);
+
+/** What may be misspelt in these words. */
+export const spellablesOf = (words: readonly Word[]): Word[][] => [
+  ...words.flatMap(word => (word.type === 'name' ? [[word]] : [])),
+  ...compoundsOf(words),
+];
+
 const standsAlone = ({ type }: Word) =>
   type === 'numbered' || type === 'postcode';
 
@@ -70,7 +95,8 @@ function phrasesOf(tokens: string[]): Phrase[] {
   const phrases = [current];
   const begin = (near = false) => phrases.push((current = { words: [], near }));
   for (const [at, token] of tokens.entries()) {
-    if (token === ',' || token === '#' || tokens[at - 1] === '#') begin();
+    if (token === ',') begin(NEAR_BEFORE.has(tokens[at - 1] ?? ''));
+    else if (token === '#' || tokens[at - 1] === '#') begin();
     else if (NEAR_BEFORE.has(token)) begin(true);
     else if (NEAR_AFTER.has(token)) {
       current.near = true;
@@ -120,6 +146,7 @@ export function parseAddress(text: string): Address {
   return {
     phrases,
     doorNumbers,
+    mayBeAHouse: !NOT_A_HOUSE.test(text),
     implied: [...wholesOfParts(phrases), ...guessSectors(phrases, doorNumbers)],
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
   };

@@ -1,13 +1,14 @@
 import { distance } from 'fastest-levenshtein';
+import { NAME_ENDINGS } from './vocabulary';
 
 const SHORTEST_CORRECTED = 3;
 const LONGEST_CORRECTED = 40;
 
-/** Numbers are never corrected: Sector 35 is not Sector 36. */
+/** Sector 35 is never a slip for Sector 36, nor Block A for Block B. */
 export const isCorrectable = (word: string): boolean =>
   word.length >= SHORTEST_CORRECTED &&
   word.length <= LONGEST_CORRECTED &&
-  !/\d/.test(word);
+  !/[\d:]/.test(word);
 
 /** Folds the choices that people make when they spell a name by ear. */
 export function soundOf(word: string): string {
@@ -50,7 +51,11 @@ export function likeness(one: string, other: string): number {
   const slips = distance(one, other);
   if (slips > 4 || !isCorrectable(one) || !isCorrectable(other)) return 0;
   if (soundOf(one) === soundOf(other)) return 0.9;
-  const length = Math.max(one.length, other.length);
+  // Ramnagar and Rajnagar differ as much as Ram and Raj.
+  const ending = NAME_ENDINGS.find(
+    end => one.endsWith(end) && other.endsWith(end),
+  );
+  const length = Math.max(one.length, other.length) - (ending?.length ?? 0);
   if (slips === 1 || swapsNeighbours(one, other)) {
     return length > 5 ? 0.85 : length > SHORTEST_CORRECTED ? 0.7 : 0;
   }

@@ -2,7 +2,7 @@ const listed = (words: string) => words.trim().split(/\s+/);
 
 /** Each word as we index it, with the other ways in which people write it. */
 const WRITTEN_AS = {
-  apartment: 'apt apts appt appts apartments appartment',
+  apartment: 'apt apts aptt aptts appt appts apartments appartment appartments',
   avenue: 'ave av',
   bazar: 'bazaar bzr बाजार',
   block: 'blk ब्लॉक ब्लाक',
@@ -10,15 +10,17 @@ const WRITTEN_AS = {
   building: 'bldg',
   cantonment: 'cantt cant',
   centre: 'center ctr',
-  chowk: 'chk चौक',
+  chowk: 'chk chauk chauraha circle crossroads चौक चौराहा',
   colony: 'col clny कॉलोनी कालोनी',
-  complex: 'cmplx',
+  complex: 'cmplx comp',
   district: 'dist distt जिला',
   drive: 'dr',
   enclave: 'encl enc',
   expressway: 'expy expwy',
   extension: 'ext extn',
+  feet: 'ft foot fit futa',
   floor: 'flr',
+  garden: 'gardens',
   government: 'govt',
   gurdwara: 'gurudwara gurudvara',
   highway: 'hwy',
@@ -26,14 +28,15 @@ const WRITTEN_AS = {
   industrial: 'ind indl indus',
   junction: 'jn jct',
   lane: 'ln',
+  layout: 'lyt',
   marg: 'मार्ग',
   market: 'mkt मार्केट',
   mohalla: 'moh मोहल्ला',
-  nagar: 'ngr नगर',
+  nagar: 'ngr nagara नगर',
   phase: 'ph फेज फेस',
   pocket: 'pkt',
   railway: 'rly',
-  road: 'rd रोड',
+  road: 'rd raod rode रोड',
   school: 'sch स्कूल',
   sector: 'sec sect sctr सेक्टर सैक्टर',
   society: 'soc socy',
@@ -42,12 +45,13 @@ const WRITTEN_AS = {
   strasse: 'str',
   street: 'st gali galli गली',
   temple: 'mandir मंदिर',
+  tower: 'towers',
   university: 'univ',
   village: 'vill vil vpo गांव ग्राम',
   ward: 'वार्ड',
-  '1st': 'first',
-  '2nd': 'second',
-  '3rd': 'third',
+  '1st': 'first ist',
+  '2nd': 'second iind',
+  '3rd': 'third iiird',
   '4th': 'fourth',
   '5th': 'fifth',
 };
@@ -62,20 +66,29 @@ export const STANDARD_FORMS = new Map(
 export const COMMON_WORDS = new Set(
   listed(`apartment area avenue bank bazar block boulevard building centre chowk
     city clinic college colony complex cross drive east enclave estate extension
-    garden gate government ground highway hospital hotel industrial lane main marg
-    market nagar new north office old park path phase public road rue school
-    sector society south square station strasse street tower vihar west`),
+    garden gate government ground highway hospital hotel industrial khand lane layout
+    main marg market nagar new north office old park path phase public road rue rural
+    school sector society south square station strasse street tower urban vihar west`),
+);
+
+export const PARTS_OF_A_TOWN = new Set(
+  listed('city east north rural south urban west'),
 );
 
 /** A name that ends in one of these is a neighbourhood's. */
 export const LOCALITY_ENDINGS = new Set(
-  listed('area colony enclave nagar vihar'),
+  listed('area colony enclave khand layout nagar vihar'),
+);
+
+/** Written apart from a name or run into it: Gomti Nagar, Gomtinagar. */
+export const NAME_ENDINGS = listed(
+  'nagar puram pura puri pur ganj bagh vihar gaon halli palya majra wadi wala garh',
 );
 
 /** These say nothing about where a place is. */
 export const FILLER_WORDS = new Set(
-  listed(`and at de district in india mohalla no number of part po sh shree shri sri
-    teh tehsil the to village के की`),
+  listed(`and at de district in india inside mohalla no number of part po sh shree shri
+    sri taluk taluka teh tehsil the to village के की`),
 );
 
 /** Areas that are known by a number, as in Sector 35 or Phase II. */
@@ -86,7 +99,9 @@ export const NUMBERED_AREAS = listed(
 export const NUMBERED_STREETS = listed('street lane road');
 
 /** Every locality has a Block A and a Street 2 of its own, where a town has one Sector 35. */
-export const IN_EVERY_LOCALITY = /^(block|pocket|street|lane|road):/;
+export const IN_EVERY_LOCALITY = /^(block|pocket|street|lane|road|cross|main):/;
+
+export const WHOLE_NUMBERED_AREA = /^[a-z]+:\d+$/;
 
 /** Such as `sector:35c`, with its area and its letter. */
 export const LETTERED_PART = /\b([a-z]+:\d+)([a-z])\b/;
@@ -99,10 +114,14 @@ export const DOOR_WORDS = listed(
     villa bungalow unit site suite room khasra मकान प्लॉट दुकान`,
 );
 
+/** Flats and shops are numbered apart from a locality's houses. */
+export const NOT_A_HOUSE =
+  /\b(flat|shop|s\.?c\.?[of]|booth|showroom|suite|room|unit)(?![a-z])/i;
+
 /** English puts these before a landmark, and Hindi after it. */
 export const NEAR_BEFORE = new Set(
   listed(`near nr nearby opposite opp behind beside besides adjoining adjacent
-    adj next above below facing backside निकट`),
+    adj next above below facing backside front infront off निकट`),
 );
 export const NEAR_AFTER = new Set(
   listed('paas samne saamne peeche piche पास सामने पीछे नजदीक'),

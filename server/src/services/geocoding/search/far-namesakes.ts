@@ -1,0 +1,43 @@
+import { uniqBy } from 'es-toolkit';
+import { cellOf, isHearsay, squaredDistanceFrom } from '../places';
+import type { Word } from '../text/parse-address';
+import { namesTown, type Clue } from './clues';
+import { GOOD_FIT } from './fits';
+
+export const LOCAL_M = 50_000;
+
+function anchorsOf(clues: Clue[]): Clue[] {
+  const sound = clues.filter(
+    ({ place, quality }) => !isHearsay(place) && quality >= GOOD_FIT,
+  );
+  const wide = sound.filter(
+    clue => clue.place.kind === 'postcode' || namesTown(clue),
+  );
+  return wide.length > 0 ? wide : uniqBy(sound, ({ place }) => cellOf(place));
+}
+
+/** Tells whether a point is in the country around a town or PIN that the address names. With neither, any mapped place that it names will do. */
+export function localTo(clues: Clue[]) {
+  const anchors = anchorsOf(clues).map(({ place }) =>
+    squaredDistanceFrom(place),
+  );
+  return ({ place }: Pick<Clue, 'place'>): boolean =>
+    anchors.length === 0 ||
+    anchors.some(squaredM => squaredM(place) <= LOCAL_M ** 2);
+}
+
+/** Keeps a far place only if it fits better than any local one, so that loading another region moves no pin here. */
+export function withoutFarNamesakes(clues: Clue[]): Clue[] {
+  const local = new Set(clues.filter(localTo(clues)));
+  const bestFits = new Map<Word, number>();
+  for (const { words, quality } of local) {
+    for (const word of words) {
+      bestFits.set(word, Math.max(quality, bestFits.get(word) ?? 0));
+    }
+  }
+  return clues.filter(
+    clue =>
+      local.has(clue) ||
+      clue.words.some(word => clue.quality > (bestFits.get(word) ?? 0)),
+  );
+}
