@@ -26,7 +26,7 @@ export function localTo(clues: Clue[]) {
     anchors.some(squaredM => squaredM(place) <= LOCAL_M ** 2);
 }
 
-/** Keeps a far place only if it fits better than any local one, so that loading another region moves no pin here. */
+/** Keeps a far place only if it fits better than any local one, so that another region's namesakes don't dilute this one's. */
 export function withoutFarNamesakes(clues: Clue[]): Clue[] {
   const local = new Set(clues.filter(localTo(clues)));
   const bestFits = new Map<Word, number>();
