@@ -254,6 +254,11 @@ describe('a house that the map gives only a number', () => {
   ])('is not taken for "%s"', async (written, label) => {
     expect(await best(written)).toMatchObject({ label, precision: 'locality' });
   });
+
+  it('is imported from a map with no locality', async () => {
+    const house = node([0, 0], { 'addr:housenumber': '4206' });
+    expect((await mapOf(house)).places).toBeGreaterThan(0);
+  });
 });
 
 describe('a name', () => {

@@ -319,6 +319,8 @@ describe('learning doors', () => {
 
   it.each([
     ['9301, Block A, Gandhi Nagar', '9301, Block B, Gandhi Nagar'],
+    ['9306, Block C1, Gandhi Nagar', '9306, C2 Block, Gandhi Nagar'],
+    ['9307, Phase 3B-1, Nandigarh', '9307, Ph 3B2, Nandigarh'],
     ['9302, Ramnagar, Nandigarh', '9302, Rajnagar, Nandigarh'],
     ['9303, 4th Cross, Nandigarh', '9303, 4th Cross, Govindpura, Nandigarh'],
     ['9304, Nandigarh Road, Nandigarh', '9304, Mill Road, Nandigarh'],

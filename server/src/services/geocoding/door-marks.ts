@@ -16,6 +16,7 @@ export interface DoorMarks {
   words: Word[];
   towns: string[];
   postcode?: string;
+  subPart?: string;
 }
 
 // Short names that are one letter apart, such as Rama and Rana, are different places.
@@ -42,7 +43,8 @@ export function marksOf(address: Address, towns: string[]): DoorMarks | null {
   const postcode = wordsOf(address).find(
     word => word.type === 'postcode',
   )?.text;
-  return { numbers: numbers.toSorted(), words, towns, postcode };
+  const { subPart } = address;
+  return { numbers: numbers.toSorted(), words, towns, postcode, subPart };
 }
 
 export function keysOfDoor({ numbers, words }: DoorMarks): string[] {
@@ -62,6 +64,8 @@ const isDistinctive = (word: Word) =>
 /** One address may say a little more than the other, but nothing against it. */
 export function isSameDoor(one: DoorMarks, other: DoorMarks): boolean {
   if (one.numbers.join() !== other.numbers.join()) return false;
+  if (one.subPart && other.subPart && one.subPart !== other.subPart)
+    return false;
   const [less, more] =
     one.words.length <= other.words.length
       ? [one.words, other.words]

@@ -9,6 +9,7 @@ import {
   NEAR_BEFORE,
   NOT_A_HOUSE,
   PARTS_OF_A_TOWN,
+  SUB_PART,
 } from './vocabulary';
 
 // Well above any real address, and it bounds the work of a lookup.
@@ -40,6 +41,7 @@ export interface Address {
   mayBeAHouse: boolean;
   /** Areas that its numbers stand for. */
   implied: Phrase[];
+  subPart?: string;
   plusCode?: string;
 }
 
@@ -148,6 +150,7 @@ export function parseAddress(text: string): Address {
     doorNumbers,
     mayBeAHouse: !NOT_A_HOUSE.test(text),
     implied: [...wholesOfParts(phrases), ...guessSectors(phrases, doorNumbers)],
+    subPart: SUB_PART.exec(text)?.[0],
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
   };
 }

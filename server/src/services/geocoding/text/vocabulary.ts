@@ -106,6 +106,10 @@ export const WHOLE_NUMBERED_AREA = /^[a-z]+:\d+$/;
 /** Such as `sector:35c`, with its area and its letter. */
 export const LETTERED_PART = /\b([a-z]+:\d+)([a-z])\b/;
 
+/** The last digit of Block C1, C1 Block or Phase 3B-2, which is finer than maps go. */
+export const SUB_PART =
+  /(?<=\b(?:block|blk|pocket|pkt|phase|ph|sector|sec)\W{0,3}\d{0,3}\W?[a-z][ -]?)\d\b|(?<=\b[a-z][ -]?)\d(?=\W{0,3}(?:block|blk))/i;
+
 /** Some towns name an area by a letter and a number: F-6, or its part F-6/2. */
 export const CODED_AREA = /^([a-z]\d\d?)(\/\d)?$/;
 
