@@ -327,8 +327,12 @@ describe('learning doors', () => {
     ['9305, Ambedkar Bypass, 999001', '9305, Ambedkar Bypass, 999002'],
   ])('knows "%s" again, but not as "%s"', async (visited, other) => {
     await visit(visited);
-    expect((await best(visited)).precision).toBe('visited');
     expect((await best(other))?.precision).not.toBe('visited');
+    await visit(other);
+    expect(await best(visited)).toMatchObject({
+      label: visited,
+      precision: 'visited',
+    });
   });
 
   it('shows a door to neither an executive nor another organisation', async () => {

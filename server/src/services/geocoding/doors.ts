@@ -67,8 +67,8 @@ export async function learnDoor(
   const marks = leads && marksFrom(leads);
   if (!marks) return;
 
-  const { words, towns, postcode } = marks;
-  const written = [...words.map(word => word.text), ...towns, postcode]
+  const { words, towns, postcode, subPart } = marks;
+  const written = [...words.map(word => word.text), ...towns, postcode, subPart]
     .sort()
     .join();
   const identity = sql<string>`md5(${written})::uuid`;
