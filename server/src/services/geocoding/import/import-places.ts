@@ -17,12 +17,11 @@ const regionOf = (file: string) =>
     .toLowerCase()
     .replace(/(-latest|-\d{6,8})?(\.osm)?( ?\(\d+\))?\.pbf$/, '');
 
-const readPlaces = (file: string, { onProgress }: ImportOptions) =>
-  placesOfRegion(readExtract(file, { wanted: isWanted, onProgress }));
-
-export const importPlaces = (
+export function importPlaces(
   db: Db,
   file: string,
-  options: ImportOptions = {},
-) =>
-  storeRegion(db, options.region ?? regionOf(file), readPlaces(file, options));
+  { region = regionOf(file), onProgress }: ImportOptions = {},
+) {
+  const features = readExtract(file, { wanted: isWanted, onProgress });
+  return storeRegion(db, region, placesOfRegion(features));
+}

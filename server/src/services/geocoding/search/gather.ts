@@ -81,6 +81,7 @@ function likeliestCells(clues: Clue[]): number[] {
 
 /** A town needs no more places, and nor does one word of a name that is found whole. */
 function narrow(crowdedKeys: string[], { address, clues }: Leads): string[] {
+  if (crowdedKeys.length === 0) return [];
   const towns = townWordsIn(clues);
   const names = clues.filter(
     clue => clue.quality === 1 && clue.words.length > 1,

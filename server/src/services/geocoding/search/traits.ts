@@ -3,6 +3,7 @@ import {
   DOOR_BY_LOCALITY,
   isHearsay,
   isMention,
+  isPostOffice,
   isSpot,
   isTelling,
   isWide,
@@ -87,7 +88,8 @@ const namesFor = memoize((sort: string) =>
 function sortOf(place: Place): string {
   if (place.kind !== 'locality')
     return isHearsay(place) ? `${place.kind}Mention` : place.kind;
-  if (isHearsay(place)) return isMention(place) ? 'mention' : 'postOffice';
+  if (isMention(place)) return 'mention';
+  if (isPostOffice(place)) return 'postOffice';
   return isSpot(place) ? 'estate' : 'area';
 }
 
