@@ -247,6 +247,13 @@ describe('a house that the map gives only a number', () => {
     expect(await missM('H.No. 4206, Sec 2', 3680, 300)).toBeLessThan(1);
   });
 
+  it.each(['Room 2, H.No. 4206, Sec 2', 'H.No. 4206, near Sweet Shop, Sec 2'])(
+    'is found as "%s"',
+    async written => {
+      expect(await missM(written, 3680, 300)).toBeLessThan(1);
+    },
+  );
+
   it.each([
     ['H.No. 4206, Sec 3', 'Sector 3'],
     ['Shop 4206, Sec 2', 'Sector 2'],
@@ -258,6 +265,60 @@ describe('a house that the map gives only a number', () => {
   it('is imported from a map with no locality', async () => {
     const house = node([0, 0], { 'addr:housenumber': '4206' });
     expect((await mapOf(house)).places).toBeGreaterThan(0);
+  });
+});
+
+describe('the numbers of houses, shops and flats', () => {
+  const door = (spot, number, street) =>
+    node(spot, { 'addr:housenumber': number, 'addr:street': street });
+
+  beforeAll(() =>
+    mapOf(
+      suburb([0, 0], 'Sector 5'),
+      door([200, 0], 'SCO 83-84', 'Sector 5'),
+      door([0, 200], 'Plot No. 2', 'Sector 5'),
+      way(
+        [
+          [5000, 0],
+          [5600, 0],
+        ],
+        { highway: 'residential', name: 'Mill Road' },
+      ),
+      door([5000, 0], '14', 'Mill Road'),
+      door([5600, 0], '40', 'Mill Road'),
+    ),
+  );
+
+  it.each([
+    'Flat 14, 40 Mill Road',
+    'Apt. 14, 40 Mill Rd',
+    'Mill Road 40, Office No. 14',
+    'Shop #14, 40, Mill Road',
+    'F.No. 14, Plot 40, Mill Road',
+    'Flat 40, 40 Mill Road',
+    'Shop 40, Mill Road',
+  ])('finds the building of "%s"', async written => {
+    expect(await best(written)).toMatchObject({
+      label: '40, Mill Road',
+      precision: 'building',
+    });
+  });
+
+  it.each([
+    ['S.C.O. 84, Sector 5', 'SCO 83-84, Sector 5'],
+    ['H.No. 2, Sector 5', 'Plot No. 2, Sector 5'],
+  ])('takes "%s" for %s', async (written, label) => {
+    expect(await best(written)).toMatchObject({ label, precision: 'building' });
+  });
+
+  it.each([
+    ['H.No. 83, Sector 5', 'Sector 5'],
+    ['#84, Sector 5', 'Sector 5'],
+    ['Flat 2, Sector 5', 'Sector 5'],
+    ['Flat 14, Mill Road', 'Mill Road'],
+    ['Shop 14, 77 Mill Road', 'Mill Road'],
+  ])('gives "%s" no door, only %s', async (written, label) => {
+    expect((await best(written)).label).toBe(label);
   });
 });
 

@@ -1,6 +1,8 @@
+import { difference } from 'es-toolkit';
 import { likeness } from './spelling';
 import {
   DOOR_WORDS,
+  DOOR_WORDS_IN_NAMES,
   NUMBERED_AREAS,
   NUMBERED_STREETS,
   ROMAN_NUMERALS,
@@ -25,8 +27,12 @@ const INITIALS =
 const FLOOR = words(
   String.raw`(?:\d+${TH}|i{1,3}|(?:lower |upper )?ground|top) floor|(?:floor|level) \d\d?|basement`,
 );
+const DOOR_WORD = anyOf([
+  ...difference([...DOOR_WORDS.keys()], DOOR_WORDS_IN_NAMES),
+  String.raw`(?<=[,\d] )${anyOf(DOOR_WORDS_IN_NAMES)}`,
+]);
 const DOOR_MARK = words(
-  String.raw`(?:(?:${anyOf(DOOR_WORDS)}|#)(?: ${NUMBER_WORD})?|(?:[hdf] |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
+  String.raw`(?:(${DOOR_WORD})(?: ${NUMBER_WORD})?(?: #)?|#(?: ${NUMBER_WORD})?|(?:([hdf]) |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
 );
 const BEFORE_NUMBER = words(String.raw`[a-z]{5,7}(?= \d)`);
 // "Phase II", or "II Stage" where no number follows
@@ -130,11 +136,14 @@ function joinNumberedPlaces(text: string): string {
     .replace(CROSSROADS, 'chowk');
 }
 
-/** An address or a name as standard words, with `,` between parts and `#` before a door number. */
+const doorMark = (_: string, word?: string, initial?: string) =>
+  `${DOOR_WORDS.get(word ?? `${initial}no`) ?? ''}#`;
+
+/** An address or a name as standard words, with `,` between parts and `#` or such as `flat#` before a door number. */
 export function normalise(text: string): string[] {
   const standard = splitWords(foldLetters(text)).map(standardForm);
   return joinNumberedPlaces(` , ${standard.join(' ')} `.replace(FLOOR, ','))
-    .replace(DOOR_MARK, '#')
+    .replace(DOOR_MARK, doorMark)
     .replace(/(?<=[#,] [a-z]) (?=\d)|(?<=[#,] \d+) (?=[a-z] )/g, '')
     .replace(/(?<= [\d/]+) (?=[a-z] (?:,|\d|$))/g, '')
     .trim()

@@ -1,3 +1,9 @@
+import {
+  doorNumbersIn,
+  isDoorMark,
+  isNumber,
+  type DoorNumbers,
+} from './door-numbers';
 import { normalise } from './normalise';
 import { PLUS_CODE } from './plus-code';
 import {
@@ -7,7 +13,6 @@ import {
   NAME_ENDINGS,
   NEAR_AFTER,
   NEAR_BEFORE,
-  NOT_A_HOUSE,
   PARTS_OF_A_TOWN,
   SUB_PART,
 } from './vocabulary';
@@ -34,11 +39,8 @@ export interface Phrase {
   guessed?: true;
 }
 
-export interface Address {
+export interface Address extends DoorNumbers {
   phrases: Phrase[];
-  /** The numbers that could be on the door, likeliest first. */
-  doorNumbers: string[];
-  mayBeAHouse: boolean;
   /** Areas that its numbers stand for. */
   implied: Phrase[];
   subPart?: string;
@@ -47,8 +49,8 @@ export interface Address {
 
 function typeOf(text: string): WordType {
   if (text.includes(':')) return 'numbered';
-  if (/^\d{5,}$/.test(text)) return 'postcode';
-  if (/^[a-z]?\d+[a-z]?(\/|$)/.test(text)) return 'number';
+  if (isNumber(text)) return 'number';
+  if (/^\d+$/.test(text)) return 'postcode';
   return COMMON_WORDS.has(text) || /^[a-z]{1,2}$/.test(text)
     ? 'common'
     : 'name';
@@ -98,7 +100,7 @@ function phrasesOf(tokens: string[]): Phrase[] {
   const begin = (near = false) => phrases.push((current = { words: [], near }));
   for (const [at, token] of tokens.entries()) {
     if (token === ',') begin(NEAR_BEFORE.has(tokens[at - 1] ?? ''));
-    else if (token === '#' || tokens[at - 1] === '#') begin();
+    else if (isDoorMark(token) || isDoorMark(tokens[at - 1])) begin();
     else if (NEAR_BEFORE.has(token)) begin(true);
     else if (NEAR_AFTER.has(token)) {
       current.near = true;
@@ -136,19 +138,15 @@ function guessSectors(phrases: Phrase[], [door = '']: string[]): Phrase[] {
 
 export function parseAddress(text: string): Address {
   const tokens = normalise(text.replace(PLUS_CODE, ',')).slice(0, MOST_TOKENS);
-  const marked = tokens.filter(
-    (token, at) => tokens[at - 1] === '#' && /\d/.test(token),
-  );
-  const bare = tokens.filter(token => typeOf(token) === 'number');
   const distinct = new Map(
     phrasesOf(tokens).map(phrase => [joined(phrase.words), phrase]),
   );
   const phrases = [...distinct.values()];
-  const doorNumbers = [...new Set([...marked, ...bare])];
+  const { doorNumbers, series } = doorNumbersIn(tokens);
   return {
     phrases,
     doorNumbers,
-    mayBeAHouse: !NOT_A_HOUSE.test(text),
+    series,
     implied: [...wholesOfParts(phrases), ...guessSectors(phrases, doorNumbers)],
     subPart: SUB_PART.exec(text)?.[0],
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),

@@ -113,14 +113,23 @@ export const SUB_PART =
 /** Some towns name an area by a letter and a number: F-6, or its part F-6/2. */
 export const CODED_AREA = /^([a-z]\d\d?)(\/\d)?$/;
 
-export const DOOR_WORDS = listed(
-  `house hno flat plot shop door dno sco scf booth kothi quarter qtr showroom
-    villa bungalow unit site suite room khasra मकान प्लॉट दुकान`,
-);
+/** A locality's houses, its shops and a building's flats are each numbered apart. */
+export type Series = 'house' | 'shop' | 'flat';
 
-/** Flats and shops are numbered apart from a locality's houses. */
-export const NOT_A_HOUSE =
-  /\b(flat|shop|s\.?c\.?[of]|booth|showroom|suite|room|unit)(?![a-z])/i;
+const numberedAs = (series: Series, words: string) =>
+  listed(words).map(word => [word, series] as const);
+
+export const DOOR_WORDS = new Map([
+  ...numberedAs(
+    'house',
+    'house hno door dno plot kothi quarter qtr villa bungalow site khasra मकान प्लॉट',
+  ),
+  ...numberedAs('shop', 'shop sco scf booth showroom दुकान'),
+  ...numberedAs('flat', 'flat fno apartment unit suite room office फ्लैट'),
+]);
+
+/** Also the last word of a name, as in "Post Office 12" or "Shanti Apartment 12". */
+export const DOOR_WORDS_IN_NAMES = listed('apartment office');
 
 /** English puts these before a landmark, and Hindi after it. */
 export const NEAR_BEFORE = new Set(
