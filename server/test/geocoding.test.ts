@@ -325,6 +325,10 @@ describe('learning doors', () => {
     ['9303, 4th Cross, Nandigarh', '9303, 4th Cross, Govindpura, Nandigarh'],
     ['9304, Nandigarh Road, Nandigarh', '9304, Mill Road, Nandigarh'],
     ['9305, Ambedkar Bypass, 999001', '9305, Ambedkar Bypass, 999002'],
+    ['SCO 9308, Sector 2', 'H.No. 9308, Sector 2'],
+    ['Booth 9309, Sector 2', '#9309, Sector 2'],
+    ['Shop 9310, Green Towers', 'Flat 9310, Green Towers'],
+    ['Flat 931, 932 Mill Road', 'Flat 932, 931 Mill Road'],
   ])('knows "%s" again, but not as "%s"', async (visited, other) => {
     await visit(visited);
     expect((await best(other))?.precision).not.toBe('visited');
@@ -333,6 +337,16 @@ describe('learning doors', () => {
       label: visited,
       precision: 'visited',
     });
+  });
+
+  it.each([
+    ['Flat 9401, Green Towers', 'H.No. 9401, Green Tower'],
+    ['Shop 9402, Green Towers', '9402 Green Towers'],
+    ['Flat 941, 942 Mill Road', '942 Mill Rd, Apt 941'],
+    ['SCO 9403, Sector 2', 'Shop No. 9403, Sec 2'],
+  ])('knows "%s" again as "%s"', async (visited, other) => {
+    await visit(visited);
+    expect((await best(other)).label).toBe(visited);
   });
 
   it('shows a door to neither an executive nor another organisation', async () => {

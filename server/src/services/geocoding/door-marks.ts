@@ -12,6 +12,10 @@ import { IN_EVERY_LOCALITY, LETTERED_PART } from './text/vocabulary';
 /** What tells one door from another, however its address is written. */
 export interface DoorMarks {
   numbers: string[];
+  /** Unset where the address gives only a bare number. */
+  isShop?: boolean;
+  /** Which of several numbers is the flat's or shop's. */
+  unit?: string;
   /** Its street and locality. A door without a number has its landmarks here too. */
   words: Word[];
   towns: string[];
@@ -24,6 +28,16 @@ const SAME_WORD = 0.8;
 
 const isSameWord = (one: string, other: string) =>
   likeness(one, other) >= SAME_WORD;
+
+function unitOf({ doorNumbers, series }: Address) {
+  const units = doorNumbers.filter(
+    number => (series.get(number) ?? 'house') !== 'house',
+  );
+  return {
+    isShop: series.size > 0 ? [...series.values()].includes('shop') : undefined,
+    unit: units.length < doorNumbers.length ? units[0] : undefined,
+  };
+}
 
 /** Null for an address that names an area and no door in it. */
 export function marksOf(address: Address, towns: string[]): DoorMarks | null {
@@ -43,8 +57,14 @@ export function marksOf(address: Address, towns: string[]): DoorMarks | null {
   const postcode = wordsOf(address).find(
     word => word.type === 'postcode',
   )?.text;
-  const { subPart } = address;
-  return { numbers: numbers.toSorted(), words, towns, postcode, subPart };
+  return {
+    numbers: numbers.toSorted(),
+    ...unitOf(address),
+    words,
+    towns,
+    postcode,
+    subPart: address.subPart,
+  };
 }
 
 export function keysOfDoor({ numbers, words }: DoorMarks): string[] {
@@ -61,11 +81,22 @@ const withoutParts = (words: Word[]) =>
 const isDistinctive = (word: Word) =>
   isTelling(word) && !IN_EVERY_LOCALITY.test(word.text);
 
+function contradicts(one: DoorMarks, other: DoorMarks): boolean {
+  // With no building or street named, a bare number is a house's.
+  const isBare = !one.words.some(word => word.type === 'name');
+  if (isBare && Boolean(one.isShop) !== Boolean(other.isShop)) return true;
+  return (['isShop', 'unit', 'subPart'] as const).some(
+    mark =>
+      one[mark] !== undefined &&
+      other[mark] !== undefined &&
+      one[mark] !== other[mark],
+  );
+}
+
 /** One address may say a little more than the other, but nothing against it. */
 export function isSameDoor(one: DoorMarks, other: DoorMarks): boolean {
   if (one.numbers.join() !== other.numbers.join()) return false;
-  if (one.subPart && other.subPart && one.subPart !== other.subPart)
-    return false;
+  if (contradicts(one, other)) return false;
   const [less, more] =
     one.words.length <= other.words.length
       ? [one.words, other.words]

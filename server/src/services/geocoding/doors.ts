@@ -6,7 +6,7 @@ import {
   type Point,
   type Verification,
 } from '@doorproof/domain';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
@@ -67,8 +67,9 @@ export async function learnDoor(
   const marks = leads && marksFrom(leads);
   if (!marks) return;
 
-  const { words, towns, postcode, subPart } = marks;
+  const { words, towns, postcode, subPart, isShop, unit } = marks;
   const written = [...words.map(word => word.text), ...towns, postcode, subPart]
+    .concat(compact([isShop && 'shop#', unit && `#${unit}`]))
     .sort()
     .join();
   const identity = sql<string>`md5(${written})::uuid`;
