@@ -145,7 +145,7 @@ describe('the pin of a new case', () => {
 
   test("goes to a city's centre only when that is chosen, and with a warning", async () => {
     await address.fill('Nandigarh');
-    const match = page.getByRole('button', { name: /Centre of the city/ });
+    const match = page.getByRole('button', { name: /Somewhere in the city/ });
     await match.waitFor();
     expect(await pin()).toBeNull();
     await match.click();
