@@ -74,6 +74,8 @@ describe('a lettered part that the map lacks', () => {
     'sec 5 (c)',
     '1151, 5 C, Sector 5',
     'Sector 5-C, S.A.S. Nagar',
+    'सेक्टर ५-सी',
+    'ਸੈਕਟਰ ੫ C',
   ])('lies as its neighbours\' do, written "%s"', async written => {
     await mapOf(sectors, southernCs);
     expect(await missM(written, 4500, -350)).toBeLessThan(150);
@@ -100,13 +102,24 @@ describe('a lettered part that the map lacks', () => {
     expect(await missM('Sector 5C', 4500, 2000)).toBeLessThan(100);
   });
 
-  it('moves the pin but not its precision when the word "sector" is left out', async () => {
-    await mapOf(city([2000, 0], 'Alphabad'), sectors, southernCs);
-    expect(await missM('#8/5C, Alphabad', 4500, -350)).toBeLessThan(150);
-    expect(await missM('8/5-C, Alphabad', 4500, -350)).toBeLessThan(150);
-    expect((await best('#8/5C, Alphabad')).precision).toBe('city');
-    expect(await missM('5C, Alphabad', 2000, 0)).toBeLessThan(20);
+  it.each([
+    ['#8/5C, Alphabad', 'Sector 5C, Alphabad', -350],
+    ['8/5-C, opp. Sharma Sweets, Alphabad', 'Sector 5C, Alphabad', -350],
+    ['4206/46, Alphabad', 'Sector 46, Alphabad', 2000],
+  ])('is read into "%s"', async (written, label, north) => {
+    const last = suburb([4500, 2000], 'Sector 46');
+    await mapOf(city([2000, 0], 'Alphabad'), sectors, last, southernCs);
+    expect(await best(written)).toMatchObject({ label, precision: 'locality' });
+    expect(await missM(written, 4500, north)).toBeLessThan(150);
   });
+
+  it.each(['5C, Alphabad', '8/5C, Unmapped Nagar, Alphabad', '12/5, Alphabad'])(
+    'leaves "%s" at the centre of its town',
+    async written => {
+      await mapOf(city([2000, 0], 'Alphabad'), sectors, southernCs);
+      expect(await missM(written, 2000, 0)).toBeLessThan(20);
+    },
+  );
 });
 
 describe("a locality's pin", () => {
@@ -150,6 +163,44 @@ describe('namesakes', () => {
       { label: 'Betagarh', precision: 'city' },
       { label: 'Sector 3, Alphabad', precision: 'locality' },
     ]);
+  });
+
+  it("does not call the next town's landmark or door exact", async () => {
+    const door = { 'addr:housenumber': '40', 'addr:street': 'Mill Road' };
+    await mapOf(
+      city([0, 0], 'Alphabad'),
+      node([9000, 0], { place: 'town', name: 'Betagarh' }),
+      node([0, 900], { name: 'Water Tank' }),
+      node([900, 0], door),
+    );
+    expect(await lookUp('Near water tank, Betagarh')).toMatchObject([
+      { label: 'Betagarh', precision: 'city' },
+      { label: 'Water Tank, Alphabad', precision: 'locality' },
+    ]);
+    expect(await best('40 Mill Road, Betagarh')).toMatchObject({
+      label: '40, Mill Road, Alphabad',
+      precision: 'locality',
+    });
+  });
+
+  it("keeps a town's pin in that town", async () => {
+    await mapOf(twinCities, node([7000, 0], { name: 'Gulmohar Sweets' }));
+    expect((await best('Gulmohar, Alphabad')).precision).toBe('city');
+    expect(await missM('Gulmohar, Alphabad', 0, 0)).toBeLessThan(20);
+  });
+
+  it.each([
+    ['Sector 3, Btg', 'Sector 3, Betagarh'],
+    ['Sec 3 BGH (M.P.) 440009', 'Sector 3, Betagarh'],
+    ['Sector 3, Abd.', 'Sector 3, Alphabad'],
+    ['12, BTR', 'BTR Layout, Alphabad'],
+  ])('reads the three letters of "%s" as %s', async (written, label) => {
+    await mapOf(
+      twinCities,
+      suburb([9500, 0], 'Sector 3'),
+      suburb([0, 2000], 'BTR Layout'),
+    );
+    expect((await best(written)).label).toBe(label);
   });
 
   it("keeps to the named town's sector though only the next town's has the door", async () => {
@@ -354,6 +405,7 @@ describe('the postal directory', () => {
       city([0, 0], 'Alphabad'),
       suburb([500, 0], 'Sector 3'),
       node([550, 0], { 'addr:housenumber': '214' }),
+      node([0, 2000], { name: 'Royal Kalpana Talkies' }),
     );
     await directoryOf(
       ['Mandi H.O', '445001', [0, 200_000]],
@@ -396,6 +448,13 @@ describe('the postal directory', () => {
 
   it('still places a PIN that has no point of its own', async () => {
     expect(await missM('441001', 0, 0)).toBeLessThan(20);
+  });
+
+  it('offers the named landmark after a PIN that may be wrong', async () => {
+    expect(await lookUp('Opp. Royal Kalpana Talkies, 781005')).toMatchObject([
+      { label: '781005', precision: 'postcode' },
+      { label: expect.stringContaining('Kalpana'), precision: 'locality' },
+    ]);
   });
 
   it("prefers the PIN to a village's namesake in another state", async () => {

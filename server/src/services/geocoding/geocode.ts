@@ -15,15 +15,29 @@ const MOST_RESULTS = 5;
 const ADDRESSES_A_TURN = 20;
 const PLUS_CODE_WITHIN_M = 10_000;
 
+const doubted = <Match extends PlaceMatch>(match: Match): Match =>
+  isApproximate(match.precision) ? match : { ...match, precision: 'locality' };
+
+/** What the rest of an address names, in case its PIN is wrong. */
+function despitePin(leads: Leads): Guess[] {
+  const clues = leads.clues.filter(({ words }) =>
+    words.every(word => word.type !== 'postcode'),
+  );
+  return locate({ ...leads, clues }, 1)
+    .filter(guess => guess.precision !== 'city')
+    .map(doubted);
+}
+
 function guessesFor(leads: Leads, most: number): Guess[] {
-  const guesses = locate(leads, most);
-  const [best, ...others] = guesses;
+  const [best, ...others] = locate(leads, most);
+  if (!best) return [];
   const { plusCode } = leads.address;
-  if (!best || !plusCode) return guesses;
-  const point = locatePlusCode(plusCode, best);
-  return haversineM(point, best) <= PLUS_CODE_WITHIN_M
-    ? [{ ...point, label: plusCode, precision: 'building' }, ...others]
-    : guesses;
+  const point = plusCode && locatePlusCode(plusCode, best);
+  if (point && haversineM(point, best) <= PLUS_CODE_WITHIN_M)
+    return [{ ...point, label: plusCode, precision: 'building' }, ...others];
+  return best.precision === 'postcode' && most > 1
+    ? [best, ...despitePin(leads), ...others]
+    : [best, ...others];
 }
 
 function matchOf(
@@ -32,11 +46,11 @@ function matchOf(
   { locality, city }: Surroundings = {},
 ): PlaceMatch {
   const { label, lat, lon, precision } = guess;
-  const { clues } = leads;
-  const town = isInAnotherTown(guess, leads, city?.remoteness)
-    ? city
-    : (townAround(guess, clues) ?? city ?? bestAround(guess, clues, 'city'));
-  return {
+  const isElsewhere = isInAnotherTown(guess, leads, city?.remoteness);
+  const clues = isElsewhere ? [] : leads.clues;
+  const town =
+    townAround(guess, clues) ?? city ?? bestAround(guess, clues, 'city');
+  const match = {
     label: joinParts([
       label,
       !isApproximate(precision) &&
@@ -47,10 +61,8 @@ function matchOf(
     lon: round(lon, 6),
     precision,
   };
+  return isElsewhere ? doubted(match) : match;
 }
-
-const doubted = (match: PlaceMatch): PlaceMatch =>
-  isApproximate(match.precision) ? match : { ...match, precision: 'locality' };
 
 async function matchesFor(
   db: Db,

@@ -26,6 +26,8 @@ export interface Place extends Point {
   prominence: number;
 }
 
+export const CITY_PROMINENCE = 40;
+
 /** The prominence of a name known only because some other address mentions it. */
 export const HEARSAY = 0.125;
 

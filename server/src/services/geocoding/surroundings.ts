@@ -1,4 +1,5 @@
 import type { Point } from '@doorproof/domain';
+import { compact, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
@@ -86,8 +87,8 @@ export const placesAround = surveyOf([
 
 /** Joins an address's parts, leaving out those that are missing or said already. */
 export function joinParts(parts: (string | false | undefined)[]): string {
-  const written = parts.flatMap(part => (part ? part.split(', ') : []));
-  return [
-    ...new Map(written.map(part => [part.toLowerCase(), part])).values(),
-  ].join(', ');
+  const written = compact(parts).flatMap(part => part.split(/ *, */));
+  return uniqBy(compact(written), part =>
+    part.toLowerCase().replace(/[ .-]/g, ''),
+  ).join(', ');
 }

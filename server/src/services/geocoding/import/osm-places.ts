@@ -2,6 +2,7 @@ import { LIMITS, type Point } from '@doorproof/domain';
 import type { Tags } from '../../osm/osm-elements';
 import type { OsmFeature } from '../../osm/read-extract';
 import {
+  CITY_PROMINENCE,
   HEARSAY,
   isHearsay,
   isMappedArea,
@@ -24,7 +25,7 @@ const nature = (kind: Place['kind'], radiusM: number, prominence: number) => ({
 });
 
 const SETTLEMENTS = new Map<string | undefined, Nature>([
-  ['city', nature('city', 4500, 40)],
+  ['city', nature('city', 4500, CITY_PROMINENCE)],
   ['town', nature('city', 2000, 15)],
   ['borough', nature('locality', 1500, 4)],
   ['village', nature('locality', 300, 3)],

@@ -8,11 +8,18 @@ import {
   type Word,
 } from '../text/parse-address';
 import { isCorrectable } from '../text/spelling';
-import { cluesFrom, townWordsIn, wordsNaming, type Clue } from './clues';
+import {
+  cluesFrom,
+  townWordsIn,
+  withoutIdleGuesses,
+  wordsNaming,
+  type Clue,
+} from './clues';
 import { nameMatcher, runsOf, type NameMatcher } from './fits';
 import { localTo, withoutFarNamesakes } from './far-namesakes';
 import {
   findAnywhere,
+  findCities,
   findInCells,
   findSpellings,
   keyInCell,
@@ -22,6 +29,7 @@ import {
   type Spellings,
 } from './gazetteer';
 import { doorsFrom, type Door } from './numbered-doors';
+import { cityShortenedTo, shortTownIn } from './short-towns';
 
 /** All that the gazetteer has to say about one address. */
 export interface Leads {
@@ -117,7 +125,9 @@ function leadsFrom(
     uniqBy(found, place => place.id),
     place => place.doorNumber !== null,
   );
-  const clues = withoutFarNamesakes(cluesFrom(named, match));
+  const clues = withoutFarNamesakes(
+    withoutIdleGuesses(cluesFrom(named, match), address),
+  );
   const doors = doorsFrom(numbered, address, clues, match);
   const isLocal = localTo(clues);
   return {
@@ -127,23 +137,12 @@ function leadsFrom(
   };
 }
 
-/**
- * Looks up any number of addresses in three queries: their words' spellings, the places
- * that have those words, and more of the places with a crowded word near where the rest point.
- */
-export async function gatherLeads(
+/** In two queries: the places that have the addresses' words, and more of those with a crowded word near where the rest point. */
+async function findLeads(
   db: Db,
   addresses: Address[],
-  unfinished?: string,
+  spellings: Spellings,
 ): Promise<Leads[]> {
-  const written = addresses
-    .flatMap(address => address.phrases)
-    .flatMap(phrase => spellablesOf(phrase.words));
-  const spellings = await findSpellings(
-    db,
-    written.map(joined).filter(isCorrectable),
-    unfinished,
-  );
   const asked = addresses.map(address => ({
     address,
     match: nameMatcher(address, spellings),
@@ -173,4 +172,41 @@ export async function gatherLeads(
       ? leadsFrom(first.address, match, [...places, ...more])
       : first;
   });
+}
+
+async function withTownsSpeltOut(db: Db, all: Leads[], spellings: Spellings) {
+  const shortened = all.flatMap(({ address, clues }) => {
+    const word = shortTownIn(address, clues);
+    return word ? { address, word } : [];
+  });
+  if (shortened.length === 0) return all;
+  const cities = await findCities(db);
+  const respelt = new Map(spellings);
+  const addresses: Address[] = [];
+  for (const { address, word } of shortened) {
+    const city = cityShortenedTo(word, cities);
+    if (!city) continue;
+    respelt.set(word.text, new Map([[city, 1]]));
+    addresses.push(address);
+  }
+  const again = await findLeads(db, addresses, respelt);
+  return all.map(leads => again[addresses.indexOf(leads.address)] ?? leads);
+}
+
+/** Looks up any number of addresses in the same few queries. */
+export async function gatherLeads(
+  db: Db,
+  addresses: Address[],
+  unfinished?: string,
+): Promise<Leads[]> {
+  const written = addresses
+    .flatMap(address => address.phrases)
+    .flatMap(phrase => spellablesOf(phrase.words));
+  const spellings = await findSpellings(
+    db,
+    written.map(joined).filter(isCorrectable),
+    unfinished,
+  );
+  const all = await findLeads(db, addresses, spellings);
+  return withTownsSpeltOut(db, all, spellings);
 }

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepared } from '../../../db/prepared';
-import type { Place } from '../places';
+import { CITY_PROMINENCE, type Place } from '../places';
 import { likeness, variantsOf } from '../text/spelling';
 
 /** For each written word, the known words that it may be, with how alike they are. */
@@ -26,6 +26,16 @@ const anyRegion = prepared<object, object>(db =>
 
 export const hasRegions = async (db: Db): Promise<boolean> =>
   (await anyRegion(db, {})).length > 0;
+
+const allCities = prepared<object, { name: string }>(
+  () => sql`
+    select name from places
+    where kind = 'city' and spot is not null and prominence = ${sql.lit(CITY_PROMINENCE)}`,
+);
+
+/** The standard names of the loaded cities, without the smaller towns. */
+export const findCities = async (db: Db): Promise<string[]> =>
+  (await allCities(db, {})).map(city => city.name);
 
 // Each of these reads one short run of an index for each value. The limits keep that plan.
 const wordsByVariant = prepared<

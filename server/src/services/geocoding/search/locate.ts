@@ -1,4 +1,4 @@
-import type { Point } from '@doorproof/domain';
+import { haversineM, type Point } from '@doorproof/domain';
 import type { PlaceKind } from '../places';
 import { wordsOfStandardName } from '../text/parse-address';
 import { doorsNamed, spotsNamed, type Candidate } from './candidates';
@@ -12,7 +12,7 @@ import {
 import type { Leads } from './gather';
 import type { KnownPlace } from './gazetteer';
 import { voicesOf } from './likelihood';
-import { areaAround, partlyNamed } from './named-areas';
+import { areaAround, centreOf, partlyNamed } from './named-areas';
 import { scored, survey } from './survey';
 import { witnessesOf } from './witnesses';
 
@@ -55,10 +55,19 @@ function guessAt(
   if (best?.kind === 'building') return guessOf(best, best, 'locality');
   const area = areaAround(pin, clues);
   if (best && area?.kind !== 'locality') return guessOf(pin, best, 'locality');
+  const centre = area?.kind === 'city' && centreOf(area, clues);
+  // A faint clue may move the pin within a town, but not out of it.
+  if (centre && haversineM(centre, pin) > centre.radiusM)
+    return guessOf(centre, centre, 'city');
   if (area) return guessOf(pin, area, precisionOf(area));
   const begun = partlyNamed(pin, address, clues);
   return begun ? guessOf(begun, begun, 'locality') : null;
 }
+
+const isTown = ({ precision }: Guess) => precision === 'city';
+
+const addsNothing = (guess: Guess, better: Guess[]) =>
+  isTown(guess) && !better.every(isTown);
 
 /** The spots that explain an address best, each well apart from those before it. */
 export function locate(leads: Leads, most: number): Guess[] {
@@ -81,7 +90,7 @@ export function locate(leads: Leads, most: number): Guess[] {
       .sort((a, b) => b.score - a.score)
       .map(({ place }) => place);
     const guess = guessAt(pin, named, chances, leads);
-    if (guess) guesses.push(guess);
+    if (guess && !addsNothing(guess, guesses)) guesses.push(guess);
   }
   return guesses;
 }

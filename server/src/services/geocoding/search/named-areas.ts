@@ -1,8 +1,9 @@
-import type { Point } from '@doorproof/domain';
+import { haversineM, type Point } from '@doorproof/domain';
 import { capitalize, maxBy } from 'es-toolkit';
-import { isRoughTown, isWide, type PlaceKind } from '../places';
+import { isHearsay, isRoughTown, isWide, type PlaceKind } from '../places';
 import { wordsOf, type Address } from '../text/parse-address';
 import { agrees, beliefIn, namesTown, townWordsIn, type Clue } from './clues';
+import { LOCAL_M } from './far-namesakes';
 import { GOOD_FIT } from './fits';
 import type { KnownPlace } from './gazetteer';
 
@@ -17,7 +18,7 @@ export const naming = (clues: Clue[], kind: PlaceKind): Clue[] =>
 function mentionedArea(clue: Clue, point: Point): KnownPlace | undefined {
   const [word] = clue.words;
   if (word?.type !== 'numbered' || clue.namesSpot) return undefined;
-  if (clue.phrase.guessed || !agrees(clue, point)) return undefined;
+  if (!agrees(clue, point)) return undefined;
   const [area = '', number = ''] = word.text.split(':');
   return {
     ...clue.place,
@@ -59,6 +60,21 @@ export const areaAround = (
   clues.map(clue => mentionedArea(clue, point)).find(Boolean) ??
   bestAround(point, clues, 'postcode') ??
   bestAround(point, clues, 'city');
+
+/** The map's own point for a town, which a mapper's address may only mention. */
+export function centreOf(
+  town: KnownPlace,
+  clues: Clue[],
+): KnownPlace | undefined {
+  const written = clues.find(({ place }) => place === town)?.words ?? [];
+  const own = naming(clues, 'city').filter(
+    ({ place, words }) =>
+      !isHearsay(place) &&
+      words.some(word => written.includes(word)) &&
+      haversineM(place, town) <= LOCAL_M,
+  );
+  return maxBy(own, beliefIn)?.place;
+}
 
 /** A place whose longer name holds all that has been typed so far. */
 export function partlyNamed(

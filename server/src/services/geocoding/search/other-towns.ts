@@ -18,6 +18,7 @@ import { bestAround, naming } from './named-areas';
 const RIVAL_NEARER = 2;
 // So that the nearest town is never farther than itself.
 const MARGIN = 1.02;
+const OUTSKIRTS_RADII = 3;
 const NAMESAKE_M = 1500;
 const LARGE_DISTRICT_M = 120_000;
 
@@ -107,6 +108,18 @@ function isVillageOfDistrict(best: Guess, towns: Clue[], { clues }: Leads) {
   );
 }
 
+/** People stretch a town's name over the villages of its district, but not over the next town's water tank. */
+function isFarNamesake(
+  best: Guess,
+  towns: Clue[],
+  leads: Leads,
+  remoteness: number,
+) {
+  return bestAround(best, leads.clues, 'locality')
+    ? isOutside(best, leads) && !isVillageOfDistrict(best, towns, leads)
+    : isOutside(best, leads, Math.max(OUTSKIRTS_RADII, generously(remoteness)));
+}
+
 /**
  * The best spot in the named town, when the best of all is a namesake elsewhere.
  * The next town has its own Sector 3, and a far one its own Station Road.
@@ -121,7 +134,7 @@ export function inNamedTown(
   const area = numberedAreaOf(best);
   const isSurelyElsewhere = area
     ? isOutside(best, leads, generously(remoteness))
-    : isOutside(best, leads) && !isVillageOfDistrict(best, towns, leads);
+    : isFarNamesake(best, towns, leads, remoteness);
   if (isSurelyElsewhere) return locateIn(towns, best, leads);
   return area
     ? locateIn(towns, best, leads).filter(own => numberedAreaOf(own) === area)

@@ -9,7 +9,9 @@ import {
   STANDARD_FORMS,
 } from './vocabulary';
 
-const DEVANAGARI_ZERO = 0x966;
+// From Devanagari to Malayalam, each script has 128 codes, with its zero at the same one.
+const INDIC_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
+const digitOf = (indic: string) => String((indic.charCodeAt(0) - 0x966) % 128);
 
 const anyOf = (words: string[]) => `(?:${words.join('|')})`;
 
@@ -79,7 +81,7 @@ function foldLetters(text: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f]|\u093c|\p{Cf}|['’`]/gu, '')
     .replace(/\u0901|[ङञणनम]\u094d(?=[क-भ])/g, '\u0902')
-    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(INDIC_DIGIT, digitOf)
     .replace(/ß/g, 'ss');
 }
 

@@ -35,7 +35,7 @@ export interface Phrase {
   words: Word[];
   /** It names a neighbour of the address: "opp. Gurudwara". */
   near: boolean;
-  /** It is not written, and only may be meant. It can move a pin but never names its place. */
+  /** It is not written, and only may be meant. */
   guessed?: true;
 }
 
@@ -121,7 +121,7 @@ const wholesOfParts = (phrases: Phrase[]): Phrase[] =>
     return whole && part ? { words: [wordOf(whole)], near: false } : [];
   });
 
-/** Where the town is all sectors, people leave the word out: "1210, 8C" or "#8/19A". */
+/** Where the town is all sectors, people leave the word out: "1210, 8C" or "4206/46". */
 function guessSectors(phrases: Phrase[], [door = '']: string[]): Phrase[] {
   const texts = wordsOf({
     phrases: phrases.filter(({ words }) => words.length === 1),
@@ -131,6 +131,7 @@ function guessSectors(phrases: Phrase[], [door = '']: string[]): Phrase[] {
     written.includes(part.slice(0, -1)) && !written.includes(part);
   return [...door.split('/').slice(1), ...texts]
     .filter(text => /^\d{1,3}[a-z]$/.test(text) && text !== door)
+    .concat(/(?<=^\d{3,}\/)\d\d$/.exec(door) ?? [])
     .map(text => `sector:${text}`)
     .filter(part => written.length === 0 || addsALetter(part))
     .map(part => ({ words: [wordOf(part)], near: false, guessed: true }));
@@ -155,6 +156,10 @@ export function parseAddress(text: string): Address {
 
 export const wordsOf = ({ phrases }: Pick<Address, 'phrases'>): Word[] =>
   phrases.flatMap(phrase => phrase.words);
+
+/** Without the words that name its neighbours. */
+export const ownWordsOf = ({ phrases }: Address): Word[] =>
+  phrases.flatMap(phrase => (phrase.near ? [] : phrase.words));
 
 /** A place's name in the form in which it is stored and compared. */
 export const standardName = (name: string): string =>
