@@ -1,5 +1,6 @@
-import { uniq } from 'es-toolkit';
-import { DOOR_WORDS, type Series } from './vocabulary';
+import { difference, uniq } from 'es-toolkit';
+import { anyOf, NUMBER_WORD, words } from './patterns';
+import { DOOR_WORDS, DOOR_WORDS_IN_NAMES, type Series } from './vocabulary';
 
 export interface DoorNumbers {
   /** The numbers that could be on the door, likeliest first. */
@@ -7,6 +8,24 @@ export interface DoorNumbers {
   /** What those numbers count, where the address says. */
   series: Map<string, Series>;
 }
+
+const DOOR_WORD = anyOf([
+  ...difference([...DOOR_WORDS.keys()], DOOR_WORDS_IN_NAMES),
+  String.raw`(?<=[,\d] )${anyOf(DOOR_WORDS_IN_NAMES)}`,
+]);
+const DOOR_MARK = words(
+  String.raw`(?:(${DOOR_WORD})(?: ${NUMBER_WORD})?(?: #)?|#(?: ${NUMBER_WORD})?|(?:([hdf]) |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
+);
+
+const doorMark = (_: string, word?: string, initial?: string) =>
+  `${DOOR_WORDS.get(word ?? `${initial}no`) ?? ''}#`;
+
+/** Puts `#`, or such as `flat#`, for the words before a door number, and joins the number to its letters. */
+export const markDoors = (text: string): string =>
+  text
+    .replace(DOOR_MARK, doorMark)
+    .replace(/(?<=[#,] [a-z]) (?=\d)|(?<=[#,] \d+) (?=[a-z] )/g, '')
+    .replace(/(?<= [\d/]+) (?=[a-z] (?:,|\d|$))/g, '');
 
 export const isNumber = (token: string): boolean =>
   /^[a-z]?\d+[a-z]?(\/|$)/.test(token) && !/^\d{5,}$/.test(token);
