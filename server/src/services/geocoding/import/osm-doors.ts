@@ -1,4 +1,5 @@
 import type { Point } from '@doorproof/domain';
+import { compact } from 'es-toolkit';
 import type { Tags } from '../../osm/osm-elements';
 import { DOOR_BY_LOCALITY, rowOf } from '../places';
 import { parseAddress, standardName } from '../text/parse-address';
@@ -20,14 +21,18 @@ export function doorsOf(tags: Tags, centre: Point): NewPlace[] {
   const locality =
     tags['addr:place'] ?? tags['addr:neighbourhood'] ?? tags['addr:suburb'];
   const street = tags['addr:street'] ?? locality ?? '';
-  const label = street ? `${number}, ${street}` : number;
+  const numbers = number.split(';');
+  const label = compact([numbers.join(' & '), street]).join(', ');
   const post = {
     locality,
     town: tags['addr:city'],
     postcode: tags['addr:postcode'],
   };
 
-  return parseAddress(`# ${number}`).doorNumbers.flatMap(doorNumber => {
+  const doorNumbers = numbers.flatMap(
+    each => parseAddress(`# ${each}`).doorNumbers,
+  );
+  return doorNumbers.flatMap(doorNumber => {
     const door = {
       ...BUILDING,
       ...centre,

@@ -98,6 +98,7 @@ function natureOf({ tags, geometry }: OsmFeature, reachM: number) {
     if (Number(tags.admin_level) < 5) return null;
     return reachM > WIDEST_LOCALITY_M ? DISTRICT : ESTATE;
   }
+  if (tags.boundary === 'political') return null;
   if (/^(country|state|region)$/.test(tags.place ?? '')) return null;
   if (reachM > 2 * WIDEST_LOCALITY_M) return null;
   const isEstate = tags.landuse === 'residential' || isAreaName(tags.name);
@@ -140,7 +141,7 @@ function spotsOf({ geometry }: OsmFeature, centre: Point) {
 
 function namedPlaces(feature: OsmFeature, centre: Point, reachM: number) {
   const label = labelOf(feature.tags);
-  const found = label && natureOf(feature, reachM);
+  const found = label && label.length > 1 && natureOf(feature, reachM);
   if (!found) return [];
   const radiusM =
     found === STREET ? found.radiusM : Math.max(found.radiusM, reachM * 0.6);
