@@ -242,6 +242,8 @@ describe('namesakes', () => {
     ['Kailash Puram Part-III', 'Kailash Puram 1', 'Kailash Puram 3'],
     ['Phase 2, Indl Area', 'Phase 2', 'Industrial Area Phase II'],
     ['Sec-15 Part-2', 'Sector 15-I', 'Sector 15-II'],
+    ['KAILASH PURAM II 440001', 'Kailash Puram I', 'Kailash Puram II'],
+    ['Sector 22/23', 'Sector 2', 'Sector 22'],
     ['HAL II Stage', 'HAL 3rd Stage', 'HAL 2nd Stage'],
   ])('tells "%s" from %s', async (written, other, meant) => {
     await mapOf(suburb([0, 0], other), suburb([3000, 0], meant));
@@ -370,6 +372,52 @@ describe('the numbers of houses, shops and flats', () => {
     ['Shop 14, 77 Mill Road', 'Mill Road'],
   ])('gives "%s" no door, only %s', async (written, label) => {
     expect((await best(written)).label).toBe(label);
+  });
+});
+
+describe('a number that is not on the door', () => {
+  const house = (spot, number, street = 'Tilak Vihar') =>
+    node(spot, { 'addr:housenumber': number, 'addr:street': street });
+
+  beforeAll(() =>
+    mapOf(
+      city([0, 0], 'Alphabad'),
+      suburb([0, 0], 'Tilak Vihar'),
+      house([300, 0], '3'),
+      house([0, 300], '91'),
+      house([-300, 0], 'C-91'),
+      house([3000, 0], '42', 'Gali No. 10'),
+    ),
+  );
+
+  it.each([
+    'H NO 436, Tilak Vihar, +91 9876543210',
+    'Tilak Vihar, Alphabad-3',
+    '436 GALI 3 TILAK VIHAR',
+    'Near Gate No 3, Tilak Vihar',
+    'Tower 3, Tilak Vihar',
+    '436-3, Tilak Vihar',
+    '436, 3 Floor, Tilak Vihar',
+    'Old No. 3, New No. 436, Tilak Vihar',
+    'BG-91, Tilak Vihar',
+    'R/O D-91 TILAK VIHAR',
+    'H.No. 91, Block D, Tilak Vihar',
+    '91, Sai Krupa Apartments, Tilak Vihar',
+    'H.No. 42, Gali No. 10, Alphabad',
+  ])('gives "%s" only a rough pin', async written => {
+    expect((await best(written)).precision).toBe('locality');
+  });
+
+  it.each([
+    'R/O C-91 TILAK VIHAR',
+    'RAJESH SHARMA C 91 TILAK VIHAR',
+    'H.No. 91, Block C, Tilak Vihar',
+    'H.N. C-91, Tilak Vihar',
+  ])('keeps the block of "%s"', async written => {
+    expect(await best(written)).toMatchObject({
+      label: 'C-91, Tilak Vihar, Alphabad',
+      precision: 'building',
+    });
   });
 });
 

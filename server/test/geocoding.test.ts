@@ -74,6 +74,20 @@ describe('looking up an address', () => {
       'with a floor and a relative',
       `C/o Ram Lal, ${house.number}, 2nd Floor, Sector 2`,
     ],
+    [
+      'with a relative and no commas',
+      `H NO ${house.number} C/O ASHOK KUMAR SECTOR 2 NANDIGARH`,
+    ],
+    [
+      'after a long name',
+      `S/O LATE SH. R. RAM LAL SHARMA H NO ${house.number} SEC 2`,
+    ],
+    ['with a floor by its initials', `H NO ${house.number} G/F SECTOR 2`],
+    ['after its floor', `2 FLOOR ${house.number} SECTOR 2`],
+    ['with a ward', `H NO ${house.number} W NO 95 SECTOR 2`],
+    ['with a leading zero', `H.No. 0${house.number}, Sector 2`],
+    ['with its old number', `Old No. 1, New No. ${house.number}, Sector 2`],
+    ['in Hinglish', `${house.number} Sector 2 pani ki tanki ke paas`],
     ['in Devanagari', `मकान नं. ${house.number}, सेक्टर २, नन्दीगढ़`],
   ])('finds a house that is written %s', async (_, written) => {
     const match = await best(written);
@@ -329,6 +343,16 @@ describe('learning doors', () => {
     ['Booth 9309, Sector 2', '#9309, Sector 2'],
     ['Shop 9310, Green Towers', 'Flat 9310, Green Towers'],
     ['Flat 931, 932 Mill Road', 'Flat 932, 931 Mill Road'],
+    ['SCO 9311, Sector 2', 'Booth 9311, Sector 2'],
+    ['Plot 9312, Industrial Area, Phase 7', 'Kothi 9312, Phase 7'],
+    ['9313, Gandhi Nagar', '9313, New Gandhi Nagar'],
+    ['9314, Sector 2 West', '9314, Sector 2'],
+    ['9315, Village Burail, Sector 2', '9315, Sector 2'],
+    ['H NO 916 GALI 917 GANDHI NAGAR', 'H NO 917 GALI 916 GANDHI NAGAR'],
+    ['NO 9318 4 CROSS 5 MAIN GOVINDPURA', 'NO 9318 5 CROSS 4 MAIN GOVINDPURA'],
+    ['R/O WZ-9319 GANDHI NAGAR', '9319 GANDHI NAGAR'],
+    ['Flat 9320, Tower 2, Green Towers', 'Flat 9320, Tower 3, Green Towers'],
+    ['S/O Ram Singh, VPO Kansal, Ward 5', 'S/O Mohan Lal, VPO Kansal, Ward 5'],
   ])('knows "%s" again, but not as "%s"', async (visited, other) => {
     await visit(visited);
     expect((await best(other))?.precision).not.toBe('visited');
@@ -344,6 +368,12 @@ describe('learning doors', () => {
     ['Shop 9402, Green Towers', '9402 Green Towers'],
     ['Flat 941, 942 Mill Road', '942 Mill Rd, Apt 941'],
     ['SCO 9403, Sector 2', 'Shop No. 9403, Sec 2'],
+    ['9404, Sector 2', 'S/O RAM KUMAR H NO 9404 G/F SECTOR 2 +91 98765 43210'],
+    ['9405/1, Sector 2, Nandigarh', '9405-1, Sector 2, Nandigarh-6'],
+    ['C-9406, Jaya Nagar', 'H.No. 9406, Block C, Jayanagar'],
+    ['9407, 4th Cross, Govindpura', 'NO 9407 IV CROSS GOVINDPURA NANDIGARH'],
+    ['S/O Ram Singh, VPO Kansal', 'Village Kansal, s/o Sh. Ram Singh'],
+    ['Quillon Traders, Gandhi Nagar', 'QUILLON TRADERS, GANDHINAGAR'],
   ])('knows "%s" again as "%s"', async (visited, other) => {
     await visit(visited);
     expect((await best(other)).label).toBe(visited);
@@ -369,6 +399,9 @@ describe('learning doors', () => {
     ],
     ['rejected', '9204, Sector 2', {}, 'reject'],
     ['to a whole locality', 'Gandhi Nagar, Nandigarh', {}],
+    ['to a whole ward', 'Ward No 95, Govindpura, Nandigarh', {}],
+    ['to an unmapped village', 'VPO Burail, Sector 2, Nandigarh', {}],
+    ['only near something', 'Near Quillon Dairy, Govindpura', {}],
   ])(
     'learns nothing from a visit that was %s',
     async (_, address, record, ...decision) => {

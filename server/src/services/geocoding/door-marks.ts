@@ -1,69 +1,113 @@
-import { uniq, uniqBy } from 'es-toolkit';
-import { doorKey, isTelling } from './places';
+import { dropWhile, takeWhile, uniq, uniqBy } from 'es-toolkit';
+import { doorKey, isSpot, isTelling } from './places';
+import { townWordsIn, wordsNaming } from './search/clues';
+import type { Leads } from './search/gather';
+import { shortPinsIn } from './search/number-context';
+import { isRelative } from './text/asides';
+import { blockOf, isShop } from './text/door-numbers';
 import {
-  weightOf,
+  compoundsOf,
+  isWrittenBefore,
+  joined,
+  ownWordsOf,
   wordsOf,
   type Address,
+  type Phrase,
   type Word,
 } from './text/parse-address';
-import { likeness, soundOf } from './text/spelling';
-import { IN_EVERY_LOCALITY, LETTERED_PART } from './text/vocabulary';
+import { soundOf } from './text/spelling';
+import { AREA_WORDS, type Series } from './text/vocabulary';
 
 /** What tells one door from another, however its address is written. */
 export interface DoorMarks {
   numbers: string[];
-  /** Unset where the address gives only a bare number. */
-  isShop?: boolean;
+  /** A flat counts as a house here, as on many forms. Unset where the number is bare. */
+  series?: Series;
   /** Which of several numbers is the flat's or shop's. */
   unit?: string;
   /** Its street and locality. A door without a number has its landmarks here too. */
   words: Word[];
+  /** How many of the words are written before the number. */
+  numberAt: number;
   towns: string[];
   postcode?: string;
   subPart?: string;
+  relative?: string;
 }
 
-// Short names that are one letter apart, such as Rama and Rana, are different places.
-const SAME_WORD = 0.8;
-
-const isSameWord = (one: string, other: string) =>
-  likeness(one, other) >= SAME_WORD;
-
-function unitOf({ doorNumbers, series }: Address) {
-  const units = doorNumbers.filter(
+function seriesOf(
+  { series }: Address,
+  numbers: string[],
+): Pick<DoorMarks, 'series' | 'unit'> {
+  const written = [...series.values()];
+  const units = numbers.filter(
     number => (series.get(number) ?? 'house') !== 'house',
   );
   return {
-    isShop: series.size > 0 ? [...series.values()].includes('shop') : undefined,
-    unit: units.length < doorNumbers.length ? units[0] : undefined,
+    series: written.find(isShop) ?? (written[0] && 'house'),
+    unit: units.length < numbers.length ? units[0] : undefined,
   };
 }
 
-/** Null for an address that names an area and no door in it. */
+/** Without numbers and the town, and with Jaya Nagar run together as Jayanagar. */
+function placeWordsOf({ words }: Phrase, towns: string[]): Word[] {
+  const isTownName = (word?: Word) =>
+    word?.type === 'name' && towns.includes(word.text);
+  const kept = words.filter(
+    (word, at) =>
+      word.type !== 'number' &&
+      word.type !== 'postcode' &&
+      !(
+        towns.includes(word.text) &&
+        [words[at - 1], word, words[at + 1]].some(isTownName)
+      ),
+  );
+  const compounds = compoundsOf(kept);
+  return kept.flatMap(word => {
+    const compound = compounds.find(pair => pair.includes(word));
+    if (!compound) return word;
+    return compound[0] === word ? { ...word, text: joined(compound) } : [];
+  });
+}
+
+/** Null for an address that names nothing but its town. */
 export function marksOf(address: Address, towns: string[]): DoorMarks | null {
-  const numbers = address.doorNumbers.filter(number => !towns.includes(number));
-  const isMark = ({ type, text }: Word) =>
-    type !== 'number' &&
-    type !== 'postcode' &&
-    (type === 'common' || !towns.includes(text));
-  const phrases = address.phrases
-    .filter(phrase => !phrase.near || numbers.length === 0)
-    .map(phrase => ({ ...phrase, words: phrase.words.filter(isMark) }))
-    .filter(({ words }) => words.some(({ text }) => !towns.includes(text)));
-  const words = uniqBy(wordsOf({ phrases }), word => word.text);
-  const hasOwnName =
-    phrases.length > 1 && words.some(word => word.type === 'name');
-  if (words.length === 0 || (numbers.length === 0 && !hasOwnName)) return null;
-  const postcode = wordsOf(address).find(
-    word => word.type === 'postcode',
-  )?.text;
+  const { doorNumbers, blockNumber, subPart, tokens } = address;
+  const [first = ''] = doorNumbers;
+  const onDoor = blockNumber ?? first;
+  const numbers = ownWordsOf(address)
+    .flatMap(({ type, text }) => (type === 'number' ? text : []))
+    .concat(doorNumbers)
+    .filter(number => !towns.includes(number));
+  const phrases = address.phrases.filter(
+    phrase => !phrase.near || numbers.length === 0,
+  );
+  const marksIn = (some: Phrase[]) =>
+    uniqBy(
+      some.flatMap(phrase => placeWordsOf(phrase, towns)),
+      word => word.text,
+    ).filter(word => word.text !== blockOf(onDoor));
+  const words = marksIn(phrases);
+  if (words.length === 0) return null;
   return {
-    numbers: numbers.toSorted(),
-    ...unitOf(address),
+    numbers: uniq(
+      numbers.map(number => (number === first ? onDoor : number)),
+    ).sort(),
+    ...seriesOf(address, uniq(numbers)),
     words,
+    numberAt: marksIn(
+      phrases.map(phrase => ({
+        ...phrase,
+        words: phrase.words.filter(word =>
+          isWrittenBefore(address, word, first),
+        ),
+      })),
+    ).length,
     towns,
-    postcode,
-    subPart: address.subPart,
+    postcode: wordsOf(address).find(word => word.type === 'postcode')?.text,
+    subPart,
+    relative:
+      numbers.length === 0 ? tokens.find(isRelative)?.slice(1) : undefined,
   };
 }
 
@@ -74,51 +118,40 @@ export function keysOfDoor({ numbers, words }: DoorMarks): string[] {
   );
 }
 
-/** `sector:35c` adds little to `sector:35`, and is often left out. */
-const withoutParts = (words: Word[]) =>
-  words.filter(({ text }) => !LETTERED_PART.test(text));
+const isComma = (token: string) => token === ',';
 
-const isDistinctive = (word: Word) =>
-  isTelling(word) && !IN_EVERY_LOCALITY.test(word.text);
+const beginsWithArea = ({ tokens }: Address) =>
+  takeWhile(dropWhile(tokens, isComma), token => !isComma(token)).some(token =>
+    AREA_WORDS.has(token),
+  );
 
-function contradicts(one: DoorMarks, other: DoorMarks): boolean {
-  // With no building or street named, a bare number is a house's.
-  const isBare = !one.words.some(word => word.type === 'name');
-  if (isBare && Boolean(one.isShop) !== Boolean(other.isShop)) return true;
-  return (['isShop', 'unit', 'subPart'] as const).some(
-    mark =>
-      one[mark] !== undefined &&
-      other[mark] !== undefined &&
-      one[mark] !== other[mark],
+/** It begins with a name that is no street's or area's, and goes on to say where that is. */
+function namesPremises({ address, clues }: Leads, { words, towns }: DoorMarks) {
+  const [first] = address.phrases;
+  if (!first || first.near || beginsWithArea(address)) return false;
+  const areas = wordsNaming(
+    clues.filter(({ place }) => place.kind === 'street' || !isSpot(place)),
+  );
+  return (
+    first.words.some(word => word.type === 'name' && !areas.has(word)) &&
+    words.length > placeWordsOf(first, towns).length
   );
 }
 
-/** One address may say a little more than the other, but nothing against it. */
-export function isSameDoor(one: DoorMarks, other: DoorMarks): boolean {
-  if (one.numbers.join() !== other.numbers.join()) return false;
-  if (contradicts(one, other)) return false;
-  const [less, more] =
-    one.words.length <= other.words.length
-      ? [one.words, other.words]
-      : [other.words, one.words];
-  const isCovered = less.every(word =>
-    more.some(({ text }) => isSameWord(word.text, text)),
-  );
-  if (!isCovered) return false;
-  const isEqual = less.length === more.length;
-  // A town has a "12, 4th Cross" in each locality.
-  if (!less.some(isDistinctive))
-    return isEqual && one.postcode === other.postcode;
-  return one.numbers.length === 0
-    ? isEqual
-    : 2 * weightOf(withoutParts(less)) >= weightOf(withoutParts(more));
-}
-
-/** By their PINs where both have one. Null when the two addresses don't say. */
-export function isSameTown(one: DoorMarks, other: DoorMarks): boolean | null {
-  if (one.postcode && other.postcode) return one.postcode === other.postcode;
-  if (one.towns.length === 0 || other.towns.length === 0) return null;
-  const covers = (towns: string[], others: string[]) =>
-    others.every(town => towns.some(word => isSameWord(town, word)));
-  return covers(one.towns, other.towns) || covers(other.towns, one.towns);
+/** Null for an address that names an area and no door in it. */
+export function marksFrom(leads: Leads): DoorMarks | null {
+  const { address, clues } = leads;
+  const postcodes = clues
+    .filter(clue => clue.place.kind === 'postcode')
+    .flatMap(clue => clue.words.filter(word => word.type === 'number'))
+    .filter(word => word.text !== address.doorNumbers[0]);
+  const towns = townWordsIn(clues);
+  const wide = [...towns, ...postcodes, ...shortPinsIn(address, towns)];
+  const marks = marksOf(address, uniq(wide.map(word => word.text)));
+  const isADoor =
+    marks &&
+    (marks.numbers.length > 0 ||
+      Boolean(marks.relative) ||
+      namesPremises(leads, marks));
+  return isADoor ? marks : null;
 }

@@ -11,15 +11,10 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
-import {
-  isSameDoor,
-  isSameTown,
-  keysOfDoor,
-  marksOf,
-  type DoorMarks,
-} from './door-marks';
-import { townWordsIn } from './search/clues';
+import { keysOfDoor, marksFrom, marksOf, type DoorMarks } from './door-marks';
+import { isSameDoor, isSameTown } from './same-door';
 import { gatherLeads, type Leads } from './search/gather';
+import { isShop } from './text/door-numbers';
 import { parseAddress } from './text/parse-address';
 
 type Door = Pick<
@@ -45,15 +40,6 @@ const doorsByKey = prepared<{ orgId: string; keys: string[] }, Door>(
     ) as found`,
 );
 
-function marksFrom({ address, clues }: Leads): DoorMarks | null {
-  const postcodes = clues
-    .filter(clue => clue.place.kind === 'postcode')
-    .flatMap(clue => clue.words.filter(word => word.type === 'number'))
-    .filter(word => word.text !== address.doorNumbers[0]);
-  const towns = [...townWordsIn(clues), ...postcodes].map(word => word.text);
-  return marksOf(address, uniq(towns));
-}
-
 /** Remembers where an approved visit found an address, if its fix can be trusted. */
 export async function learnDoor(
   db: Db,
@@ -67,9 +53,11 @@ export async function learnDoor(
   const marks = leads && marksFrom(leads);
   if (!marks) return;
 
-  const { words, towns, postcode, subPart, isShop, unit } = marks;
+  const { words, towns, postcode, subPart, series, unit, relative } = marks;
   const written = [...words.map(word => word.text), ...towns, postcode, subPart]
-    .concat(compact([isShop && 'shop#', unit && `#${unit}`]))
+    .concat(
+      compact([isShop(series) && `${series}#`, unit && `#${unit}`, relative]),
+    )
     .sort()
     .join();
   const identity = sql<string>`md5(${written})::uuid`;

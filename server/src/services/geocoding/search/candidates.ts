@@ -1,5 +1,5 @@
 import { DOOR_BY_LOCALITY, rowOf, squaredDistanceFrom } from '../places';
-import { GOOD_FIT, SURE_FIT } from './fits';
+import { SURE_FIT } from './fits';
 import type { Leads } from './gather';
 import type { KnownPlace } from './gazetteer';
 import type { Door } from './numbered-doors';
@@ -29,15 +29,15 @@ function bonusOf({ place, fit, isFirstNumber }: Door): number {
 }
 
 /** Numbers under ten are as often a flat's or a block's, so their row shows nothing. */
-const isNamed = ({ place, fit, isOfAnotherSeries }: Door) =>
-  fit >= GOOD_FIT && !isOfAnotherSeries && place.doorNumber !== rowOf('1');
+const mayBeMeant = ({ place, isNamed, isOfAnotherSeries }: Door) =>
+  isNamed && !isOfAnotherSeries && place.doorNumber !== rowOf('1');
 
 const highest = (spots: Scored[]) => Math.max(...spots.map(spot => spot.score));
 
 /** A number picks the door in a neighbourhood, and counts for less where another neighbourhood fits better. */
 export function doorsNamed({ doors }: Leads, ground: Scored[]): Candidate[] {
   const best = highest(ground);
-  return doors.filter(isNamed).map(door => {
+  return doors.filter(mayBeMeant).map(door => {
     const squaredM = squaredDistanceFrom(door.place);
     const around = ground.filter(
       spot => squaredM(spot) <= NEIGHBOURHOOD_M ** 2,

@@ -55,6 +55,7 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
   const doors = address.doorNumbers
     .slice(0, MOST_DOOR_NUMBERS)
     .flatMap((number, at) => (at === 0 ? [number, rowOf(number)] : number))
+    .concat(address.blockNumber ?? [])
     .flatMap(number => ['', ...names].map(name => doorKey(name, number)));
   return [...names, ...doors];
 }

@@ -12,7 +12,7 @@ import {
 import type { Leads } from './gather';
 import type { KnownPlace } from './gazetteer';
 import { voicesOf } from './likelihood';
-import { areaAround, centreOf, partlyNamed } from './named-areas';
+import { areaAround, centreOf, mayBeAnyLane, partlyNamed } from './named-areas';
 import { scored, survey } from './survey';
 import { witnessesOf } from './witnesses';
 
@@ -48,7 +48,10 @@ function guessAt(
   { address, clues }: Leads,
 ): Guess | null {
   const least = Math.max(SURE, NEARLY_AS_GOOD * pin.chance);
-  const sure = named.find(place => chanceAround(place, chances) >= least);
+  const sure = named.find(
+    place =>
+      chanceAround(place, chances) >= least && !mayBeAnyLane(place, clues),
+  );
   if (sure) return guessOf(sure, sure, sure.kind);
   // A door, street or landmark with rivals is worth showing, but not as more than a rough pin.
   const [best] = named;

@@ -1,7 +1,13 @@
 import { haversineM, type Point } from '@doorproof/domain';
 import { capitalize, maxBy } from 'es-toolkit';
 import { isHearsay, isRoughTown, isWide, type PlaceKind } from '../places';
-import { wordsOf, type Address } from '../text/parse-address';
+import {
+  wordsOf,
+  wordsOfStandardName,
+  type Address,
+  type Word,
+} from '../text/parse-address';
+import { IN_EVERY_LOCALITY } from '../text/vocabulary';
 import { agrees, beliefIn, namesTown, townWordsIn, type Clue } from './clues';
 import { LOCAL_M } from './far-namesakes';
 import { GOOD_FIT } from './fits';
@@ -74,6 +80,21 @@ export function centreOf(
       haversineM(place, town) <= LOCAL_M,
   );
   return maxBy(own, beliefIn)?.place;
+}
+
+/** Every locality has a Gali 10, so this one must lie in a place that the address names. */
+export function mayBeAnyLane(place: KnownPlace, clues: Clue[]): boolean {
+  const isRepeated = ({ text }: Word) => IN_EVERY_LOCALITY.test(text);
+  return (
+    wordsOfStandardName(place.name).some(isRepeated) &&
+    !clues.some(
+      clue =>
+        clue.quality >= GOOD_FIT &&
+        !isWide(clue.place) &&
+        !clue.words.some(isRepeated) &&
+        agrees(clue, place),
+    )
+  );
 }
 
 /** A place whose longer name holds all that has been typed so far. */

@@ -1,10 +1,23 @@
-import { differenceBy, partition } from 'es-toolkit';
-import { DOOR_BY_LOCALITY, rowOf } from '../places';
-import { parseAddress, wordsOf, type Address } from '../text/parse-address';
+import { memoize } from 'es-toolkit';
+import {
+  DOOR_BY_LOCALITY,
+  isWide,
+  rowOf,
+  squaredDistanceFrom,
+} from '../places';
+import { isShop } from '../text/door-numbers';
+import { parseAddress, type Address } from '../text/parse-address';
 import type { Series } from '../text/vocabulary';
-import { localityWordsIn, type Clue } from './clues';
-import { bestFit, GOOD_FIT, type NameMatcher } from './fits';
+import { townWordsIn, type Clue } from './clues';
+import {
+  bestFit,
+  GOOD_FIT,
+  SURE_FIT,
+  type Fit,
+  type NameMatcher,
+} from './fits';
 import type { KnownPlace } from './gazetteer';
+import { numbersOnNoDoor, wordsBeside } from './number-context';
 
 /** A building with one of the address's numbers, or the row that it would be in. */
 export interface Door {
@@ -14,16 +27,11 @@ export interface Door {
   isFirstNumber: boolean;
   /** The address counts something else: flats and not houses, or along a street and not through a locality. */
   isOfAnotherSeries: boolean;
+  /** The address gives the number as that street's or locality's own. */
+  isNamed: boolean;
 }
 
-/** Such as the 2 of "Model Town 2". */
-function numbersInNames(address: Address, clues: Clue[]): string[] {
-  const localities = localityWordsIn(clues);
-  const [named, others] = partition(wordsOf(address), word =>
-    localities.has(word),
-  );
-  return differenceBy(named, others, word => word.text).map(word => word.text);
-}
+const BESIDE_M = 200;
 
 /** Where the mapper wrote "SCO 83" or "Plot No. 2". */
 function mappedSeries({ label, doorNumber }: KnownPlace): Series | undefined {
@@ -44,31 +52,59 @@ export function doorsFrom(
   const namesStreet = clues.some(
     clue => clue.place.kind === 'street' && !clue.phrase.near && clue.namesSpot,
   );
-  const inNames = numbersInNames(address, clues);
-  const [first = ''] = address.doorNumbers;
-  const isAHouse = [...address.series.values()].every(each => each === 'house');
+  const towns = townWordsIn(clues);
+  const strays = numbersOnNoDoor(address, clues, towns);
+  const {
+    series,
+    blockNumber,
+    doorNumbers: [first = ''],
+  } = address;
+  const isAHouse = [...series.values()].every(each => each === 'house');
+  const beside = memoize((number: string) =>
+    wordsBeside(number, address, towns),
+  );
 
-  function isOfAnotherSeries(place: KnownPlace, number: string, fit: number) {
-    const written = address.series.get(number);
-    const mapped = fit >= GOOD_FIT ? mappedSeries(place) : undefined;
+  function countsOtherDoors(
+    place: KnownPlace,
+    written?: Series,
+    mapped?: Series,
+  ) {
     if (written && mapped) return written !== mapped;
     if (written === 'flat' || mapped === 'flat') return true;
-    if (written === 'shop' && address.series.get(first) !== 'shop') return true;
-    if (mapped === 'shop') return !namesStreet;
+    if (isShop(written) && !isShop(series.get(first))) return true;
+    if (isShop(mapped)) return !namesStreet;
     const hasStreet =
       place.name !== '' && place.prominence !== DOOR_BY_LOCALITY;
     return !hasStreet && (namesStreet || !(isAHouse || written === 'house'));
   }
 
+  /** "303, Sai Apartments, Gandhi Nagar" is not Gandhi Nagar's own 303. */
+  function isNumberedElsewhere(place: KnownPlace, number: string) {
+    const words = beside(number);
+    const explains = (fit: Fit) => fit.words.some(word => words.includes(word));
+    if (words.length === 0 || match(place.name).some(explains)) return false;
+    const squaredM = squaredDistanceFrom(place);
+    return !clues.some(
+      clue =>
+        clue.quality > SURE_FIT &&
+        !isWide(clue.place) &&
+        squaredM(clue.place) <= BESIDE_M ** 2 &&
+        explains(clue),
+    );
+  }
+
   return places.flatMap(place => {
-    const number = (place.kind === 'building' && place.doorNumber) || first;
-    if (inNames.includes(number)) return [];
+    const onDoor = (place.kind === 'building' && place.doorNumber) || first;
+    const number = onDoor === blockNumber ? first : onDoor;
+    if (strays.includes(number)) return [];
     const fit = bestFit(match(place.name))?.quality ?? 0;
+    const mapped = fit >= GOOD_FIT ? mappedSeries(place) : undefined;
     return {
       place,
       fit,
       isFirstNumber: number === first,
-      isOfAnotherSeries: isOfAnotherSeries(place, number, fit),
+      isOfAnotherSeries: countsOtherDoors(place, series.get(number), mapped),
+      isNamed: fit >= GOOD_FIT && !isNumberedElsewhere(place, onDoor),
     };
   });
 }

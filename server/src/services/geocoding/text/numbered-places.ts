@@ -1,6 +1,11 @@
 import { anyOf, NUMBER_WORD, TH, words } from './patterns';
 import { likeness } from './spelling';
-import { NUMBERED_AREAS, NUMBERED_STREETS, ROMAN_NUMERALS } from './vocabulary';
+import {
+  LOCALITY_ENDINGS,
+  NUMBERED_AREAS,
+  NUMBERED_STREETS,
+  ROMAN_NUMERALS,
+} from './vocabulary';
 
 const AREA = anyOf(NUMBERED_AREAS);
 const STREET = anyOf(NUMBERED_STREETS);
@@ -14,7 +19,7 @@ const ROMAN_AREA = words(
 const NUMBERED_PART = words(String.raw`(${AREA} \d+)(?: ,)? part (\d)`);
 // "Lajpat Nagar II"
 const ROMAN_ENDING = words(
-  String.raw`(?<=[a-z]{3} )(?:part )?(i{1,3}|iv)(?= ,| $)`,
+  String.raw`(?<=[a-z]{3} )(?:part )?(i{1,3}|iv)(?= (?:,|$|[a-z]{3}|\d{6}))`,
 );
 // "2nd Phase", or "35 Sector" where no number follows
 const ORDINAL_AREA = words(
@@ -30,15 +35,24 @@ const NUMBERED_AREA = words(
 // "Sector F-6/2", which is also written without the word
 const CODED_SECTOR = words(String.raw`sector ([a-z]) ?(\d\d?(?:/\d)?)`);
 const LETTERED_AREA = words(
-  String.raw`(block|pocket|sector) ([a-z])\d?|([a-z]) ?\d? (block)`,
+  String.raw`(block|pocket|sector) ([a-z])(?: ?\d)?|([a-z]) ?\d? (block)`,
 );
 const NUMBERED_STREET = words(
-  String.raw`(?:(?<=, )(${STREET})|(${STREET}) (?:${NUMBER_WORD}|#)) (\d{1,3})`,
+  String.raw`(?:(?<=(?:[,\d]|${anyOf(LOCALITY_ENDINGS)}) )(${STREET})|(${STREET}) (?:${NUMBER_WORD}|#)) (\d{1,3})`,
 );
 // "9th Main Road" and "12th A Cross", which are also written without the "Road"
 const ORDINAL_STREET = words(
   String.raw`(\d+)${TH}(?: ([a-h]))? (cross|main|street|lane)(?: road| street)?`,
 );
+// "II Cross", or "4 Cross" after a door number
+const PLAIN_ORDINAL = words(
+  String.raw`(?:i{1,3}|iv|(?<=(?:\d[a-z]?|cross|main)(?: ,)? )\d\d?)(?= (?:cross|main) (?!street))`,
+);
+// "Sector 22/23"
+const PARTED_AREA = words(
+  String.raw`(${AREA}(?: ${NUMBER_WORD})? \d+[a-z]?)/(\S+)`,
+);
+const SHORT_WARD = words(String.raw`(?:w no|wno)(?= \d)`);
 // The numbers of "80 Feet Road" and "NH 8" are on no door.
 const NUMBER_IN_A_NAME = words(String.raw`(\d+)(?: ,)? (feet)|(nh) (\d+)`);
 const CROSSROADS = words('(?:char|teen|cross|four|five|six) (?:rasta|roads)');
@@ -52,6 +66,8 @@ const mendedArea = (word: string) =>
 export function joinNumberedPlaces(text: string): string {
   return text
     .replace(BEFORE_NUMBER, mendedArea)
+    .replace(SHORT_WARD, 'ward')
+    .replace(PARTED_AREA, '$1 $2')
     .replace(
       ROMAN_AREA,
       (_, ...[area, numeral, before, after]: string[]) =>
@@ -72,6 +88,7 @@ export function joinNumberedPlaces(text: string): string {
     )
     .replace(CODED_SECTOR, ', $1$2 ,')
     .replace(LETTERED_AREA, '$1$4:$2$3')
+    .replace(PLAIN_ORDINAL, number => `${Number(number) || valueOf(number)}th`)
     .replace(ROMAN_ENDING, (_, numeral: string) => valueOf(numeral))
     .replace(ORDINAL_STREET, '$3:$1$2')
     .replace(NUMBERED_STREET, '$1$2:$3')

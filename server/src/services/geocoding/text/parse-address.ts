@@ -1,3 +1,4 @@
+import { isRelative } from './asides';
 import {
   doorNumbersIn,
   isDoorMark,
@@ -40,6 +41,8 @@ export interface Phrase {
 }
 
 export interface Address extends DoorNumbers {
+  /** As `normalise` gives them. */
+  tokens: string[];
   phrases: Phrase[];
   /** Areas that its numbers stand for. */
   implied: Phrase[];
@@ -103,9 +106,15 @@ function phrasesOf(tokens: string[]): Phrase[] {
     else if (isDoorMark(token) || isDoorMark(tokens[at - 1])) begin();
     else if (NEAR_BEFORE.has(token)) begin(true);
     else if (NEAR_AFTER.has(token)) {
+      // A door's number can start the same phrase.
+      if (current.words[0]?.type === 'number') {
+        const words = current.words.splice(1);
+        begin();
+        current.words = words;
+      }
       current.near = true;
       begin();
-    } else if (!FILLER_WORDS.has(token)) {
+    } else if (!FILLER_WORDS.has(token) && !isRelative(token)) {
       const word = wordOf(token);
       if (standsAlone(word) && current.words.length > 0) begin();
       current.words.push(word);
@@ -143,22 +152,34 @@ export function parseAddress(text: string): Address {
     phrasesOf(tokens).map(phrase => [joined(phrase.words), phrase]),
   );
   const phrases = [...distinct.values()];
-  const { doorNumbers, series } = doorNumbersIn(tokens);
+  const numbers = doorNumbersIn(
+    tokens,
+    ownWordsOf({ phrases }).map(word => word.text),
+  );
   return {
+    tokens,
     phrases,
-    doorNumbers,
-    series,
-    implied: [...wholesOfParts(phrases), ...guessSectors(phrases, doorNumbers)],
+    ...numbers,
+    implied: [
+      ...wholesOfParts(phrases),
+      ...guessSectors(phrases, numbers.doorNumbers),
+    ],
     subPart: SUB_PART.exec(text)?.[0],
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
   };
 }
 
+export const isWrittenBefore = (
+  { tokens }: Address,
+  word: Word,
+  number: string,
+): boolean => tokens.indexOf(word.text) < tokens.indexOf(number);
+
 export const wordsOf = ({ phrases }: Pick<Address, 'phrases'>): Word[] =>
   phrases.flatMap(phrase => phrase.words);
 
 /** Without the words that name its neighbours. */
-export const ownWordsOf = ({ phrases }: Address): Word[] =>
+export const ownWordsOf = ({ phrases }: Pick<Address, 'phrases'>): Word[] =>
   phrases.flatMap(phrase => (phrase.near ? [] : phrase.words));
 
 /** A place's name in the form in which it is stored and compared. */

@@ -91,11 +91,24 @@ export const NAME_ENDINGS = listed(
   'nagar puram pura puri pur ganj bagh vihar gaon halli palya majra wadi wala garh',
 );
 
-/** These say nothing about where a place is. */
-export const FILLER_WORDS = new Set(
-  listed(`and at de district in india inside mohalla no number of part po sh shree shri
-    sri taluk taluka teh tehsil the to village के की`),
+export const BEFORE_AN_AREA = listed(
+  'at district mohalla po taluk taluka teh tehsil village',
 );
+
+/** A name with one of these is an area's or a street's, and not a building's. */
+export const AREA_WORDS = new Set([
+  ...BEFORE_AN_AREA,
+  ...LOCALITY_ENDINGS,
+  ...listed('bazar chowk lane marg market road street'),
+]);
+
+/** These say nothing about where a place is. */
+export const FILLER_WORDS = new Set([
+  ...BEFORE_AN_AREA,
+  ...listed(
+    'and de in india inside no number of part sh shree shri sri the to के की',
+  ),
+]);
 
 /** Areas that are known by a number, as in Sector 35 or Phase II. */
 export const NUMBERED_AREAS = listed(
@@ -106,6 +119,10 @@ export const NUMBERED_STREETS = listed('street lane road');
 
 /** Every locality has a Block A and a Street 2 of its own, where a town has one Sector 35. */
 export const IN_EVERY_LOCALITY = /^(block|pocket|street|lane|road|cross|main):/;
+
+/** New Ashok Nagar is not in Ashok Nagar, nor Sector 38 West in Sector 38. */
+export const MAKES_ANOTHER_PLACE =
+  /^(east|extension|industrial|new|north|old|south|west|[a-z]+:\d+[nsw])$/;
 
 export const WHOLE_NUMBERED_AREA = /^[a-z]+:\d+$/;
 
@@ -119,8 +136,8 @@ export const SUB_PART =
 /** Some towns name an area by a letter and a number: F-6, or its part F-6/2. */
 export const CODED_AREA = /^([a-z]\d\d?)(\/\d)?$/;
 
-/** A locality's houses, its shops and a building's flats are each numbered apart. */
-export type Series = 'house' | 'shop' | 'flat';
+/** A locality's houses, shops and booths, and a building's flats, are each numbered apart. */
+export type Series = 'house' | 'shop' | 'booth' | 'flat';
 
 const numberedAs = (series: Series, words: string) =>
   listed(words).map(word => [word, series] as const);
@@ -128,14 +145,19 @@ const numberedAs = (series: Series, words: string) =>
 export const DOOR_WORDS = new Map([
   ...numberedAs(
     'house',
-    'house hno door dno plot kothi quarter qtr villa bungalow site khasra मकान प्लॉट',
+    'house hno hn makan door dno plot property kothi quarter qtr villa bungalow site khasra मकान प्लॉट',
   ),
-  ...numberedAs('shop', 'shop sco scf booth showroom दुकान'),
+  ...numberedAs('shop', 'shop sco scf showroom दुकान'),
+  ...numberedAs('booth', 'booth'),
   ...numberedAs('flat', 'flat fno apartment unit suite room office फ्लैट'),
 ]);
 
 /** Also the last word of a name, as in "Post Office 12" or "Shanti Apartment 12". */
 export const DOOR_WORDS_IN_NAMES = listed('apartment office');
+
+export const OTHER_NUMBERED_THINGS = listed(
+  'box gate pillar platform pole tower wing',
+);
 
 /** English puts these before a landmark, and Hindi after it. */
 export const NEAR_BEFORE = new Set(

@@ -1,0 +1,64 @@
+import { anyOf, NUMBER_WORD, TH, words } from './patterns';
+import {
+  BEFORE_AN_AREA,
+  COMMON_WORDS,
+  DOOR_WORDS,
+  NAME_ENDINGS,
+  NEAR_BEFORE,
+  NUMBERED_AREAS,
+} from './vocabulary';
+
+const PHONE =
+  /(?:\b(?:m|mob|mobile|ph|phone|tel|contact)\W{0,3}(?:no\W{0,3})?)?(?:\+\d[\d -]{8,14}\d|(?<!\d)(?:0\d{2,4}[ -]\d{7,8}|\d{5}[ -]\d{5}|\d{10,12})(?!\d))/g;
+const RELATION = /\b(?:[cdsw] ?\/ ?o|(?:care|daughter|son|wife) of)\b/g;
+const RESIDENCE = /\b(?:r\/o|resident of|address)\b/g;
+// G/F or "F F", but not the S.F.S. of a name
+const FLOOR_BY_INITIALS = /(?<![a-z]\.)\b[gfst][/ ]f\b(?![. ]?[a-z]\b)/g;
+
+/** Takes text that still has its punctuation. */
+export const markAsides = (text: string): string =>
+  text
+    .replace(PHONE, ',')
+    .replace(RESIDENCE, ',')
+    .replace(RELATION, ', careof ')
+    .replace(FLOOR_BY_INITIALS, ' gf ');
+
+const FLOOR = words(
+  anyOf([
+    String.raw`(?:\d+${TH}|i{1,3}|(?:lower |upper )?ground|top) floor`,
+    String.raw`(?<!${NUMBER_WORD} )\d floor(?! \d )`,
+    String.raw`(?:floor|level) \d\d?`,
+    'basement|[ul]?gf|[fst]f',
+  ]),
+);
+const OLD_NUMBER = words(
+  String.raw`old ${NUMBER_WORD} (?:[a-z] )?\d\S*|new(?= ${NUMBER_WORD} )`,
+);
+
+const NEXT_PART = anyOf([
+  ...DOOR_WORDS.keys(),
+  ...NEAR_BEFORE,
+  ...BEFORE_AN_AREA,
+  ...NUMBERED_AREAS,
+  `(?:[a-z] )?${NUMBER_WORD}`,
+  String.raw`(?:[a-z]{1,2} ?)?\d\S*|[#,]`,
+]);
+const PLACE_ENDING = anyOf([
+  ...NAME_ENDINGS,
+  'colony|enclave|layout|marg|road',
+]);
+const NAME = `(?: (?!${anyOf([NEXT_PART, ...COMMON_WORDS])} )[a-z]+(?= )(?! ${PLACE_ENDING} ))`;
+const TITLE = ' (?:late|sh|shri|sri|smt|mr|mrs|drive|[a-z](?= [a-z]{3}))';
+// A name has two words, unless something shows that it has more.
+const RELATIVE = words(
+  `careof(?:${TITLE}){0,3}(${NAME}{1,4}(?= ${NEXT_PART} )|${NAME}{0,2})`,
+);
+
+export const isRelative = (token: string): boolean => token.startsWith('@');
+
+/** Drops floors and former numbers from standard words, and makes "S/O Ram Lal" the one token `@ramlal`. */
+export const withoutAsides = (text: string): string =>
+  text
+    .replace(FLOOR, ',')
+    .replace(OLD_NUMBER, ',')
+    .replace(RELATIVE, (_, name: string) => `@${name.replaceAll(' ', '')} ,`);
