@@ -183,6 +183,17 @@ describe('namesakes', () => {
     });
   });
 
+  it('names the town that the addresses around give, though another is nearer', async () => {
+    const shops = range(3).map(n =>
+      node([5500, n * 1600 - 1600], { 'addr:city': 'ALPHABAD' }),
+    );
+    await mapOf(twinCities, suburb([5500, 0], 'Sector 51'), shops);
+    expect((await best('Sector 51')).label).toBe('Sector 51, Alphabad');
+    expect(
+      await agency.executive.call('reverseGeocode', { query: at(5500, 100) }),
+    ).toEqual({ address: 'Sector 51, Alphabad' });
+  });
+
   it("keeps a town's pin in that town", async () => {
     await mapOf(twinCities, node([7000, 0], { name: 'Gulmohar Sweets' }));
     expect((await best('Gulmohar, Alphabad')).precision).toBe('city');

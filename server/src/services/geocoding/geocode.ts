@@ -6,7 +6,12 @@ import { gatherLeads, type Leads } from './search/gather';
 import { locate, type Guess } from './search/locate';
 import { bestAround, townAround } from './search/named-areas';
 import { inNamedTown, isInAnotherTown } from './search/other-towns';
-import { areasAround, joinParts, type Surroundings } from './surroundings';
+import {
+  areasAround,
+  joinParts,
+  townOf,
+  type Surroundings,
+} from './surroundings';
 import { parseAddress, wordsOf } from './text/parse-address';
 import { locatePlusCode } from './text/plus-code';
 
@@ -43,19 +48,22 @@ function guessesFor(leads: Leads, most: number): Guess[] {
 function matchOf(
   guess: Guess,
   leads: Leads,
-  { locality, city }: Surroundings = {},
+  around: Surroundings = {},
 ): PlaceMatch {
+  const { locality, city } = around;
   const { label, lat, lon, precision } = guess;
   const isElsewhere = isInAnotherTown(guess, leads, city?.remoteness);
   const clues = isElsewhere ? [] : leads.clues;
   const town =
-    townAround(guess, clues) ?? city ?? bestAround(guess, clues, 'city');
+    townAround(guess, clues)?.label ??
+    townOf(around) ??
+    bestAround(guess, clues, 'city')?.label;
   const match = {
     label: joinParts([
       label,
       !isApproximate(precision) &&
         (bestAround(guess, clues, 'locality') ?? locality)?.label,
-      precision !== 'city' && town?.label,
+      precision !== 'city' && town,
     ]),
     lat: round(lat, 6),
     lon: round(lon, 6),

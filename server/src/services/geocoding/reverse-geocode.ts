@@ -1,6 +1,6 @@
 import type { Point } from '@doorproof/domain';
 import type { Db } from '../../db/database';
-import { joinParts, placesAround } from './surroundings';
+import { joinParts, placesAround, townOf } from './surroundings';
 
 const AT_THE_DOOR_M = 25;
 
@@ -10,7 +10,7 @@ export async function reverseGeocode(
   point: Point,
 ): Promise<string | null> {
   const [around = {}] = await placesAround(db, [point]);
-  const { building, landmark, street, locality, city } = around;
+  const { building, landmark, street, locality } = around;
   const door =
     building && building.distanceM <= AT_THE_DOOR_M ? building : undefined;
   const address = joinParts([
@@ -18,7 +18,7 @@ export async function reverseGeocode(
     !door?.name && street?.label,
     landmark && `near ${landmark.label}`,
     building?.locality ?? locality?.label,
-    building?.town ?? city?.label,
+    building?.town ?? townOf(around),
   ]);
   if (!address) return null;
   return `${address.replace(/^near/, 'Near')} ${building?.postcode ?? ''}`.trim();

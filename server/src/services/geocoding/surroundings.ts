@@ -85,6 +85,9 @@ export const placesAround = surveyOf([
   ...AREAS,
 ]);
 
+export const townOf = ({ locality, city }: Surroundings): string | undefined =>
+  locality?.town ?? city?.label;
+
 /** Joins an address's parts, leaving out those that are missing or said already. */
 export function joinParts(parts: (string | false | undefined)[]): string {
   const written = compact(parts).flatMap(part => part.split(/ *, */));

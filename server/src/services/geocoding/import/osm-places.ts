@@ -49,6 +49,11 @@ const LOCALITY_MENTION = nature('locality', MENTION_RADIUS_M, HEARSAY);
 const CITY_MENTION = nature('city', 1500, HEARSAY);
 const POSTCODE_MENTION = nature('postcode', 750, HEARSAY);
 
+/** A mapped town or an address's, and not an address's district or state. */
+export const isTown = (place: Place): boolean =>
+  place.kind === 'city' &&
+  (!isHearsay(place) || place.radiusM === CITY_MENTION.radiusM);
+
 /** An address on the map also shows roughly where the places that it names are. */
 const MENTIONS: Record<string, Nature> = {
   'addr:full': LOCALITY_MENTION,

@@ -1,9 +1,8 @@
-import { haversineM, type Point } from '@doorproof/domain';
+import { haversineM } from '@doorproof/domain';
 import { clamp, compact, uniq } from 'es-toolkit';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
 import { DOOR_BY_LOCALITY } from '../places';
 import { WHOLE_NUMBERED_AREA } from '../text/vocabulary';
+import { NearPlaces } from './near-places';
 import type { NewPlace } from './store-region';
 
 // A neighbourhood's. Below it are estates and other named land.
@@ -17,15 +16,13 @@ const isSettlement = (area: NewPlace) => area.prominence >= LEAST_PROMINENCE;
 
 /** Villages, suburbs and neighbourhoods. The map gives most as a point, so each is taken to end where the next begins. */
 export class Settlements {
-  private readonly all: NewPlace[];
-  private readonly index: KDBush;
+  private readonly all: NearPlaces<NewPlace>;
 
   constructor(areas: NewPlace[]) {
     // Only the first of a place's names has a course.
-    this.all = areas.filter(area => isSettlement(area) && area.course);
-    this.index = new KDBush(this.all.length);
-    for (const { lat, lon } of this.all) this.index.add(lon, lat);
-    this.index.finish();
+    this.all = new NearPlaces(
+      areas.filter(area => isSettlement(area) && area.course),
+    );
   }
 
   /** Wider where the others of its rank are far away. */
@@ -33,7 +30,9 @@ export class Settlements {
     if (!isSettlement(area)) return area;
     const { least, usual, most } = SPACING_M;
     const isPeer = (other: NewPlace) => other.prominence >= area.prominence;
-    const last = this.nearest(area, NEIGHBOURS + 1, most, isPeer)[NEIGHBOURS];
+    const last = this.all.nearest(area, NEIGHBOURS + 1, most, isPeer)[
+      NEIGHBOURS
+    ];
     const spacingM = last ? clamp(haversineM(last, area), least, most) : most;
     return { ...area, radiusM: area.radiusM * (spacingM / usual) ** GROWTH };
   }
@@ -42,7 +41,7 @@ export class Settlements {
   filingsOf(door: NewPlace): NewPlace[] {
     const isSector = ({ name }: NewPlace) => WHOLE_NUMBERED_AREA.test(name);
     const homes = [() => true, isSector].map(
-      isWanted => this.nearest(door, 1, DOORS_WITHIN_M, isWanted)[0],
+      isWanted => this.all.nearest(door, 1, DOORS_WITHIN_M, isWanted)[0],
     );
     return uniq(compact(homes)).map(({ name, label }) => ({
       ...door,
@@ -51,17 +50,5 @@ export class Settlements {
       prominence: DOOR_BY_LOCALITY,
       course: undefined,
     }));
-  }
-
-  private nearest(
-    { lat, lon }: Point,
-    most: number,
-    withinM: number,
-    isWanted: (area: NewPlace) => boolean,
-  ): NewPlace[] {
-    const areasAt = (at: number) => this.all.slice(at, at + 1);
-    return around(this.index, lon, lat, most, withinM / 1000, at =>
-      areasAt(at).some(isWanted),
-    ).flatMap(areasAt);
   }
 }

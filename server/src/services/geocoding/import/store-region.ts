@@ -14,7 +14,7 @@ import {
 import { isCorrectable, variantsOf } from '../text/spelling';
 
 export interface NewPlace extends Place {
-  /** These three are a building's own, where the map gives them. */
+  /** These three are a building's own, where the map gives them. A locality may have a town too. */
   locality?: string;
   town?: string;
   postcode?: string;
