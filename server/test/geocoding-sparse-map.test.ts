@@ -396,6 +396,7 @@ describe('a number that is not on the door', () => {
       suburb([0, 0], 'Tilak Vihar'),
       house([300, 0], '3'),
       house([0, 300], '91'),
+      house([0, -300], '440'),
       house([-300, 0], 'C-91'),
       house([3000, 0], '42', 'Gali No. 10'),
     ),
@@ -411,6 +412,12 @@ describe('a number that is not on the door', () => {
     '436, 3 Floor, Tilak Vihar',
     'Old No. 3, New No. 436, Tilak Vihar',
     'BG-91, Tilak Vihar',
+    'GF-3, Tilak Vihar',
+    '91, Tilak Vihar Extn',
+    'Khasra No 91, Tilak Vihar',
+    '91, S.R. Apartments, Tilak Vihar',
+    'H.No 91 S/O Ram Lal Garhi, Tilak Vihar',
+    'Tilak Vihar, Alphabad - 440 102, Maharashtra',
     'R/O D-91 TILAK VIHAR',
     'H.No. 91, Block D, Tilak Vihar',
     '91, Sai Krupa Apartments, Tilak Vihar',
@@ -465,6 +472,7 @@ describe('the postal directory', () => {
       suburb([500, 0], 'Sector 3'),
       node([550, 0], { 'addr:housenumber': '214' }),
       node([0, 2000], { name: 'Royal Kalpana Talkies' }),
+      node([900, 0], { 'addr:city': 'Mandi' }),
     );
     await directoryOf(
       ['Mandi H.O', '445001', [0, 200_000]],
@@ -480,7 +488,7 @@ describe('the postal directory', () => {
   });
 
   it.each(['Sector 3, Mandi', 'H.No. 214 Sec 3 Mandi'])(
-    'puts "%s" in its own town, which no map has',
+    'puts "%s" in its own town, which the map has only by a slip',
     async written => {
       expect(await lookUp(written)).toMatchObject([
         { label: 'Mandi', precision: 'city' },

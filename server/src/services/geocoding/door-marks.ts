@@ -9,14 +9,13 @@ import {
   compoundsOf,
   isWrittenBefore,
   joined,
-  ownWordsOf,
   wordsOf,
   type Address,
   type Phrase,
   type Word,
 } from './text/parse-address';
 import { soundOf } from './text/spelling';
-import { AREA_WORDS, type Series } from './text/vocabulary';
+import { AREA_WORDS, LOCALITY_ENDINGS, type Series } from './text/vocabulary';
 
 /** What tells one door from another, however its address is written. */
 export interface DoorMarks {
@@ -32,7 +31,8 @@ export interface DoorMarks {
   towns: string[];
   postcode?: string;
   subPart?: string;
-  relative?: string;
+  /** Tells households apart where no number plainly does. */
+  relative: string;
 }
 
 function seriesOf(
@@ -49,17 +49,22 @@ function seriesOf(
   };
 }
 
-/** Without numbers and the town, and with Jaya Nagar run together as Jayanagar. */
-function placeWordsOf({ words }: Phrase, towns: string[]): Word[] {
+/** Without the door's numbers and the town, and with Jaya Nagar run together as Jayanagar. */
+function placeWordsOf(
+  { words }: Phrase,
+  towns: string[],
+  numbers: string[],
+): Word[] {
   const isTownName = (word?: Word) =>
     word?.type === 'name' && towns.includes(word.text);
   const kept = words.filter(
     (word, at) =>
-      word.type !== 'number' &&
+      ![...numbers, '0'].includes(word.text) &&
       word.type !== 'postcode' &&
       !(
         towns.includes(word.text) &&
-        [words[at - 1], word, words[at + 1]].some(isTownName)
+        (word.type !== 'common' ||
+          [words[at - 1], words[at + 1]].some(isTownName))
       ),
   );
   const compounds = compoundsOf(kept);
@@ -70,21 +75,35 @@ function placeWordsOf({ words }: Phrase, towns: string[]): Word[] {
   });
 }
 
+const leadsItsPart = (number: string, { tokens }: Address) =>
+  /[,#]$/.test(tokens[tokens.indexOf(number) - 1] ?? '');
+
+/** Such as those of "Prem Nagar 3" and ", South 24 Parganas", but not of "Landstrasse 12". */
+function isInAName(number: string, address: Address): boolean {
+  if (leadsItsPart(number, address)) return false;
+  return address.phrases.some(({ words }, position) => {
+    const before = words[words.findIndex(word => word.text === number) - 1];
+    return before && (position > 0 || LOCALITY_ENDINGS.has(before.text));
+  });
+}
+
 /** Null for an address that names nothing but its town. */
 export function marksOf(address: Address, towns: string[]): DoorMarks | null {
-  const { doorNumbers, blockNumber, subPart, tokens } = address;
+  const { doorNumbers, blockNumber, series, subPart, tokens } = address;
   const [first = ''] = doorNumbers;
   const onDoor = blockNumber ?? first;
-  const numbers = ownWordsOf(address)
-    .flatMap(({ type, text }) => (type === 'number' ? text : []))
-    .concat(doorNumbers)
-    .filter(number => !towns.includes(number));
+  const numbers = doorNumbers.filter(
+    number => !towns.includes(number) && !isInAName(number, address),
+  );
+  const needsLandmarks =
+    numbers.length === 0 ||
+    (address.phrases[0]?.near && (series.get(first) ?? 'house') !== 'house');
   const phrases = address.phrases.filter(
-    phrase => !phrase.near || numbers.length === 0,
+    phrase => !phrase.near || needsLandmarks,
   );
   const marksIn = (some: Phrase[]) =>
     uniqBy(
-      some.flatMap(phrase => placeWordsOf(phrase, towns)),
+      some.flatMap(phrase => placeWordsOf(phrase, towns, numbers)),
       word => word.text,
     ).filter(word => word.text !== blockOf(onDoor));
   const words = marksIn(phrases);
@@ -93,7 +112,7 @@ export function marksOf(address: Address, towns: string[]): DoorMarks | null {
     numbers: uniq(
       numbers.map(number => (number === first ? onDoor : number)),
     ).sort(),
-    ...seriesOf(address, uniq(numbers)),
+    ...seriesOf(address, numbers),
     words,
     numberAt: marksIn(
       phrases.map(phrase => ({
@@ -104,10 +123,13 @@ export function marksOf(address: Address, towns: string[]): DoorMarks | null {
       })),
     ).length,
     towns,
-    postcode: wordsOf(address).find(word => word.type === 'postcode')?.text,
+    postcode: wordsOf(address).find(
+      ({ type, text }) => type === 'postcode' && !numbers.includes(text),
+    )?.text,
     subPart,
-    relative:
-      numbers.length === 0 ? tokens.find(isRelative)?.slice(1) : undefined,
+    relative: numbers.some(number => leadsItsPart(number, address))
+      ? ''
+      : soundOf(tokens.find(isRelative)?.slice(1) ?? ''),
   };
 }
 
@@ -134,7 +156,7 @@ function namesPremises({ address, clues }: Leads, { words, towns }: DoorMarks) {
   );
   return (
     first.words.some(word => word.type === 'name' && !areas.has(word)) &&
-    words.length > placeWordsOf(first, towns).length
+    words.length > placeWordsOf(first, towns, []).length
   );
 }
 

@@ -30,7 +30,7 @@ function contradicts(one: DoorMarks, other: DoorMarks): boolean {
   if (isBare && (one.series ?? 'house') !== (other.series ?? 'house'))
     return true;
   return (
-    !isSameWord(one.relative ?? '', other.relative ?? '') ||
+    one.relative !== other.relative ||
     (['series', 'unit', 'subPart'] as const).some(
       mark => one[mark] && other[mark] && one[mark] !== other[mark],
     )
@@ -43,13 +43,21 @@ function addsOnlyWiderAreas({ words, numberAt }: DoorMarks, less: Word[]) {
   return words.every((word, at) => {
     if (isShared(word)) return true;
     if (
+      word.type === 'number' ||
       MAKES_ANOTHER_PLACE.test(word.text) ||
       IN_EVERY_LOCALITY.test(word.text)
     )
       return false;
-    if (!isTelling(word) || LETTERED_PART.test(word.text)) return true;
-    const between = words.slice(Math.min(at, numberAt), Math.max(at, numberAt));
-    return between.filter(isShared).some(isDistinctive);
+    const endsAName =
+      word.type === 'common' && words.slice(at - 1, at).some(isShared);
+    if (endsAName || LETTERED_PART.test(word.text)) return true;
+    const [between, beyond] =
+      at < numberAt
+        ? [words.slice(at, numberAt), words.slice(0, at)]
+        : [words.slice(numberAt, at), words.slice(at)];
+    return (
+      between.filter(isShared).some(isDistinctive) && !beyond.some(isShared)
+    );
   });
 }
 

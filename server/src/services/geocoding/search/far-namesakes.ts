@@ -1,5 +1,6 @@
-import { uniqBy } from 'es-toolkit';
-import { cellOf, isHearsay, squaredDistanceFrom } from '../places';
+import { haversineM } from '@doorproof/domain';
+import { difference, groupBy, partition, uniqBy } from 'es-toolkit';
+import { cellOf, isHearsay, isRoughTown, squaredDistanceFrom } from '../places';
 import type { Word } from '../text/parse-address';
 import { namesTown, type Clue } from './clues';
 import { GOOD_FIT } from './fits';
@@ -26,8 +27,27 @@ export function localTo(clues: Clue[]) {
     anchors.some(squaredM => squaredM(place) <= LOCAL_M ** 2);
 }
 
+/** One address on the map doesn't bring a town here that the directory has far away. */
+function withoutSlips(clues: Clue[]): Clue[] {
+  const towns = clues.filter(({ place }) => place.kind === 'city');
+  const slips = Object.values(
+    groupBy(towns, ({ place }) => place.name),
+  ).flatMap(named => {
+    const [listed, [only, another]] = partition(named, ({ place }) =>
+      isRoughTown(place),
+    );
+    if (!only || another || !isHearsay(only.place) || listed.length === 0)
+      return [];
+    return listed.every(({ place }) => haversineM(place, only.place) > LOCAL_M)
+      ? only
+      : [];
+  });
+  return difference(clues, slips);
+}
+
 /** Keeps a far place only if it fits better than any local one, so that another region's namesakes don't dilute this one's. */
-export function withoutFarNamesakes(clues: Clue[]): Clue[] {
+export function withoutFarNamesakes(all: Clue[]): Clue[] {
+  const clues = withoutSlips(all);
   const local = new Set(clues.filter(localTo(clues)));
   const bestFits = new Map<Word, number>();
   for (const { words, quality } of local) {

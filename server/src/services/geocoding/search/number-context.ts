@@ -1,5 +1,4 @@
-import { differenceBy, partition } from 'es-toolkit';
-import { isTelling } from '../places';
+import { compact, differenceBy, partition } from 'es-toolkit';
 import { blockOf } from '../text/door-numbers';
 import {
   isWrittenBefore,
@@ -8,8 +7,13 @@ import {
   type Address,
   type Word,
 } from '../text/parse-address';
-import { IN_EVERY_LOCALITY, LETTERED_PART } from '../text/vocabulary';
+import {
+  IN_EVERY_LOCALITY,
+  LETTERED_PART,
+  LOCALITY_ENDINGS,
+} from '../text/vocabulary';
 import { localityWordsIn, type Clue } from './clues';
+import type { Fit } from './fits';
 
 /** Such as the 3 of "New Delhi-3", which is the end of its PIN. */
 export const shortPinsIn = (
@@ -43,7 +47,7 @@ export function numbersOnNoDoor(
   return differenceBy(named, others, word => word.text).map(word => word.text);
 }
 
-/** The words that stand nearest to a number on each side. They name what it is numbered in. */
+/** The word that stands nearest to a number on each side. One of them names what it is numbered in. */
 export function wordsBeside(
   number: string,
   address: Address,
@@ -52,6 +56,7 @@ export function wordsBeside(
   const saysLittle = (word: Word) =>
     towns.has(word) ||
     word.type === 'postcode' ||
+    word.type === 'number' ||
     word.text.startsWith('ward:') ||
     (LETTERED_PART.test(word.text) && !IN_EVERY_LOCALITY.test(word.text)) ||
     word.text === blockOf(number);
@@ -60,7 +65,14 @@ export function wordsBeside(
     ownWordsOf(address).filter(word => !saysLittle(word)),
     word => isWrittenBefore(address, word, written),
   );
-  return [after, before.reverse()].flatMap(side =>
-    side.slice(0, side.findIndex(isTelling) + 1),
-  );
+  return compact([after[0], before.at(-1)]);
 }
+
+/** The fit is only the start of a name: Green Park, of "Green Park Extension". */
+export const isCutShort = ({ phrase, words }: Fit): boolean =>
+  phrase.words.some(
+    (word, at) =>
+      !words.includes(word) &&
+      (word.text === 'extension' || LOCALITY_ENDINGS.has(word.text)) &&
+      words.some(before => before === phrase.words[at - 1]),
+  );

@@ -17,7 +17,7 @@ import {
   type NameMatcher,
 } from './fits';
 import type { KnownPlace } from './gazetteer';
-import { numbersOnNoDoor, wordsBeside } from './number-context';
+import { isCutShort, numbersOnNoDoor, wordsBeside } from './number-context';
 
 /** A building with one of the address's numbers, or the row that it would be in. */
 export interface Door {
@@ -81,7 +81,9 @@ export function doorsFrom(
   /** "303, Sai Apartments, Gandhi Nagar" is not Gandhi Nagar's own 303. */
   function isNumberedElsewhere(place: KnownPlace, number: string) {
     const words = beside(number);
-    const explains = (fit: Fit) => fit.words.some(word => words.includes(word));
+    const explains = (fit: Fit) =>
+      !isCutShort(fit) &&
+      [...fit.words, ...fit.wordsApart].some(word => words.includes(word));
     if (words.length === 0 || match(place.name).some(explains)) return false;
     const squaredM = squaredDistanceFrom(place);
     return !clues.some(

@@ -53,9 +53,10 @@ function isOutside(point: Point, leads: Leads, remoteness = Infinity): boolean {
     ({ place }) =>
       haversineM(place, point) <= Math.min(LOCAL_M, radii * place.radiusM),
   );
-  // One mapper's slip does not stretch a town that the map has.
-  const isInTown = towns.some(isMapped)
-    ? near.length > 1 || near.some(isMapped)
+  // One mapper's slip does not stretch a town that the map or the directory has.
+  const isPlaced = (town: Clue) => isMapped(town) || isRoughTown(town.place);
+  const isInTown = towns.some(isPlaced)
+    ? near.length > 1 || near.some(isPlaced)
     : near.length > 0;
   return (
     towns.length > 0 && !isInTown && !bestAround(point, leads.clues, 'postcode')

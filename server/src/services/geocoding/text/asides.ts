@@ -9,11 +9,13 @@ import {
 } from './vocabulary';
 
 const PHONE =
-  /(?:\b(?:m|mob|mobile|ph|phone|tel|contact)\W{0,3}(?:no\W{0,3})?)?(?:\+\d[\d -]{8,14}\d|(?<!\d)(?:0\d{2,4}[ -]\d{7,8}|\d{5}[ -]\d{5}|\d{10,12})(?!\d))/g;
+  /(?:\b(?:m|mob|mobile|ph|phone|tel|contact)\W{0,3}(?:no\W{0,3})?)?(?:(?:\+\d\d?|\b91-)(?:[ -]?\d){10}|(?<!\d)(?:0\d{2,4}[ -]\d{7,8}|\d{5}[ -]\d{5}|\d{3}-\d{3}-\d{4}|\d{10,12}))(?!\d)/g;
 const RELATION = /\b(?:[cdsw] ?\/ ?o|(?:care|daughter|son|wife) of)\b/g;
-const RESIDENCE = /\b(?:r\/o|resident of|address)\b/g;
+const RESIDENCE = /\b(?:r\/o|resident of|^address)\b/g;
 // G/F or "F F", but not the S.F.S. of a name
 const FLOOR_BY_INITIALS = /(?<![a-z]\.)\b[gfst][/ ]f\b(?![. ]?[a-z]\b)/g;
+// GF-12 is a shop or flat on the ground floor.
+const UNIT_BY_FLOOR = /(?<=(?:^|,) ?)[gfst]f-(?=\d)/g;
 
 /** Takes text that still has its punctuation. */
 export const markAsides = (text: string): string =>
@@ -21,6 +23,7 @@ export const markAsides = (text: string): string =>
     .replace(PHONE, ',')
     .replace(RESIDENCE, ',')
     .replace(RELATION, ', careof ')
+    .replace(UNIT_BY_FLOOR, ' unit $&')
     .replace(FLOOR_BY_INITIALS, ' gf ');
 
 const FLOOR = words(
@@ -28,30 +31,38 @@ const FLOOR = words(
     String.raw`(?:\d+${TH}|i{1,3}|(?:lower |upper )?ground|top) floor`,
     String.raw`(?<!${NUMBER_WORD} )\d floor(?! \d )`,
     String.raw`(?:floor|level) \d\d?`,
-    'basement|[ul]?gf|[fst]f',
+    `(?<!${anyOf([...DOOR_WORDS.keys(), NUMBER_WORD, '#'])} )(?:[ul]?gf|[fst]f)`,
+    'basement',
   ]),
 );
-const OLD_NUMBER = words(
-  String.raw`old ${NUMBER_WORD} (?:[a-z] )?\d\S*|new(?= ${NUMBER_WORD} )`,
+const OLD = String.raw`old no (?:[a-z] )?\d\S*`;
+const FORMER_NUMBER = words(
+  String.raw`(?<=(?:,|new|door) no (?:[a-z] )?\S+ (?:, )?)${OLD}|${OLD}(?= (?:, )*new no )|new(?= no )`,
 );
+const EMPTY_PART = words('(?<=, )(?:na|n a|nil)(?= ,)');
 
 const NEXT_PART = anyOf([
   ...DOOR_WORDS.keys(),
   ...NEAR_BEFORE,
   ...BEFORE_AN_AREA,
-  ...NUMBERED_AREAS,
   `(?:[a-z] )?${NUMBER_WORD}`,
-  String.raw`(?:[a-z]{1,2} ?)?\d\S*|[#,]`,
+  String.raw`(?:[a-z]{1,2} ?)?\d\S*|#`,
 ]);
 const PLACE_ENDING = anyOf([
   ...NAME_ENDINGS,
   'colony|enclave|layout|marg|road',
 ]);
-const NAME = `(?: (?!${anyOf([NEXT_PART, ...COMMON_WORDS])} )[a-z]+(?= )(?! ${PLACE_ENDING} ))`;
+const NOT_A_NAME = anyOf([
+  NEXT_PART,
+  ...NUMBERED_AREAS,
+  ...COMMON_WORDS,
+  `[a-z]{3,}${anyOf(NAME_ENDINGS)}`,
+]);
+const NAME = `(?: (?!${NOT_A_NAME} )[a-z]+(?= )(?! ${PLACE_ENDING} ))`;
 const TITLE = ' (?:late|sh|shri|sri|smt|mr|mrs|drive|[a-z](?= [a-z]{3}))';
 // A name has two words, unless something shows that it has more.
 const RELATIVE = words(
-  `careof(?:${TITLE}){0,3}(${NAME}{1,4}(?= ${NEXT_PART} )|${NAME}{0,2})`,
+  `careof(?:${TITLE}){0,3}(${NAME}{1,4}(?= (?:, )?(?!\\d{6})${NEXT_PART} )|${NAME}{0,2})`,
 );
 
 export const isRelative = (token: string): boolean => token.startsWith('@');
@@ -60,5 +71,6 @@ export const isRelative = (token: string): boolean => token.startsWith('@');
 export const withoutAsides = (text: string): string =>
   text
     .replace(FLOOR, ',')
-    .replace(OLD_NUMBER, ',')
+    .replace(FORMER_NUMBER, ',')
+    .replace(EMPTY_PART, ',')
     .replace(RELATIVE, (_, name: string) => `@${name.replaceAll(' ', '')} ,`);

@@ -23,7 +23,7 @@ const DOOR_WORD = anyOf([
   String.raw`(?<=[,\d] )${anyOf(DOOR_WORDS_IN_NAMES)}`,
 ]);
 const DOOR_MARK = words(
-  String.raw`(?:(${DOOR_WORD})(?: ${NUMBER_WORD})?(?: #)?|#(?: ${NUMBER_WORD})?|(?:([hdfम]) |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z] ?)?\d)`,
+  String.raw`(?:(${DOOR_WORD})(?: ${NUMBER_WORD})?(?: #)?|#(?: ${NUMBER_WORD})?|(?:([hdfम]) |(?<=, ))${NUMBER_WORD})(?: ,)?(?= (?:[a-z]{1,2} ?)?\d)`,
 );
 
 // "C 10", and "WZ 12" where it starts a part
@@ -65,6 +65,12 @@ const countsOtherThings = (tokens: string[], at: number) =>
     tokens[at - (tokens[at - 1] === 'no' ? 2 : 1)] ?? '',
   );
 
+/** Five digits are a postcode, unless another follows, or they come first and no number does. */
+const isLongNumber = (tokens: string[], at: number) =>
+  /^\d{5}$/.test(tokens[at] ?? '') &&
+  (tokens.slice(at + 1).some(token => /^\d{5,}$/.test(token)) ||
+    (at === 1 && !tokens.some(isNumber)));
+
 /** `block:c` for C-10. */
 export const blockOf = (number: string): string =>
   `block:${number.replace(/\d.*/, '')}`;
@@ -87,14 +93,14 @@ export function doorNumbersIn(tokens: string[], own: string[]): DoorNumbers {
     if (counted && series.get(number) !== 'house') series.set(number, counted);
   };
   for (const [at, token] of tokens.entries()) {
+    if (token === '0') continue;
     const [before = '', last = ''] = [tokens[at - 1], marked.at(-1)];
     if (isDoorMark(before) && /\d/.test(token))
       mark(token, DOOR_WORDS.get(before.slice(0, -1)));
     else if (last && series.get(last) !== 'flat' && adjoins(token, last))
       mark(token, series.get(last));
     else if (
-      isNumber(token) &&
-      token !== '0' &&
+      (isNumber(token) || isLongNumber(tokens, at)) &&
       own.includes(token) &&
       !countsOtherThings(tokens, at)
     )

@@ -10,11 +10,17 @@ const digitOf = (indic: string) => String((indic.charCodeAt(0) - 0x966) % 128);
 // After a number, only dots tell the initials of "70 S.A.S. Nagar" from the letter of "35 C".
 const INITIALS =
   /(?:(?<![\d-] ?)|(?<= )(?=[a-z]\.[a-z]\b))\b[a-z](?:(?!\. [a-z]-\d)[. ] ?[a-z](?![a-z\d]))+/g;
-// "412-1" and "412 / 1" are one number, where "68-69" is two.
 const PARTED_NUMBER =
-  /(?<=(?<!\d)(\d{1,4})[a-z]?)(?:-| ?\/ ?)(?=(\d{1,4})(?!\d|[a-z]{2}))/g;
-const partedAs = (gap: string, before: string, after: string) =>
-  gap === '-' && adjoins(after, before) ? gap : '/';
+  /(?<!\d)\d{1,4}(?:[a-z]?(?:-| ?\/ ?)\d{1,4}(?!\d|[a-z]{2}))+/g;
+
+/** "412-1" and "412 / 1" are one number, where "68-69" is two. */
+function withSlashes(parted: string): string {
+  const parts = parted.split(/-| ?\/ ?/);
+  const isRange =
+    !parted.includes('/') &&
+    parts.slice(1).every((part, at) => adjoins(part, parts[at] ?? ''));
+  return isRange ? parted : parts.join('/');
+}
 
 function foldLetters(text: string): string {
   return text
@@ -31,11 +37,12 @@ function splitWords(text: string): string[] {
   return (
     text
       .replace(/\bb\/[hs]\b/g, ' behind ')
+      .replace(/\bgall?i[ -]?(?=\d{1,3}\b)/g, 'gali no ')
       .replace(/(?<=\d) (?=(?:nd|th)\b)/g, '')
       .replace(INITIALS, initials => initials.replace(/[. ]/g, ''))
-      .replace(/(?<=\b[1-9]\d\d) (?=\d{3}\W*(?:india\W*)?$)/, '')
+      .replace(/(?<=\b[1-9]\d\d) (?=\d{3}\b\D{0,30}$)/, '')
       .replace(/(?<=[\p{L}\p{M}]{2})(?=\d)|(?<=\d)(?=\p{L}{3}|ft)/gu, ' ')
-      .replace(PARTED_NUMBER, partedAs)
+      .replace(PARTED_NUMBER, withSlashes)
       .replace(/[;()|\n]/g, ',')
       .match(/[a-z]?\d+[a-z]?(?:\/\d+[a-z]?)+|[\p{L}\p{M}\d]+|[#,]/gu) ?? []
   );

@@ -164,7 +164,7 @@ export function parseAddress(text: string): Address {
       ...wholesOfParts(phrases),
       ...guessSectors(phrases, numbers.doorNumbers),
     ],
-    subPart: SUB_PART.exec(text)?.[0],
+    subPart: text.match(SUB_PART)?.join(),
     plusCode: PLUS_CODE.exec(text)?.[0].toUpperCase(),
   };
 }

@@ -120,9 +120,9 @@ export const NUMBERED_STREETS = listed('street lane road');
 /** Every locality has a Block A and a Street 2 of its own, where a town has one Sector 35. */
 export const IN_EVERY_LOCALITY = /^(block|pocket|street|lane|road|cross|main):/;
 
-/** New Ashok Nagar is not in Ashok Nagar, nor Sector 38 West in Sector 38. */
+/** New Ashok Nagar is not in Ashok Nagar, and Sector 15A or 15 West need not be in Sector 15. */
 export const MAKES_ANOTHER_PLACE =
-  /^(east|extension|industrial|new|north|old|south|west|[a-z]+:\d+[nsw])$/;
+  /^(east|extension|industrial|new|north|old|south|west|i{1,3}|iv|[a-z]+:\d+[ainsw])$/;
 
 export const WHOLE_NUMBERED_AREA = /^[a-z]+:\d+$/;
 
@@ -131,7 +131,7 @@ export const LETTERED_PART = /\b([a-z]+:\d+)([a-z])\b/;
 
 /** The last digit of Block C1, C1 Block or Phase 3B-2, which is finer than maps go. */
 export const SUB_PART =
-  /(?<=\b(?:block|blk|pocket|pkt|phase|ph|sector|sec)\W{0,3}\d{0,3}\W?[a-z][ -]?)\d\b|(?<=\b[a-z][ -]?)\d(?=\W{0,3}(?:block|blk))/i;
+  /(?<=\b(?:block|blk|pocket|pkt|phase|ph|sector|sec)\W{0,3}\d{0,3}\W?[a-z][ -]?)\d\b|(?<=\b[a-z][ -]?)\d(?=\W{0,3}(?:block|blk))/gi;
 
 /** Some towns name an area by a letter and a number: F-6, or its part F-6/2. */
 export const CODED_AREA = /^([a-z]\d\d?)(\/\d)?$/;
@@ -145,7 +145,7 @@ const numberedAs = (series: Series, words: string) =>
 export const DOOR_WORDS = new Map([
   ...numberedAs(
     'house',
-    'house hno hn makan door dno plot property kothi quarter qtr villa bungalow site khasra मकान प्लॉट',
+    'house hno hn makan door dno plot property kothi quarter qtr villa bungalow site मकान प्लॉट',
   ),
   ...numberedAs('shop', 'shop sco scf showroom दुकान'),
   ...numberedAs('booth', 'booth'),
@@ -156,7 +156,7 @@ export const DOOR_WORDS = new Map([
 export const DOOR_WORDS_IN_NAMES = listed('apartment office');
 
 export const OTHER_NUMBERED_THINGS = listed(
-  'box gate pillar platform pole tower wing',
+  'box chak gate khasra old pillar platform pole survey sy tower type wing',
 );
 
 /** English puts these before a landmark, and Hindi after it. */
