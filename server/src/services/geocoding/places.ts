@@ -77,12 +77,14 @@ export function squareOf({ lat, lon }: Point, sizeM: number): number {
 // About 7 km: an address can lie in the cell next to its town's centre.
 const OUTSKIRTS_DEGREES = 0.06;
 
-export const cellsAround = ({ lat, lon }: Point): number[] =>
-  uniq(
-    [-OUTSKIRTS_DEGREES, OUTSKIRTS_DEGREES].flatMap((north, _, sides) =>
-      sides.map(east => cellOf({ lat: lat + north, lon: lon + east })),
-    ),
-  );
+export function cellsAround({ lat, lon }: Point): number[] {
+  const corner = (north: number, east: number) =>
+    cellOf({
+      lat: lat + north * OUTSKIRTS_DEGREES,
+      lon: lon + east * OUTSKIRTS_DEGREES,
+    });
+  return uniq([corner(-1, -1), corner(-1, 1), corner(1, -1), corner(1, 1)]);
+}
 
 export const isTelling = ({ type }: Word): boolean =>
   type !== 'common' && type !== 'number';

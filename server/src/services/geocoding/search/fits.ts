@@ -1,4 +1,5 @@
 import { maxBy, memoize } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import { isTelling } from '../places';
 import {
   compoundsOf,
@@ -67,24 +68,43 @@ function readingsOf(phrase: Phrase, spellings: Spellings) {
   return readings;
 }
 
+/** A place's name, with the forms in which each word may be written. */
+function formsOf(standardName: string) {
+  const name = wordsOfStandardName(standardName);
+  const compounds = new Map<Word, string>();
+  for (const pair of compoundsOf(name).reverse()) {
+    for (const word of pair) compounds.set(word, joined(pair));
+  }
+  return { name, together: joined(name), compounds };
+}
+
+// The same few thousand names come up in most of a city's lookups.
+const knownForms = new LRUCache<string, ReturnType<typeof formsOf>>({
+  max: 10_000,
+  memoMethod: formsOf,
+});
+
 function fitOf(
-  name: Word[],
+  { name, together, compounds }: ReturnType<typeof formsOf>,
   phrase: Phrase,
   readings: Map<string, Reading>,
   written: Map<string, Word>,
 ): Fit | null {
-  const whole = readings.get(joined(name));
+  const whole = readings.get(together);
+  if (
+    !whole &&
+    compounds.size === 0 &&
+    !name.some(word => readings.has(word.text))
+  )
+    return null;
   const words = new Set<Word>();
   let found = 0;
   let tells = Boolean(whole);
   let [isCorrected, isScattered] = [false, false];
-  const compounds = compoundsOf(name);
   for (const word of name) {
-    const compound = compounds.find(pair => pair.includes(word));
+    const compound = compounds.get(word);
     const reading =
-      whole ??
-      (compound && readings.get(joined(compound))) ??
-      readings.get(word.text);
+      whole ?? readings.get(compound ?? '') ?? readings.get(word.text);
     reading?.words.forEach(used => words.add(used));
     tells ||= Boolean(reading) && isTelling(word);
     isCorrected ||= (reading?.alike ?? 1) < 1;
@@ -120,10 +140,10 @@ export function nameMatcher(address: Address, spellings: Spellings) {
     readings: readingsOf(phrase, spellings),
   }));
   return memoize((name: string): Fit[] => {
-    const words = wordsOfStandardName(name);
+    const forms = knownForms.memo(name);
     return phrases
       .flatMap(
-        ({ phrase, readings }) => fitOf(words, phrase, readings, written) ?? [],
+        ({ phrase, readings }) => fitOf(forms, phrase, readings, written) ?? [],
       )
       .filter(fit => fit.quality >= WEAKEST_FIT);
   });

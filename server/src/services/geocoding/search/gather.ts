@@ -64,10 +64,11 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
 function likeliestCells(clues: Clue[]): number[] {
   const votes = new Map<Word, Map<number, number>>();
   for (const { words, quality, place } of clues) {
+    const around = cellsAround(place);
     for (const word of words) {
       const cells = votes.get(word) ?? new Map<number, number>();
       votes.set(word, cells);
-      for (const cell of cellsAround(place)) {
+      for (const cell of around) {
         cells.set(
           cell,
           Math.max(cells.get(cell) ?? 0, quality * place.prominence),
