@@ -1,20 +1,10 @@
-import { difference, partition, sum, uniq, uniqBy } from 'es-toolkit';
+import { partition, uniq, uniqBy } from 'es-toolkit';
 import type { Db } from '../../../db/database';
-import { cellsAround, doorKey, isHearsay, rowOf } from '../places';
-import {
-  joined,
-  spellablesOf,
-  type Address,
-  type Word,
-} from '../text/parse-address';
+import { doorKey, rowOf } from '../places';
+import { joined, spellablesOf, type Address } from '../text/parse-address';
 import { isCorrectable } from '../text/spelling';
-import {
-  cluesFrom,
-  townWordsIn,
-  withoutIdleGuesses,
-  wordsNaming,
-  type Clue,
-} from './clues';
+import { cluesFrom, withoutIdleGuesses, type Clue } from './clues';
+import { keysToAskNearby } from './crowded-keys';
 import { nameMatcher, runsOf, type NameMatcher } from './fits';
 import { localTo, withoutFarNamesakes } from './far-namesakes';
 import {
@@ -22,7 +12,6 @@ import {
   findCities,
   findInCells,
   findSpellings,
-  keyInCell,
   MOST_ANYWHERE,
   type KnownPlace,
   type PlacesByKey,
@@ -39,9 +28,6 @@ export interface Leads {
   doors: Door[];
 }
 
-const MOST_CELLS = 4;
-// More than a real address has, and it bounds the work of a lookup.
-const MOST_CROWDED = 12;
 const MOST_DOOR_NUMBERS = 2;
 
 function keysToAsk(address: Address, spellings: Spellings): string[] {
@@ -58,61 +44,6 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
     .concat(address.blockNumber ?? [])
     .flatMap(number => ['', ...names].map(name => doorKey(name, number)));
   return [...names, ...doors];
-}
-
-/** The cells in which most of the address's words, and the rarest, are found. */
-function likeliestCells(clues: Clue[]): number[] {
-  const votes = new Map<Word, Map<number, number>>();
-  for (const { words, quality, place } of clues) {
-    const around = cellsAround(place);
-    for (const word of words) {
-      const cells = votes.get(word) ?? new Map<number, number>();
-      votes.set(word, cells);
-      for (const cell of around) {
-        cells.set(
-          cell,
-          Math.max(cells.get(cell) ?? 0, quality * place.prominence),
-        );
-      }
-    }
-  }
-  const totals = new Map<number, number>();
-  for (const cells of votes.values()) {
-    const all = sum([...cells.values()]);
-    cells.forEach((vote, cell) =>
-      totals.set(cell, (totals.get(cell) ?? 0) + Math.sqrt(vote / all)),
-    );
-  }
-  return [...totals]
-    .sort(([, a], [, b]) => b - a)
-    .slice(0, MOST_CELLS)
-    .map(([cell]) => cell);
-}
-
-/** A town needs no more places, and nor does one word of a name that is found whole. */
-function narrow(crowdedKeys: string[], { address, clues }: Leads): string[] {
-  if (crowdedKeys.length === 0) return [];
-  const towns = townWordsIn(clues);
-  const names = clues.filter(
-    clue => clue.quality === 1 && clue.words.length > 1,
-  );
-  const inNames = wordsNaming(names.filter(({ place }) => !isHearsay(place)));
-  const needless = address.phrases
-    .flatMap(runsOf)
-    .filter(
-      words =>
-        words.every(word => towns.has(word)) ||
-        (words.length === 1 &&
-          words.some(word => word.type === 'name' && inNames.has(word))),
-    );
-  const keys = difference(crowdedKeys, needless.map(joined)).slice(
-    0,
-    MOST_CROWDED,
-  );
-  if (keys.length === 0) return [];
-  return likeliestCells(clues).flatMap(cell =>
-    keys.map(key => keyInCell(key, cell)),
-  );
 }
 
 const placesAt = (found: PlacesByKey, keys: string[]) =>
@@ -161,7 +92,12 @@ async function findLeads(
       key => anywhere.get(key)?.length === MOST_ANYWHERE,
     );
     const first = leadsFrom(address, match, places);
-    return { first, match, places, cellKeys: narrow(crowded, first) };
+    return {
+      first,
+      match,
+      places,
+      cellKeys: keysToAskNearby(crowded, address, first.clues),
+    };
   });
   const nearby = await findInCells(
     db,

@@ -8,8 +8,14 @@ import {
   NUMBERED_AREAS,
 } from './vocabulary';
 
-const PHONE =
-  /(?:\b(?:m|mob|mobile|ph|phone|tel|contact)\W{0,3}(?:no\W{0,3})?)?(?:(?:\+\d\d?|\b91-)(?:[ -]?\d){10}|(?<!\d)(?:0\d{2,4}[ -]\d{7,8}|\d{5}[ -]\d{5}|\d{3}-\d{3}-\d{4}|\d{10,12}))(?!\d)/g;
+const PHONE_DIGITS = anyOf([
+  String.raw`(?:\+\d\d?|91-)(?:[ -]?\d){10}`,
+  String.raw`0\d{2,4}[ -]\d{7,8}|\d{5}[ -]\d{5}|\d{3}-\d{3}-\d{4}|\d{10,12}`,
+]);
+const PHONE = new RegExp(
+  String.raw`(?:\b(?:m|mob|mobile|ph|phone|tel|contact)[ .:-]{0,3}(?:no[ .:-]{0,3})?)?(?<!\d)${PHONE_DIGITS}(?!\d)`,
+  'g',
+);
 const RELATION = /\b(?:[cdsw] ?\/ ?o|(?:care|daughter|son|wife) of)\b/g;
 const RESIDENCE = /\b(?:r\/o|resident of|^address)\b/g;
 // G/F or "F F", but not the S.F.S. of a name
@@ -58,7 +64,8 @@ const NOT_A_NAME = anyOf([
   ...COMMON_WORDS,
   `[a-z]{3,}${anyOf(NAME_ENDINGS)}`,
 ]);
-const NAME = `(?: (?!${NOT_A_NAME} )[a-z]+(?= )(?! ${PLACE_ENDING} ))`;
+const NAME = String.raw`(?: (?!${NOT_A_NAME} )[^ ,\d]+(?= )(?! ${PLACE_ENDING} ))`;
+// "Dr" has become "drive" by now.
 const TITLE = ' (?:late|sh|shri|sri|smt|mr|mrs|drive|[a-z](?= [a-z]{3}))';
 // A name has two words, unless something shows that it has more.
 const RELATIVE = words(

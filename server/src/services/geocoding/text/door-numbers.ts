@@ -36,7 +36,7 @@ const GAP_BEFORE_LETTER =
 const LEADING_ZEROS =
   /(?<=# [a-z]{0,2})0+(?=\d)|(?<= [a-z]{0,2})(?!\d{5})0+(?=\d)/g;
 
-const doorMark = (_: string, word?: string, initial?: string) =>
+const doorMark = (_: string, word?: string, initial = '') =>
   `${DOOR_WORDS.get(word ?? `${initial}no`) ?? ''}#`;
 
 /** Puts `#`, or such as `flat#`, for the words before a door number, and joins the number to its letters. */
