@@ -1,12 +1,17 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { PACK_FILE } from '@doorproof/domain';
+import { groupBy, maxBy, zip } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 import { buildMapPage } from '../../scripts/build-map-page';
 import { buildTilePack } from '../../scripts/tiles/build-tile-pack';
 import type { Db } from '../../server/src/db/database';
 import { importPlaces } from '../../server/src/services/geocoding/import/import-places';
 import { importPostcodes } from '../../server/src/services/geocoding/import/import-postcodes';
+import {
+  areasAround,
+  townOf,
+} from '../../server/src/services/geocoding/surroundings';
 import { generateTown, writeTown, type Town } from '../town';
 
 const { DEV_EXTRACT } = process.env;
@@ -19,23 +24,23 @@ export const mapFolderIn = (folder: string): string =>
 async function withRealDoors(db: Db, town: Town): Promise<Town> {
   const doors = await db
     .selectFrom('places')
-    .select([
-      'doorNumber as number',
-      'locality',
-      'town',
-      'postcode',
-      'lat',
-      'lon',
-    ])
-    .where(sql<boolean>`(door_number, locality, town) is not null`)
-    .$narrowType<{ number: NotNull; locality: NotNull; town: NotNull }>()
+    .select(['doorNumber as number', 'postcode', 'lat', 'lon'])
+    .where('kind', '=', 'building')
+    .where('spot', 'is not', null)
+    .$narrowType<{ number: NotNull }>()
     .orderBy(sql`random()`)
     .limit(1000)
     .execute();
-  const name = doors[0]?.town;
-  const houses = doors
-    .filter(door => door.town === name)
-    .map(door => ({ ...door, street: null, postcode: door.postcode ?? '' }));
+  const placed = zip(doors, await areasAround(db, doors)).flatMap(
+    ([door, around]) => {
+      const [name, locality] = [townOf(around), around.locality?.label];
+      const house = { ...door, street: null, postcode: door.postcode ?? '' };
+      return name && locality ? { name, house: { ...house, locality } } : [];
+    },
+  );
+  const byTown = Object.entries(groupBy(placed, ({ name }) => name));
+  const [name, most = []] = maxBy(byTown, ([, all]) => all.length) ?? [];
+  const houses = most.map(({ house }) => house);
   return name ? { ...town, name, houses, landmarks: [] } : town;
 }
 

@@ -31,7 +31,7 @@ function writeAddress(
       chance.odds(0.7) &&
       `${chance.pick(['Near', 'Opp.', 'Behind'])} ${landmark.name}`,
     chance.odds(0.3) ? house.locality.replace('Sector', 'Sec') : house.locality,
-    chance.odds(0.8) ? `${town.name} ${house.postcode}` : town.name,
+    chance.odds(0.8) ? `${town.name} ${house.postcode}`.trim() : town.name,
   ];
   return parts.filter(Boolean).join(', ');
 }
