@@ -113,7 +113,14 @@ describe('a lettered part that the map lacks', () => {
     expect(await missM(written, 4500, north)).toBeLessThan(150);
   });
 
-  it.each(['5C, Alphabad', '8/5C, Unmapped Nagar, Alphabad', '12/5, Alphabad'])(
+  it('moves the pin but not its precision where another locality is named', async () => {
+    await mapOf(city([2000, 0], 'Alphabad'), sectors, southernCs);
+    const written = '8/5C, Unmapped Nagar, Alphabad';
+    expect(await missM(written, 4500, -350)).toBeLessThan(150);
+    expect((await best(written)).precision).toBe('city');
+  });
+
+  it.each(['5C, Alphabad', '12/5, Alphabad'])(
     'leaves "%s" at the centre of its town',
     async written => {
       await mapOf(city([2000, 0], 'Alphabad'), sectors, southernCs);

@@ -1,13 +1,7 @@
 import { haversineM, type Point } from '@doorproof/domain';
 import { countBy } from 'es-toolkit';
 import { isHearsay, isRoughTown, isTelling } from '../places';
-import {
-  extendsName,
-  ownWordsOf,
-  weightOf,
-  type Address,
-  type Word,
-} from '../text/parse-address';
+import { extendsName, weightOf, type Word } from '../text/parse-address';
 import { GOOD_FIT, SURE_FIT, type Fit, type NameMatcher } from './fits';
 import type { KnownPlace } from './gazetteer';
 
@@ -113,15 +107,4 @@ export function cluesFrom(places: KnownPlace[], match: NameMatcher): Clue[] {
     // The parts of a mapper's whole address are all stored as localities, its town too.
     return isHearsay(place) ? clueOf({ ...place, kind: 'city' }, clue) : clue;
   });
-}
-
-/** "8/19A" means Sector 19A only where the address names no street or locality instead. */
-export function withoutIdleGuesses(clues: Clue[], address: Address): Clue[] {
-  if (!address.implied.some(phrase => phrase.guessed)) return clues;
-  const written = ownWordsOf(address);
-  const towns = wordsNaming(clues.filter(namesTown));
-  const mayGuess =
-    written.some(word => word.text.startsWith('sector:')) ||
-    written.every(word => word.type !== 'name' || towns.has(word));
-  return mayGuess ? clues : clues.filter(clue => !clue.phrase.guessed);
 }

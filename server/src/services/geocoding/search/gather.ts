@@ -3,7 +3,7 @@ import type { Db } from '../../../db/database';
 import { doorKey, rowOf } from '../places';
 import { joined, spellablesOf, type Address } from '../text/parse-address';
 import { isCorrectable } from '../text/spelling';
-import { cluesFrom, withoutIdleGuesses, type Clue } from './clues';
+import { cluesFrom, type Clue } from './clues';
 import { keysToAskNearby } from './crowded-keys';
 import { nameMatcher, runsOf, type NameMatcher } from './fits';
 import { localTo, withoutFarNamesakes } from './far-namesakes';
@@ -17,6 +17,7 @@ import {
   type PlacesByKey,
   type Spellings,
 } from './gazetteer';
+import { withoutIdleGuesses } from './guessed-sectors';
 import { doorsFrom, type Door } from './numbered-doors';
 import { cityShortenedTo, shortTownIn } from './short-towns';
 

@@ -11,6 +11,7 @@ import {
 } from './chances';
 import type { Leads } from './gather';
 import type { KnownPlace } from './gazetteer';
+import { leavesOnlyAGuess } from './guessed-sectors';
 import { voicesOf } from './likelihood';
 import { areaAround, centreOf, mayBeAnyLane, partlyNamed } from './named-areas';
 import { scored, survey } from './survey';
@@ -56,7 +57,12 @@ function guessAt(
   // A door, street or landmark with rivals is worth showing, but not as more than a rough pin.
   const [best] = named;
   if (best?.kind === 'building') return guessOf(best, best, 'locality');
-  const area = areaAround(pin, clues);
+  const area = areaAround(
+    pin,
+    leavesOnlyAGuess(address, clues)
+      ? clues
+      : clues.filter(clue => !clue.phrase.guessed),
+  );
   if (best && area?.kind !== 'locality') return guessOf(pin, best, 'locality');
   const centre = area?.kind === 'city' && centreOf(area, clues);
   // A faint clue may move the pin within a town, but not out of it.
