@@ -368,6 +368,7 @@ describe('the numbers of houses, shops and flats', () => {
     'F.No. 14, Plot 40, Mill Road',
     'Flat 40, 40 Mill Road',
     'Shop 40, Mill Road',
+    'SCO 40, 9D, Mill Road',
   ])('finds the building of "%s"', async written => {
     expect(await best(written)).toMatchObject({
       label: '40, Mill Road',
@@ -385,6 +386,7 @@ describe('the numbers of houses, shops and flats', () => {
   it.each([
     ['H.No. 83, Sector 5', 'Sector 5'],
     ['#84, Sector 5', 'Sector 5'],
+    ['Shop 83, SCO 45, Sector 5', 'Sector 5'],
     ['Flat 2, Sector 5', 'Sector 5'],
     ['Flat 14, Mill Road', 'Mill Road'],
     ['Shop 14, 77 Mill Road', 'Mill Road'],

@@ -5,7 +5,7 @@ import {
   rowOf,
   squaredDistanceFrom,
 } from '../places';
-import { isShop } from '../text/door-numbers';
+import { adjoins, isShop } from '../text/door-numbers';
 import { parseAddress, type Address } from '../text/parse-address';
 import type { Series } from '../text/vocabulary';
 import { townWordsIn, type Clue } from './clues';
@@ -66,12 +66,15 @@ export function doorsFrom(
 
   function countsOtherDoors(
     place: KnownPlace,
-    written?: Series,
+    number: string,
     mapped?: Series,
   ) {
+    const written = series.get(number);
+    // The shop lies in the building of the first number.
+    if (isShop(written) && number !== first && !adjoins(number, first))
+      return true;
     if (written && mapped) return written !== mapped;
     if (written === 'flat' || mapped === 'flat') return true;
-    if (isShop(written) && !isShop(series.get(first))) return true;
     if (isShop(mapped)) return !namesStreet;
     const hasStreet =
       place.name !== '' && place.prominence !== DOOR_BY_LOCALITY;
@@ -105,7 +108,7 @@ export function doorsFrom(
       place,
       fit,
       isFirstNumber: number === first,
-      isOfAnotherSeries: countsOtherDoors(place, series.get(number), mapped),
+      isOfAnotherSeries: countsOtherDoors(place, number, mapped),
       isNamed: fit >= GOOD_FIT && !isNumberedElsewhere(place, onDoor),
     };
   });

@@ -1,9 +1,10 @@
-import { difference, uniq } from 'es-toolkit';
+import { difference, sortBy } from 'es-toolkit';
 import { anyOf, NUMBER_WORD, words } from './patterns';
 import {
   DOOR_WORDS,
   DOOR_WORDS_IN_NAMES,
   FILLER_WORDS,
+  FREESTANDING_SHOPS,
   NEAR_BEFORE,
   OTHER_NUMBERED_THINGS,
   type Series,
@@ -36,8 +37,8 @@ const GAP_BEFORE_LETTER =
 const LEADING_ZEROS =
   /(?<=# [a-z]{0,2})0+(?=\d)|(?<= [a-z]{0,2})(?!\d{5})0+(?=\d)/g;
 
-const doorMark = (_: string, word?: string, initial = '') =>
-  `${DOOR_WORDS.get(word ?? `${initial}no`) ?? ''}#`;
+const doorMark = (_: string, word?: string, initial?: string) =>
+  `${word ?? (initial ? `${initial}no` : '')}#`;
 
 /** Puts `#`, or such as `flat#`, for the words before a door number, and joins the number to its letters. */
 export const markDoors = (text: string): string =>
@@ -80,25 +81,30 @@ function withBlock([door = '']: string[], tokens: string[]) {
   return letter && /^\d/.test(door) ? letter + door : undefined;
 }
 
-/**
- * A building's number comes before that of a shop or flat in it.
- * `own` are the tokens that don't describe a neighbour.
- */
+/** 0 for a building, 1 for a shop in it, and 2 for a flat or room. */
+function depthOf(doorWord = ''): number {
+  const series = DOOR_WORDS.get(doorWord);
+  if (series === 'flat') return 2;
+  return Number(isShop(series) && !FREESTANDING_SHOPS.includes(doorWord));
+}
+
+/** `own` are the tokens that don't describe a neighbour. */
 export function doorNumbersIn(tokens: string[], own: string[]): DoorNumbers {
-  const marked: string[] = [];
-  const bare: string[] = [];
-  const series = new Map<string, Series>();
-  const mark = (number: string, counted?: Series) => {
-    marked.push(number);
-    if (counted && series.get(number) !== 'house') series.set(number, counted);
+  const doorWords = new Map<string, string>();
+  // In "Flat 4, 4 Park Road" the number is the building's too.
+  const add = (number: string, word = '') => {
+    const known = doorWords.get(number);
+    if (known === undefined || depthOf(word) < depthOf(known))
+      doorWords.set(number, word);
   };
+  const bare: string[] = [];
   for (const [at, token] of tokens.entries()) {
     if (token === '0') continue;
-    const [before = '', last = ''] = [tokens[at - 1], marked.at(-1)];
-    if (isDoorMark(before) && /\d/.test(token))
-      mark(token, DOOR_WORDS.get(before.slice(0, -1)));
-    else if (last && series.get(last) !== 'flat' && adjoins(token, last))
-      mark(token, series.get(last));
+    const before = tokens[at - 1] ?? '';
+    const [last, lastWord] = [...doorWords].at(-1) ?? [];
+    if (isDoorMark(before) && /\d/.test(token)) add(token, before.slice(0, -1));
+    else if (last && depthOf(lastWord) < 2 && adjoins(token, last))
+      add(token, lastWord);
     else if (
       (isNumber(token) || isLongNumber(tokens, at)) &&
       own.includes(token) &&
@@ -106,15 +112,15 @@ export function doorNumbersIn(tokens: string[], own: string[]): DoorNumbers {
     )
       bare.push(token);
   }
-  const depthOf = (number: string) =>
-    series.get(number) === 'flat' ? 2 : Number(isShop(series.get(number)));
-  const others = marked.some(number => depthOf(number) === 0) ? [] : bare;
-  // In "Flat 4, 4 Park Road" the number is the building's too.
-  for (const number of others) {
-    if (series.get(number) === 'flat') series.delete(number);
+  if ([...doorWords.values()].every(word => depthOf(word) > 0)) {
+    for (const number of bare) add(number);
   }
-  const doorNumbers = uniq([...marked, ...others]).sort(
-    (a, b) => depthOf(a) - depthOf(b),
-  );
+  const outermostFirst = sortBy([...doorWords], [([, word]) => depthOf(word)]);
+  const doorNumbers = outermostFirst.map(([number]) => number);
+  const series = new Map<string, Series>();
+  for (const [number, word] of outermostFirst) {
+    const counted = DOOR_WORDS.get(word);
+    if (counted) series.set(number, counted);
+  }
   return { doorNumbers, series, blockNumber: withBlock(doorNumbers, tokens) };
 }

@@ -152,6 +152,9 @@ export const DOOR_WORDS = new Map([
   ...numberedAs('flat', 'flat fno apartment unit suite room office फ्लैट'),
 ]);
 
+/** Other shops may lie in a building that has a number of its own. */
+export const FREESTANDING_SHOPS = listed('sco scf booth');
+
 /** Also the last word of a name, as in "Post Office 12" or "Shanti Apartment 12". */
 export const DOOR_WORDS_IN_NAMES = listed('apartment office');
 
