@@ -35,14 +35,15 @@ export interface DoorMarks {
   relative: string;
 }
 
+const isAUnit = (number: string, { series }: Address) =>
+  (series.get(number) ?? 'house') !== 'house';
+
 function seriesOf(
-  { series }: Address,
+  address: Address,
   numbers: string[],
 ): Pick<DoorMarks, 'series' | 'unit'> {
-  const written = [...series.values()];
-  const units = numbers.filter(
-    number => (series.get(number) ?? 'house') !== 'house',
-  );
+  const written = [...address.series.values()];
+  const units = numbers.filter(number => isAUnit(number, address));
   return {
     series: written.find(isShop) ?? (written[0] && 'house'),
     unit: units.length < numbers.length ? units[0] : undefined,
@@ -89,7 +90,7 @@ function isInAName(number: string, address: Address): boolean {
 
 /** Null for an address that names nothing but its town. */
 export function marksOf(address: Address, towns: string[]): DoorMarks | null {
-  const { doorNumbers, blockNumber, series, subPart, tokens } = address;
+  const { doorNumbers, blockNumber, subPart, tokens } = address;
   const [first = ''] = doorNumbers;
   const onDoor = blockNumber ?? first;
   const numbers = doorNumbers.filter(
@@ -97,7 +98,7 @@ export function marksOf(address: Address, towns: string[]): DoorMarks | null {
   );
   const needsLandmarks =
     numbers.length === 0 ||
-    (address.phrases[0]?.near && (series.get(first) ?? 'house') !== 'house');
+    (address.phrases[0]?.near && isAUnit(first, address));
   const phrases = address.phrases.filter(
     phrase => !phrase.near || needsLandmarks,
   );

@@ -6,7 +6,7 @@ import { isCorrectable } from '../text/spelling';
 import { cluesFrom, type Clue } from './clues';
 import { keysToAskNearby } from './crowded-keys';
 import { nameMatcher, runsOf, type NameMatcher } from './fits';
-import { localTo, withoutFarNamesakes } from './far-namesakes';
+import { withoutFarNamesakes } from './far-namesakes';
 import {
   findAnywhere,
   findCities,
@@ -50,11 +50,11 @@ function keysToAsk(address: Address, spellings: Spellings): string[] {
 const placesAt = (found: PlacesByKey, keys: string[]) =>
   keys.flatMap(key => found.get(key) ?? []);
 
-function leadsFrom(
+function cluesAndNumbered(
   address: Address,
   match: NameMatcher,
   found: KnownPlace[],
-): Leads {
+) {
   const [numbered, named] = partition(
     uniqBy(found, place => place.id),
     place => place.doorNumber !== null,
@@ -62,13 +62,7 @@ function leadsFrom(
   const clues = withoutFarNamesakes(
     withoutIdleGuesses(cluesFrom(named, match), address),
   );
-  const doors = doorsFrom(numbered, address, clues, match);
-  const isLocal = localTo(clues);
-  return {
-    address,
-    clues,
-    doors: doors.filter(door => door.fit > 0 || isLocal(door)),
-  };
+  return { clues, numbered };
 }
 
 /** In two queries: the places that have the addresses' words, and more of those with a crowded word near where the rest point. */
@@ -92,8 +86,9 @@ async function findLeads(
     const crowded = keys.filter(
       key => anywhere.get(key)?.length === MOST_ANYWHERE,
     );
-    const first = leadsFrom(address, match, places);
+    const first = cluesAndNumbered(address, match, places);
     return {
+      address,
       first,
       match,
       places,
@@ -105,11 +100,17 @@ async function findLeads(
     narrowed.flatMap(({ cellKeys }) => cellKeys),
   );
 
-  return narrowed.map(({ first, match, places, cellKeys }) => {
+  return narrowed.map(({ address, first, match, places, cellKeys }) => {
     const more = placesAt(nearby, cellKeys);
-    return more.length > 0
-      ? leadsFrom(first.address, match, [...places, ...more])
-      : first;
+    const { clues, numbered } =
+      more.length > 0
+        ? cluesAndNumbered(address, match, [...places, ...more])
+        : first;
+    return {
+      address,
+      clues,
+      doors: doorsFrom(numbered, address, clues, match),
+    };
   });
 }
 

@@ -9,6 +9,7 @@ import { adjoins, isShop } from '../text/door-numbers';
 import { parseAddress, type Address } from '../text/parse-address';
 import type { Series } from '../text/vocabulary';
 import { townWordsIn, type Clue } from './clues';
+import { localTo } from './far-namesakes';
 import {
   bestFit,
   GOOD_FIT,
@@ -47,11 +48,13 @@ export function doorsFrom(
   clues: Clue[],
   match: NameMatcher,
 ): Door[] {
+  if (places.length === 0) return [];
   // In a whole town, a number tells nothing.
   if (clues.every(({ place }) => place.kind === 'city')) return [];
   const namesStreet = clues.some(
     clue => clue.place.kind === 'street' && !clue.phrase.near && clue.namesSpot,
   );
+  const isLocal = localTo(clues);
   const towns = townWordsIn(clues);
   const strays = numbersOnNoDoor(address, clues, towns);
   const {
@@ -103,6 +106,7 @@ export function doorsFrom(
     const number = onDoor === blockNumber ? first : onDoor;
     if (strays.includes(number)) return [];
     const fit = bestFit(match(place.name))?.quality ?? 0;
+    if (fit === 0 && !isLocal({ place })) return [];
     const mapped = fit >= GOOD_FIT ? mappedSeries(place) : undefined;
     return {
       place,
