@@ -30,6 +30,8 @@ const outline = (spots, tags) =>
   feature('MultiPolygon', [[[...spots, spots[0]].map(lonLat)]], tags);
 const city = (spot, name) => node(spot, { place: 'city', name });
 const suburb = (spot, name) => node(spot, { place: 'suburb', name });
+const doorOn = (spot, number, street) =>
+  node(spot, { 'addr:housenumber': number, 'addr:street': street });
 
 const mapOf = (...features) =>
   storeRegion(server.db, 'map', placesOfRegion(features.flat()));
@@ -340,14 +342,11 @@ describe('a house that the map gives only a number', () => {
 });
 
 describe('the numbers of houses, shops and flats', () => {
-  const door = (spot, number, street) =>
-    node(spot, { 'addr:housenumber': number, 'addr:street': street });
-
   beforeAll(() =>
     mapOf(
       suburb([0, 0], 'Sector 5'),
-      door([200, 0], 'SCO 83-84', 'Sector 5'),
-      door([0, 200], 'Plot No. 2', 'Sector 5'),
+      doorOn([200, 0], 'SCO 83-84', 'Sector 5'),
+      doorOn([0, 200], 'Plot No. 2', 'Sector 5'),
       way(
         [
           [5000, 0],
@@ -355,8 +354,8 @@ describe('the numbers of houses, shops and flats', () => {
         ],
         { highway: 'residential', name: 'Mill Road' },
       ),
-      door([5000, 0], '14', 'Mill Road'),
-      door([5600, 0], '40', 'Mill Road'),
+      doorOn([5000, 0], '14', 'Mill Road'),
+      doorOn([5600, 0], '40', 'Mill Road'),
     ),
   );
 
@@ -397,7 +396,7 @@ describe('the numbers of houses, shops and flats', () => {
 
 describe('a number that is not on the door', () => {
   const house = (spot, number, street = 'Tilak Vihar') =>
-    node(spot, { 'addr:housenumber': number, 'addr:street': street });
+    doorOn(spot, number, street);
 
   beforeAll(() =>
     mapOf(
